@@ -1,0 +1,67 @@
+import type { LetterGeometry, Point, SwipePoint } from '../geometry';
+
+/** The text before the word that is being typed or predicted. */
+export type WordContext = {
+  /** The preceding words of the same sentence as the field has them, oldest first. The last two are used. */
+  readonly previousWords: readonly string[];
+  /** Whether the sentence starts directly before `previousWords[0]`, or before this word if there is none. */
+  readonly startsSentence: boolean;
+};
+
+export type TypedCharacter = {
+  /** One code point, cased as in the field. */
+  readonly character: string;
+  /** The touch on the letter layer. Absent for long-press input, other layers and text already in the field. */
+  readonly point?: Point;
+};
+
+export type TypedWord = {
+  readonly context: WordContext;
+  readonly characters: readonly TypedCharacter[];
+  readonly geometry: LetterGeometry;
+};
+
+export type SwipedWord = {
+  readonly context: WordContext;
+  readonly points: readonly SwipePoint[];
+  readonly geometry: LetterGeometry;
+};
+
+export type WordPrediction = {
+  /**
+   * Corrections, completions and the typed word if it is valid: best first, at most 5, with the typed
+   * capitals applied. A candidate for a missed space contains a space.
+   */
+  readonly candidates: readonly string[];
+  /** What a word separator replaces the typed word with, or null to keep it. Always `candidates[0]`. */
+  readonly correction: string | null;
+};
+
+export type CommittedWord = {
+  readonly context: WordContext;
+  /** The word as committed. Text with a space counts as consecutive words. */
+  readonly word: string;
+  readonly timeMs: number;
+  /** The taps that produced the word, from which the touch offset is learned. */
+  readonly taps?: Pick<TypedWord, 'characters' | 'geometry'>;
+};
+
+/** Without a pack every query returns an empty result and nothing is learned. */
+export type Predictor = {
+  /** Reuses the search of the previous call for the characters that both have in common. */
+  predictWord(typedWord: TypedWord): WordPrediction;
+  /** At most 5 words, best first, in mid-sentence casing: the caller applies the shift state. */
+  predictNextWords(context: WordContext): readonly string[];
+  /** At most 5 words, best first, in mid-sentence casing. Accepts an unfinished path. */
+  decodeSwipe(swipedWord: SwipedWord): readonly string[];
+  /** Emoji for a word in any casing, best first. */
+  getEmoji(word: string): readonly string[];
+  /** Counts one use of the word and of its pair with the previous word. */
+  learnWord(committedWord: CommittedWord): void;
+  /** Reverts `learnWord` with the same argument, after an undone correction or a deleted swipe. */
+  unlearnWord(committedWord: CommittedWord): void;
+  /** Records an undone correction or a tap on the typed word: it is offered and never corrected again. */
+  acceptWord(word: string, timeMs: number): void;
+  /** Removes a learned word and its pairs. */
+  forgetWord(word: string): void;
+};
