@@ -1,0 +1,5 @@
+export interface NetworkStatus {
+  isOnline(): boolean;
+  /** Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

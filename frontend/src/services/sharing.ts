@@ -1,0 +1,4 @@
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(uri: string, mimeType: string): Promise<void>;
+}
