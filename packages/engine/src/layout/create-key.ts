@@ -1,0 +1,55 @@
+import { toUpperCase, type Language } from '../languages';
+import type { CustomKeyText, Key, KeyAction, KeyOption, KeyRole } from './key';
+
+export const STANDARD_KEY_WIDTH = 0.1;
+export const FUNCTION_KEY_WIDTH = 0.15;
+
+const DOTTED_CIRCLE = '◌';
+const INVISIBLE_CHARACTER_LABELS: Readonly<Record<string, string>> = { '\u200c': '<|>', '\u200d': '>|<' };
+
+function getCharacterLabel(text: string): string {
+  return INVISIBLE_CHARACTER_LABELS[text] ?? (/^\p{M}/u.test(text) ? DOTTED_CIRCLE + text : text);
+}
+
+/** Splits a space-separated list of key outputs. */
+export function splitKeys(list = ''): string[] {
+  return list.split(' ').filter(Boolean);
+}
+
+export function createCharacterOption(text: string, shiftedText = text): KeyOption {
+  return {
+    action: { type: 'character', text, shiftedText },
+    label: getCharacterLabel(text),
+    shiftedLabel: getCharacterLabel(shiftedText),
+  };
+}
+
+export function createLetterOption(letter: string, language: Language): KeyOption {
+  return createCharacterOption(letter, toUpperCase(letter, language));
+}
+
+export function createTextOption({ label, output }: CustomKeyText): KeyOption {
+  return { action: { type: 'text', text: output }, label, shiftedLabel: label };
+}
+
+export function createKey(id: string, option: KeyOption, overrides: Partial<Key> = {}): Key {
+  return {
+    ...option,
+    id,
+    role: 'character',
+    width: STANDARD_KEY_WIDTH,
+    alternates: [],
+    hint: '',
+    ...overrides,
+  };
+}
+
+export function createActionKey(action: KeyAction, width: number, label = ''): Key {
+  const role: KeyRole = action.type === 'space' || action.type === 'enter' ? action.type : 'function';
+  const id = action.type === 'layer' ? `layer-${action.layer}` : action.type;
+  return createKey(id, { action, label, shiftedLabel: label }, { role, width });
+}
+
+export function sumKeyWidths(keys: readonly Key[]): number {
+  return keys.reduce((sum, key) => sum + key.width, 0);
+}
