@@ -1,0 +1,19 @@
+import type { Repositories } from '@keyloom/backend/dependencies';
+
+import { InMemoryAccountRepository } from './account/in-memory-account-repository';
+import { InMemorySignInCodeRepository } from './account/in-memory-sign-in-code-repository';
+import { createInMemoryExpressionRepositories } from './expressions/expression-development';
+import { InMemoryRateLimitRepository } from './rate-limits/in-memory-rate-limit-repository';
+import { createInMemoryThemeRepositories } from './themes/theme-development';
+
+export function createInMemoryRepositories(): Repositories {
+  const accounts = new InMemoryAccountRepository();
+  return {
+    checkConnection: () => Promise.resolve(),
+    accounts,
+    signInCodes: new InMemorySignInCodeRepository(),
+    rateLimits: new InMemoryRateLimitRepository(),
+    ...createInMemoryThemeRepositories(accounts),
+    ...createInMemoryExpressionRepositories(accounts),
+  };
+}
