@@ -1,4 +1,3 @@
-export { capitalize, toLowerCase, toUpperCase } from './casing';
 export type { Language, Script, TextDirection, TypingRules } from './language';
 export { DEFAULT_LANGUAGE_CODE, findLanguage, getLanguage, LANGUAGES } from './language-list';
 export { WESTERN_DIGITS } from './typing-rules';

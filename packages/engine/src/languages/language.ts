@@ -19,8 +19,6 @@ export type TypingRules = {
   readonly abbreviations: readonly string[];
   /** Lower-case prefixes, with their apostrophe, that attach to the next word. */
   readonly elisions: readonly string[];
-  /** Lower-case letters whose capital differs from Unicode's default mapping. */
-  readonly capitals: Readonly<Record<string, string>>;
   /** Letters that take another form at the end of a word. */
   readonly finalForms: Readonly<Record<string, string>>;
   /** Combining marks that attach to the syllable's main vowel, wherever in the syllable they are typed. */

@@ -1,4 +1,5 @@
-import { toUpperCase, type Language } from '../languages';
+import type { Language } from '../languages';
+import { toUpperCase } from '../text';
 import type { CustomKeyText, Key, KeyAction, KeyOption, KeyRole } from './key';
 
 export const STANDARD_KEY_WIDTH = 0.1;
@@ -25,7 +26,7 @@ export function createCharacterOption(text: string, shiftedText = text): KeyOpti
 }
 
 export function createLetterOption(letter: string, language: Language): KeyOption {
-  return createCharacterOption(letter, toUpperCase(letter, language));
+  return createCharacterOption(letter, letter === 'ß' ? 'ẞ' : toUpperCase(letter, language.code));
 }
 
 export function createTextOption({ label, output }: CustomKeyText): KeyOption {

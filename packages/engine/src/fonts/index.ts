@@ -1,0 +1,8 @@
+export {
+  applyFontStyle,
+  FONT_STYLES,
+  getStyledSuffix,
+  isFontStyle,
+  toPlainText,
+  type FontStyle,
+} from './font-styles';
