@@ -56,7 +56,7 @@ export type PackContent = {
   readonly attribution: readonly PackSource[];
   readonly words: readonly PackWord[];
   readonly ngrams: readonly PackNgramContext[];
-  /** Emoji by lower-case keyword, best first. Keywords that are not in `words` are dropped. */
+  /** Emoji by lower-case keyword, best first. */
   readonly emojiByKeyword: ReadonlyMap<string, readonly string[]>;
   readonly spelling: SpellingRules;
 };

@@ -1,0 +1,1 @@
+export { encodePack } from './encode-pack';

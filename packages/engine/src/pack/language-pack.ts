@@ -1,0 +1,85 @@
+import { capitalize, toLowerCase } from '../text';
+import { findWordNode, indexAlphabet, NO_NODE, type WordTrie } from '../trie';
+import { getLetterTrigrams, sumLetterCosts } from './letter-model';
+import { NgramTable } from './ngram-table';
+import type { PackSource, SpellingRules } from './pack-content';
+import { WORD_FLAGS, type PackMetadata, type PackSections } from './pack-format';
+import { readSections } from './read-sections';
+import { decodeText, StringTable } from './string-table';
+
+export const EMOJI_SEPARATOR = ' ';
+
+export type EmojiKeyword = { readonly keyword: string; readonly emoji: readonly string[] };
+
+/** The form under which packs and the learned vocabulary store a word: lower case, NFC, U+0027 apostrophes. */
+export function toWordKey(text: string, language: string): string {
+  return toLowerCase(text, language).normalize('NFC').replace(/’/g, "'");
+}
+
+/** A language pack, read in place: it retains only its bytes. */
+export class LanguagePack {
+  readonly language: string;
+  readonly version: number;
+  readonly attribution: readonly PackSource[];
+  readonly wordCount: number;
+  readonly spelling: SpellingRules;
+  readonly trie: WordTrie;
+  readonly ngrams: NgramTable;
+  private readonly casings: StringTable;
+  private readonly emoji: StringTable;
+
+  constructor(private readonly sections: PackSections) {
+    const { nodes, wordCosts, bestCosts } = sections;
+    const metadata: PackMetadata = JSON.parse(decodeText(sections.metadata, 0, sections.metadata.length));
+    const { alphabet } = metadata;
+    this.language = metadata.language;
+    this.version = metadata.version;
+    this.attribution = metadata.attribution;
+    this.wordCount = metadata.wordCount;
+    this.spelling = metadata.spelling;
+    this.trie = { alphabet, symbolByLetter: indexAlphabet(alphabet), nodes, wordCosts, bestCosts };
+    this.ngrams = new NgramTable(sections);
+    this.casings = new StringTable(sections.casingOffsets, sections.casingText);
+    this.emoji = new StringTable(sections.emojiOffsets, sections.emojiText);
+  }
+
+  /** Whether the pack lists `text` in any casing. */
+  hasWord(text: string): boolean {
+    return findWordNode(this.trie, toWordKey(text, this.language)) !== NO_NODE;
+  }
+
+  hasFlag(node: number, flag: number): boolean {
+    return node !== NO_NODE && (this.sections.wordFlags[node] & flag) !== 0;
+  }
+
+  /** The usual mid-sentence casing of the word `key` at `node`. */
+  getWordText(node: number, key: string): string {
+    if (this.hasFlag(node, WORD_FLAGS.capitalized)) return capitalize(key, this.language);
+    return this.hasFlag(node, WORD_FLAGS.irregularCasing) ? (this.casings.getValue(key) ?? key) : key;
+  }
+
+  /** The cost of `key` under the language's letter trigrams: low for strings that look like words. */
+  getSpellingCost(key: string): number {
+    return sumLetterCosts(getLetterTrigrams(key, this.trie.symbolByLetter), this.sections.letterCosts);
+  }
+
+  /** The emoji of a keyword in any casing, best first. */
+  getEmoji(keyword: string): string[] {
+    return this.emoji.getValue(toWordKey(keyword, this.language))?.split(EMOJI_SEPARATOR) ?? [];
+  }
+
+  /** The keywords that start with `prefix`, in code unit order. Case is ignored; accents are not. */
+  findEmojiKeywords(prefix: string, limit: number): EmojiKeyword[] {
+    return this.emoji
+      .findByPrefix(toWordKey(prefix, this.language), limit)
+      .map(({ key, value }) => ({ keyword: key, emoji: value.split(EMOJI_SEPARATOR) }));
+  }
+}
+
+/**
+ * Opens the uncompressed bytes of a pack, which must not change afterwards.
+ * @throws PackFormatError if the bytes are truncated, corrupt or of another format version
+ */
+export function openPack(bytes: Uint8Array): LanguagePack {
+  return new LanguagePack(readSections(bytes));
+}
