@@ -18,6 +18,7 @@ import { registerHealthRoutes } from './http/health-routes';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import type { App, RouteContext } from './http/route-context';
 import { RateLimiter } from './rate-limits/rate-limiter';
+import { registerSupportModerationRoutes, registerSupportRoutes } from './support/support-routes';
 import { registerThemeRoutes, seedThemes } from './themes/theme-module';
 
 /** Routes that take images raise their own `bodyLimit`. */
@@ -29,6 +30,8 @@ const ROUTE_GROUPS: ((app: App, context: RouteContext) => void | Promise<void>)[
   registerHealthRoutes,
   registerSignInRoutes,
   registerAccountRoutes,
+  registerSupportRoutes,
+  registerSupportModerationRoutes,
   registerThemeRoutes,
   registerExpressionRoutes,
 ];

@@ -3,6 +3,7 @@ import type { SignInCodeRepository } from './account/sign-in-code-repository';
 import type { ExpressionRepositories } from './expressions/expression-module';
 import type { Mailer } from './mail/mailer';
 import type { RateLimitRepository } from './rate-limits/rate-limit-repository';
+import type { SupportRepository } from './support/support-repository';
 import type { ThemeRepositories } from './themes/theme-module';
 
 export interface Repositories extends ThemeRepositories, ExpressionRepositories {
@@ -11,6 +12,7 @@ export interface Repositories extends ThemeRepositories, ExpressionRepositories 
   accounts: AccountRepository;
   signInCodes: SignInCodeRepository;
   rateLimits: RateLimitRepository;
+  support: SupportRepository;
 }
 
 export interface AppSettings {

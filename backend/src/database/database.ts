@@ -4,10 +4,11 @@ import pg from 'pg';
 import type { AccountTables } from '../account/account-tables';
 import type { ExpressionTables } from '../expressions/expression-module';
 import type { RateLimitTables } from '../rate-limits/postgres-rate-limit-repository';
+import type { SupportTables } from '../support/postgres-support-repository';
 import type { ThemeTables } from '../themes/theme-module';
 
 /** Table and column names are camelCase here and snake_case in SQL. */
-export type Tables = AccountTables & RateLimitTables & ThemeTables & ExpressionTables;
+export type Tables = AccountTables & RateLimitTables & SupportTables & ThemeTables & ExpressionTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5_000;

@@ -5,6 +5,7 @@ import { PostgresSignInCodeRepository } from '../account/postgres-sign-in-code-r
 import type { Repositories } from '../dependencies';
 import { createPostgresExpressionRepositories } from '../expressions/expression-module';
 import { PostgresRateLimitRepository } from '../rate-limits/postgres-rate-limit-repository';
+import { PostgresSupportRepository } from '../support/postgres-support-repository';
 import { createPostgresThemeRepositories } from '../themes/theme-module';
 import type { Database } from './database';
 
@@ -14,6 +15,7 @@ export function createPostgresRepositories(database: Database): Repositories {
     accounts: new PostgresAccountRepository(database),
     signInCodes: new PostgresSignInCodeRepository(database),
     rateLimits: new PostgresRateLimitRepository(database),
+    support: new PostgresSupportRepository(database),
     ...createPostgresThemeRepositories(database),
     ...createPostgresExpressionRepositories(database),
   };

@@ -4,6 +4,7 @@ import { InMemoryAccountRepository } from './account/in-memory-account-repositor
 import { InMemorySignInCodeRepository } from './account/in-memory-sign-in-code-repository';
 import { createInMemoryExpressionRepositories } from './expressions/expression-development';
 import { InMemoryRateLimitRepository } from './rate-limits/in-memory-rate-limit-repository';
+import { InMemorySupportRepository } from './support/in-memory-support-repository';
 import { createInMemoryThemeRepositories } from './themes/theme-development';
 
 export function createInMemoryRepositories(): Repositories {
@@ -13,6 +14,7 @@ export function createInMemoryRepositories(): Repositories {
     accounts,
     signInCodes: new InMemorySignInCodeRepository(),
     rateLimits: new InMemoryRateLimitRepository(),
+    support: new InMemorySupportRepository(accounts),
     ...createInMemoryThemeRepositories(accounts),
     ...createInMemoryExpressionRepositories(accounts),
   };
