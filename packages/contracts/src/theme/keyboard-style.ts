@@ -79,7 +79,9 @@ function getFunctionKeyColor(theme: ThemeAppearance, backgroundColor: string): s
   const isDarkBackground = isDarkColor(backgroundColor);
   if (isDarkColor(theme.keyTextColor)) {
     if (isDarkBackground) return blendColors(theme.keyColor, backgroundColor, 0.2);
-    return deepenColor(backgroundColor, 7);
+    // The mean of a multicoloured design is greyish, so the base colour gives the hue.
+    const baseColor = theme.background.type === 'color' ? theme.background.value : backgroundColor;
+    return deepenColor(isDarkColor(baseColor) ? backgroundColor : baseColor, 7);
   }
   if (!isDarkColor(theme.keyColor)) return BLACK;
   return blendColors(

@@ -17,6 +17,7 @@ import {
   type GradientStop,
   type Point,
 } from './canvas';
+import { drawStars } from './scene-designs';
 
 function getEvenStops(colors: readonly string[]): GradientStop[] {
   return colors.map((color, index) => [index / (colors.length - 1), color]);
@@ -55,23 +56,29 @@ export function drawMesh(canvas: Canvas): string[] {
 export function drawAurora(canvas: Canvas): string[] {
   const { height, colors } = canvas;
   const curtains = colors.slice(1).flatMap((color, index) => {
-    const baseline = height * (0.3 + index * 0.27);
-    const edge = sampleWave(canvas, baseline, canvas.getRandom(18, 30), canvas.getRandom(300, 460));
-    const curve = traceCurve(edge);
-    // Stacked translucent strokes stand in for a blur filter, which is too slow for the keyboard.
-    return createList(14, (layer) => strokePath(curve, color, 112 - layer * 8, 0.05 + layer * 0.009));
+    const edge = sampleWave(canvas, height * (0.36 + index * 0.25), 24, canvas.getRandom(280, 420));
+    // Stacked translucent strokes stand in for a blur filter. They share a lower edge and fade upwards.
+    return createList(16, (layer) => {
+      const strokeWidth = 8 + layer * 7;
+      const curve = traceCurve(edge.map(([x, y]): Point => [x, y - strokeWidth * 0.36]));
+      return strokePath(curve, color, strokeWidth, 0.17 - layer * 0.0095);
+    });
   });
-  return curtains;
+  return [...curtains, ...drawStars(canvas, height)];
 }
 
 export function drawBokeh(canvas: Canvas): string[] {
-  const { colors } = canvas;
-  const lights = getStaggeredGrid(canvas, 74, 58).map((point, index) => {
-    const center = jitterPoint(canvas, point, 30);
-    const radius = canvas.getRandom(10, 42);
-    return fillPath(traceCircle(center, radius), colors[2 + (index % 2)], canvas.getRandom(0.2, 0.7));
+  const { width, height, colors } = canvas;
+  const lights = getStaggeredGrid(canvas, 64, 50).map((point) => {
+    const center = jitterPoint(canvas, point, 26);
+    const color = blendColors(colors[2], colors[3], Math.max(0, Math.min(1, center[1] / height)));
+    return fillPath(traceCircle(center, canvas.getRandom(8, 36)), color, canvas.getRandom(0.3, 0.8));
   });
-  return [fillVerticalGradient(canvas, [colors[0], colors[1]]), ...lights];
+  return [
+    fillVerticalGradient(canvas, [colors[0], colors[1]]),
+    drawGlow(canvas, [width / 2, height], width * 0.7, colors[2], 0.7),
+    ...lights,
+  ];
 }
 
 export function drawRibbons(canvas: Canvas): string[] {

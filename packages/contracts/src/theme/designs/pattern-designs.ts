@@ -71,7 +71,7 @@ export function drawGingham(canvas: Canvas): string[] {
     traceRectangle([index * band * 2, 0], band, height),
   );
   const rows = createList(height / band / 2, (index) => traceRectangle([0, index * band * 2], width, band));
-  return [fillPath(columns.join(''), colors[2], 0.55), fillPath(rows.join(''), colors[3], 0.55)];
+  return [fillPath(columns.join(''), colors[1], 0.6), fillPath(rows.join(''), colors[2], 0.5)];
 }
 
 export function drawScallops(canvas: Canvas): string[] {

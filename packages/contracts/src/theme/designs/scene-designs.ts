@@ -21,7 +21,7 @@ import {
 // In a scene the four colours are the upper sky, the horizon, the foreground and the light source.
 
 /** Stars are at most 2 points wide, so they are not counted as a backdrop colour. */
-function drawStars(canvas: Canvas, bottom: number): string[] {
+export function drawStars(canvas: Canvas, bottom: number): string[] {
   if (!isDarkColor(canvas.colors[0])) return [];
   return [0.3, 0.7].map((opacity) => {
     const stars = createList((canvas.width * bottom) / 1900, () =>
@@ -142,7 +142,7 @@ export function drawSkyline(canvas: Canvas): string[] {
     const litWindows = windows.filter(() => canvas.getRandom(0, 1) < 0.5);
     return [
       fillPath(buildings.join(''), getLayerColor(canvas, (layer + 1.2) / 3.2)),
-      ...(litWindows.length > 0 ? [fillPath(litWindows.join(''), colors[3])] : []),
+      ...(litWindows.length > 0 ? [fillPath(litWindows.join(''), colors[3], 0.55)] : []),
     ];
   });
   return [...drawSky(canvas, height * 0.42, 28), ...blocks.flat()];
@@ -205,7 +205,7 @@ export function drawSynthwave(canvas: Canvas): string[] {
     fillPath(traceCircle(sun, sunRadius), colors[3]),
     fillPath(slits.join(''), sky),
     fillPath(traceRectangle([0, horizon], width, height), colors[2]),
-    strokePath([...rows, ...rays].join(''), colors[3], 1.2),
+    strokePath([...rows, ...rays].join(''), colors[3], 1, 0.6),
   ];
 }
 

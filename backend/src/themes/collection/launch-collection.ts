@@ -1,0 +1,118 @@
+import {
+  createSeededRandom,
+  DESIGN_KINDS,
+  getBackdropColors,
+  type KeyShape,
+  type ThemeAppearance,
+} from '@keyloom/contracts/theme';
+import {
+  composeAppearance,
+  PALETTES,
+  type BackgroundKind,
+  type Palette,
+} from '@keyloom/contracts/theme-palettes';
+import { differenceEuclidean } from 'culori';
+
+import { DESIGN_CATALOG } from './design-catalog';
+
+export type LaunchTheme = {
+  name: string;
+  appearance: ThemeAppearance;
+  kind: BackgroundKind;
+  palette: Palette;
+};
+
+const COLLECTION_SEED = 2_000;
+const BACKGROUND_KINDS: BackgroundKind[] = ['solid', ...DESIGN_KINDS];
+const KEY_SHAPES: KeyShape[] = ['rounded', 'rounded', 'rounded', 'rounded', 'circle', 'circle', 'square'];
+/** In OKLab, where about 0.02 is just noticeable. */
+export const MINIMUM_COLOR_DISTANCE = 0.04;
+/** Three rows of a two-column grid. */
+export const NEIGHBOR_COUNT = 6;
+
+/** The themes that open the collection, chosen to show its range. */
+const FEATURED_THEMES: readonly (readonly [paletteName: string, kind: BackgroundKind])[] = [
+  ['Twilight', 'mountains'],
+  ['Dawn', 'mesh'],
+  ['Sakura', 'clouds'],
+  ['Polar', 'aurora'],
+  ['Neon', 'synthwave'],
+  ['Meadow', 'forest'],
+  ['Sorbet', 'ocean'],
+  ['Cosmic', 'galaxy'],
+  ['Sunset', 'linear'],
+  ['Sky', 'scallops'],
+  ['Peach', 'arches'],
+  ['Abyss', 'facets'],
+];
+
+const getColorDistance = differenceEuclidean('oklab');
+
+/** Returns the mean OKLab distance between the backdrop and accent colours of two themes of one design. */
+export function getAppearanceDistance(first: ThemeAppearance, second: ThemeAppearance): number {
+  const [firstColors, secondColors] = [first, second].map((theme) => [
+    ...getBackdropColors(theme),
+    theme.accentColor,
+  ]);
+  const distanceSum = firstColors.reduce(
+    (sum, color, index) => sum + getColorDistance(color, secondColors[index]),
+    0,
+  );
+  return distanceSum / firstColors.length;
+}
+
+function createThemes(kind: BackgroundKind, getRandom: () => number): LaunchTheme[] {
+  const pickItem = <Item>(items: readonly Item[]) => items[Math.floor(getRandom() * items.length)];
+  const { nouns, fonts, finishes, tones } = DESIGN_CATALOG[kind];
+  const themes: LaunchTheme[] = [];
+  for (const palette of PALETTES.filter(({ tone }) => tones.includes(tone))) {
+    const appearance = composeAppearance({
+      palette,
+      kind,
+      finish: pickItem(finishes),
+      font: pickItem(fonts),
+      keyShape: pickItem(KEY_SHAPES),
+      seed: Math.floor(getRandom() * 1_000_000),
+    });
+    const isDistinct = themes.every(
+      (other) => getAppearanceDistance(appearance, other.appearance) >= MINIMUM_COLOR_DISTANCE,
+    );
+    if (isDistinct) themes.push({ name: `${palette.name} ${pickItem(nouns)}`, appearance, kind, palette });
+  }
+  return themes;
+}
+
+function canFollow(theme: LaunchTheme, previous: readonly LaunchTheme[]): boolean {
+  return previous.every(({ kind, palette }) => kind !== theme.kind && palette !== theme.palette);
+}
+
+function getFeaturedIndex(theme: LaunchTheme): number {
+  const index = FEATURED_THEMES.findIndex(
+    ([name, kind]) => name === theme.palette.name && kind === theme.kind,
+  );
+  return index === -1 ? FEATURED_THEMES.length : index;
+}
+
+/** Shuffles the unfeatured `themes`, and defers or drops any that shares a design or palette with a neighbour. */
+function spreadThemes(themes: readonly LaunchTheme[], getRandom: () => number): LaunchTheme[] {
+  const remaining = themes
+    .map((theme) => ({ theme, sortKey: getFeaturedIndex(theme) + getRandom() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ theme }) => theme);
+  const ordered: LaunchTheme[] = [];
+  for (;;) {
+    const previous = ordered.slice(-NEIGHBOR_COUNT);
+    const index = remaining.findIndex((theme) => canFollow(theme, previous));
+    if (index === -1) return ordered;
+    ordered.push(...remaining.splice(index, 1));
+  }
+}
+
+/** Returns the same themes on every call, in the order in which the market lists them. */
+export function generateLaunchCollection(): LaunchTheme[] {
+  const getRandom = createSeededRandom(COLLECTION_SEED);
+  return spreadThemes(
+    BACKGROUND_KINDS.flatMap((kind) => createThemes(kind, getRandom)),
+    getRandom,
+  );
+}
