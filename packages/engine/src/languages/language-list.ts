@@ -4,10 +4,12 @@ import { createTypingRules } from './typing-rules';
 export const DEFAULT_LANGUAGE_CODE = 'en';
 
 const RIGHT_TO_LEFT_SCRIPTS: readonly Script[] = ['Arabic', 'Hebrew'];
+const CASED_SCRIPTS: readonly Script[] = ['Latin', 'Cyrillic', 'Greek'];
 
 function defineLanguage(code: string, nativeName: string, englishName: string, script: Script): Language {
   const direction = RIGHT_TO_LEFT_SCRIPTS.includes(script) ? 'rtl' : 'ltr';
-  return { code, nativeName, englishName, script, direction, rules: createTypingRules(code) };
+  const hasCase = CASED_SCRIPTS.includes(script);
+  return { code, nativeName, englishName, script, direction, hasCase, rules: createTypingRules(code) };
 }
 
 export const LANGUAGES: readonly Language[] = [

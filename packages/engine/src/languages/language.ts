@@ -3,6 +3,21 @@ export type Script =
 
 export type TextDirection = 'ltr' | 'rtl';
 
+/** Pressing `key` turns `plain` into `modified`, and pressing it again reverts that. */
+export type LetterModifier = { readonly key: string; readonly plain: string; readonly modified: string };
+
+/** How plain keys compose the tones and modified letters of a syllable. */
+export type SyllableRules = {
+  /** Captures the onset, the vowels and the coda of a lower-case syllable without its tone. */
+  readonly pattern: RegExp;
+  /** Combining tone marks by key. An empty mark removes the tone. */
+  readonly toneKeys: Readonly<Record<string, string>>;
+  /** The first that matches applies. */
+  readonly modifiers: readonly LetterModifier[];
+  /** Vowels that carry the tone in preference to the others. */
+  readonly toneVowels: string;
+};
+
 /** Everything that differs between languages while typing. The engine has no branch on a language code. */
 export type TypingRules = {
   /** The mark that a double space inserts and that the period key gives. */
@@ -21,8 +36,7 @@ export type TypingRules = {
   readonly elisions: readonly string[];
   /** Letters that take another form at the end of a word. */
   readonly finalForms: Readonly<Record<string, string>>;
-  /** Combining marks that attach to the syllable's main vowel, wherever in the syllable they are typed. */
-  readonly toneMarks: string;
+  readonly syllables: SyllableRules | null;
 };
 
 export type Language = {
@@ -31,5 +45,7 @@ export type Language = {
   readonly englishName: string;
   readonly script: Script;
   readonly direction: TextDirection;
+  /** Whether the script has capitals. */
+  readonly hasCase: boolean;
   readonly rules: TypingRules;
 };

@@ -1,4 +1,5 @@
 import type { TypingRules } from './language';
+import { TELEX_RULES } from './telex-rules';
 
 export const WESTERN_DIGITS = '0123456789';
 
@@ -13,7 +14,7 @@ const DEFAULT_RULES: TypingRules = {
   abbreviations: ['etc'],
   elisions: [],
   finalForms: {},
-  toneMarks: '',
+  syllables: null,
 };
 
 const EURO = { currency: '€' };
@@ -83,7 +84,7 @@ const RULE_OVERRIDES: Readonly<Record<string, Partial<TypingRules>>> = {
   tr: { currency: '₺', abbreviations: splitList('vb vs dr örn') },
   uk: { currency: '₴', abbreviations: splitList('напр вул грн ін') },
   ur: { ...ARABIC_PUNCTUATION, period: '۔', digits: PERSIAN_DIGITS, currency: '₨' },
-  vi: { currency: '₫', toneMarks: '\u0300\u0301\u0303\u0309\u0323' },
+  vi: { currency: '₫', syllables: TELEX_RULES },
 };
 
 export function createTypingRules(languageCode: string): TypingRules {

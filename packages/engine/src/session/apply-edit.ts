@@ -1,4 +1,4 @@
-import { splitGraphemes } from '../text';
+import { getLastGrapheme, splitGraphemes } from '../text';
 import type { EditOperation, FieldText } from './host-port';
 
 function replaceBeforeCursor(field: FieldText, deletedLength: number, text: string): FieldText {
@@ -11,15 +11,27 @@ function isExpectationMet(field: FieldText, expectedText: string): boolean {
 }
 
 function applyPlatformBackspace(field: FieldText): FieldText {
-  const deletedText = field.selectedText ? '' : (splitGraphemes(field.textBefore).pop() ?? '');
+  const deletedText = field.selectedText ? '' : getLastGrapheme(field.textBefore);
   return replaceBeforeCursor(field, deletedText.length, '');
 }
 
-function moveCursor({ textBefore, selectedText, textAfter }: FieldText, offset: number): FieldText {
+function setCursor({ textBefore, selectedText, textAfter }: FieldText, offset: number): FieldText {
   const text = textBefore + selectedText + textAfter;
-  const distance = selectedText ? (offset > 0 ? selectedText.length : 0) : offset;
-  const cursorIndex = Math.max(0, textBefore.length + distance);
+  const cursorIndex = textBefore.length + offset;
   return { textBefore: text.slice(0, cursorIndex), selectedText: '', textAfter: text.slice(cursorIndex) };
+}
+
+function applyArrowKey(field: FieldText, isForward: boolean): FieldText {
+  if (field.selectedText) return setCursor(field, isForward ? field.selectedText.length : 0);
+  const [nextGrapheme = ''] = splitGraphemes(field.textAfter);
+  return setCursor(field, isForward ? nextGrapheme.length : -getLastGrapheme(field.textBefore).length);
+}
+
+function moveCursor(field: FieldText, offset: number, expectedText: string): FieldText {
+  if (expectedText === '') return applyArrowKey(field, offset > 0);
+  const isExpected =
+    offset > 0 ? field.textAfter.startsWith(expectedText) : field.textBefore.endsWith(expectedText);
+  return isExpected && field.selectedText === '' ? setCursor(field, offset) : field;
 }
 
 /** The reference semantics of an edit. The text mirror uses it, and every host behaves the same way. */
@@ -37,7 +49,7 @@ export function applyEdit(field: FieldText, edit: EditOperation): FieldText {
         ? replaceBeforeCursor(field, edit.expectedText.length, '')
         : applyPlatformBackspace(field);
     case 'moveCursor':
-      return moveCursor(field, edit.offset);
+      return moveCursor(field, edit.offset, edit.expectedText);
     case 'performAction':
       return field;
   }

@@ -60,8 +60,11 @@ export type EditOperation =
     }
   /** Deletes `expectedText`. If it is empty or the expectation fails, performs the platform's own backspace. */
   | { readonly type: 'delete'; readonly expectedText: string }
-  /** Moves by UTF-16 code units. With a selection, collapses it to the end that the sign of `offset` names. */
-  | { readonly type: 'moveCursor'; readonly offset: number }
+  /**
+   * Moves over `expectedText`, whose signed length in UTF-16 code units is `offset`, or stays if other text is
+   * there. If it is empty, acts as an arrow key: collapses the selection or moves by one character.
+   */
+  | { readonly type: 'moveCursor'; readonly offset: number; readonly expectedText: string }
   | { readonly type: 'performAction'; readonly action: Exclude<EnterAction, 'newline'> };
 
 /** The host drops an edit whose `sessionId` is not the focused field's. `editNumber` counts from 1 in each field. */

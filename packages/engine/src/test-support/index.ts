@@ -1,0 +1,1 @@
+export { FakeTextInputHost, type HostFaults } from './fake-text-input-host';
