@@ -48,12 +48,6 @@ export class NgramTable {
     return wordId < 0 ? NO_WORD_ID : wordId;
   }
 
-  /** The lowest id whose node is at least `node`. */
-  getFirstWordId(node: number): number {
-    const { ngramWordNodes } = this.sections;
-    return findLowerBound(ngramWordNodes, 0, ngramWordNodes.length, node);
-  }
-
   /** Returns the context's index, or `NO_CONTEXT`. */
   findContext(olderId: number, newerId: number): number {
     const { contextKeys } = this.sections;
@@ -72,10 +66,18 @@ export class NgramTable {
     return index < 0 ? Infinity : successorCosts[index] * COST_STEP;
   }
 
-  /** Adds the successors with ids in [firstId, endId) to `list` at their cost plus `baseCost`, the payload. */
-  collectSuccessors(context: number, firstId: number, endId: number, baseCost: number, list: BestList): void {
+  /** Adds the successors with nodes in [firstNode, endNode) to `list` at their cost plus `baseCost`, the payload. */
+  collectSuccessors(
+    context: number,
+    firstNode: number,
+    endNode: number,
+    baseCost: number,
+    list: BestList,
+  ): void {
     if (context === NO_CONTEXT) return;
     const { contextStarts, successorIds, successorCosts, blockCosts, ngramWordNodes } = this.sections;
+    const firstId = findLowerBound(ngramWordNodes, 0, ngramWordNodes.length, firstNode);
+    const endId = findLowerBound(ngramWordNodes, firstId, ngramWordNodes.length, endNode);
     let index = findLowerBound(successorIds, contextStarts[context], contextStarts[context + 1], firstId);
     const end = findLowerBound(successorIds, index, contextStarts[context + 1], endId);
     let storedLimit = Math.min(NO_COST, (list.costLimit - baseCost) / COST_STEP);

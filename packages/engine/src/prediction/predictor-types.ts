@@ -1,12 +1,5 @@
 import type { LetterGeometry, Point, SwipePoint } from '../geometry';
-
-/** The text before the word that is being typed or predicted. */
-export type WordContext = {
-  /** The preceding words of the same sentence as the field has them, oldest first. The last two are used. */
-  readonly previousWords: readonly string[];
-  /** Whether the sentence starts directly before `previousWords[0]`, or before this word if there is none. */
-  readonly startsSentence: boolean;
-};
+import type { WordContext } from '../model';
 
 export type TypedCharacter = {
   /** One code point, cased as in the field. */

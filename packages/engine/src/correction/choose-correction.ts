@@ -1,0 +1,80 @@
+import { isFirstWord, type ContextModel, type Lexicon, type LexiconEntry } from '../model';
+import { NO_NODE } from '../trie';
+import { getEditDistance } from './edit-distance';
+import { getReadingKey, type Reading } from './reading';
+import type { Casing } from './typed-casing';
+
+const MAX_EDIT_DISTANCE = 2;
+/** A correction needs at least twice the typed word's score. */
+const MIN_SCORE_ADVANTAGE = Math.log(2);
+/** A learned word is still a typo if its correction has been typed this many times as often. */
+const TYPO_COUNT_RATIO = 10;
+
+/** In nats: how much better than the typed word a correction must be. */
+export const KEEP = {
+  validWordMargin: 2.5,
+  /** The cost of a word that is not in the lexicon is this, plus its weighted spelling cost. */
+  unknownWordCost: 10,
+  spellingWeight: 0.55,
+  /** A capital that was typed on purpose suggests a name or an abbreviation. */
+  capitalMargin: 3,
+};
+
+export type TypedInput = { readonly text: string; readonly entry: LexiconEntry; readonly casing: Casing };
+
+/** Whether every part between apostrophes and hyphens is a word, as in "left-over". */
+function isCompound(lexicon: Lexicon, key: string): boolean {
+  const parts = key.split(/[^\p{L}\p{M}]/u);
+  return parts.length > 1 && parts.every((part) => lexicon.isValid(lexicon.getEntry(part)));
+}
+
+function isProtected(lexicon: Lexicon, { text, entry, casing }: TypedInput): boolean {
+  return (
+    entry.learnedWord?.isAccepted === true ||
+    casing === 'mixed' ||
+    lexicon.isOffensive(entry) ||
+    /\p{N}/u.test(text) ||
+    lexicon.isSecondaryWord(text) ||
+    (entry.node === NO_NODE && isCompound(lexicon, entry.key))
+  );
+}
+
+function isFrequentTypo({ node, learnedWord }: LexiconEntry, { entries }: Reading): boolean {
+  const correctionCount = entries.length === 1 ? (entries[0].learnedWord?.count ?? 0) : 0;
+  return node === NO_NODE && correctionCount >= TYPO_COUNT_RATIO * (learnedWord?.count ?? 0);
+}
+
+/** The cost that a reading must undercut to replace the typed word. */
+function getCostLimit(model: ContextModel, { entry, casing }: TypedInput, reading: Reading): number {
+  const { lexicon } = model;
+  const hasDeliberateCapital =
+    casing === 'upper' || (casing === 'capitalized' && !isFirstWord(model.context));
+  const capitalMargin = hasDeliberateCapital ? KEEP.capitalMargin : 0;
+  const unknownCost = KEEP.unknownWordCost + KEEP.spellingWeight * lexicon.pack.getSpellingCost(entry.key);
+  if (!lexicon.isValid(entry) || isFrequentTypo(entry, reading)) return unknownCost - capitalMargin;
+
+  const typedCost = model.getCost(entry);
+  if (reading.languageCost > typedCost - MIN_SCORE_ADVANTAGE) return -Infinity;
+  return Math.min(unknownCost, typedCost - KEEP.validWordMargin) - capitalMargin;
+}
+
+/**
+ * Decides on auto-correction.
+ * @param readings complete words in ascending order of cost
+ */
+export function chooseCorrection(
+  model: ContextModel,
+  typed: TypedInput,
+  readings: readonly Reading[],
+): Reading | null {
+  const { lexicon } = model;
+  // An offensive word is not a target, but as the best reading it prevents a correction to the next best.
+  const reading = readings.find(
+    (candidate) =>
+      getReadingKey(candidate) !== typed.entry.key &&
+      (candidate.isCorrectionTarget || lexicon.isOffensive(candidate.entries[0])),
+  );
+  if (!reading?.isCorrectionTarget || reading.cost >= getCostLimit(model, typed, reading)) return null;
+  if (isProtected(lexicon, typed)) return null;
+  return getEditDistance(typed.entry.key, getReadingKey(reading)) <= MAX_EDIT_DISTANCE ? reading : null;
+}

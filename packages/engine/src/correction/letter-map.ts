@@ -1,0 +1,66 @@
+import type { LetterGeometry, LetterKey, Point } from '../geometry';
+import type { SpellingRules } from '../pack';
+
+export type LetterInfo = {
+  readonly letter: string;
+  /** Equal for letters that differ only by an accent or that the language lists as equivalent. */
+  readonly baseLetter: string;
+  /** The key that gives the letter or its base letter. Undefined for letters that the layout lacks. */
+  readonly key: LetterKey | undefined;
+  /** The centre of `key`, in key widths and key heights. */
+  readonly position: Point | undefined;
+  /** Whether a plain tap on `key` gives this letter. */
+  readonly hasOwnKey: boolean;
+  readonly isVowel: boolean;
+  /** Whether people omit it on purpose, like an apostrophe. */
+  readonly isOptional: boolean;
+};
+
+/** Relates the letters of a language to the keys of a layout. */
+export class LetterMap {
+  private readonly infoByLetter = new Map<string, LetterInfo>();
+
+  constructor(
+    readonly geometry: LetterGeometry,
+    readonly spelling: SpellingRules,
+  ) {}
+
+  /** Converts a point of the geometry to key widths and key heights. */
+  toKeyUnits({ x, y }: Point): Point {
+    return { x: x / this.geometry.keyWidth, y: y / this.geometry.keyHeight };
+  }
+
+  /** @param letter one lower-case letter */
+  getInfo(letter: string): LetterInfo {
+    const info = this.infoByLetter.get(letter) ?? this.createInfo(letter);
+    this.infoByLetter.set(letter, info);
+    return info;
+  }
+
+  private getBaseLetter(letter: string): string {
+    const unaccentedLetter = letter.normalize('NFD').charAt(0);
+    const group = this.spelling.letterEquivalences.find(
+      (letters) => letters.includes(letter) || letters.includes(unaccentedLetter),
+    );
+    return group ? group.normalize('NFD').charAt(0) : unaccentedLetter;
+  }
+
+  private createInfo(letter: string): LetterInfo {
+    const { keys } = this.geometry;
+    const { vowels, optionalCharacters } = this.spelling;
+    const baseLetter = this.getBaseLetter(letter);
+    const key =
+      keys.find((candidate) => candidate.letter === letter) ??
+      keys.find((candidate) => candidate.alternates.includes(letter)) ??
+      keys.find((candidate) => this.getBaseLetter(candidate.letter) === baseLetter);
+    return {
+      letter,
+      baseLetter,
+      key,
+      position: key && this.toKeyUnits(key),
+      hasOwnKey: key?.letter === letter,
+      isVowel: vowels.includes(letter) || vowels.includes(baseLetter),
+      isOptional: optionalCharacters.includes(letter),
+    };
+  }
+}

@@ -1,0 +1,37 @@
+import type { Lexicon, LexiconEntry } from '../model';
+import { WORD_FLAGS } from '../pack';
+import { capitalize, toLowerCase, toUpperCase } from '../text';
+import { NO_NODE } from '../trie';
+
+/** `mixed` has a capital after the first letter, as in "macOS". A single capital is `capitalized`. */
+export type Casing = 'lower' | 'capitalized' | 'upper' | 'mixed';
+
+export function getCasing(text: string, language: string): Casing {
+  const lowerCaseText = toLowerCase(text, language);
+  if (text === lowerCaseText) return 'lower';
+  if (text.slice(1) === lowerCaseText.slice(1)) return 'capitalized';
+  return text === toUpperCase(text, language) ? 'upper' : 'mixed';
+}
+
+/** Gives a word in its mid-sentence casing the capitals that were typed. "iPhone" keeps its own. */
+export function applyCasing(text: string, casing: Casing, language: string): string {
+  if (casing === 'lower') return text;
+  if (casing === 'upper') return toUpperCase(text, language);
+  const [firstWord] = text.split(' ');
+  return getCasing(firstWord, language) === 'lower' ? capitalize(text, language) : text;
+}
+
+/** The typed word with the capitals that it needs: "i" gives "I", while "may", "May" and "MAY" all stay. */
+export function repairCasing(
+  lexicon: Lexicon,
+  entry: LexiconEntry,
+  typedText: string,
+  casing: Casing,
+): string {
+  const isProtected =
+    entry.learnedWord?.isAccepted || lexicon.isOffensive(entry) || lexicon.isSecondaryWord(typedText);
+  if (entry.node === NO_NODE || isProtected || casing === 'upper' || casing === 'mixed') return typedText;
+  if (lexicon.pack.hasFlag(entry.node, WORD_FLAGS.lowerCaseVariant)) return typedText;
+  const text = applyCasing(lexicon.getText(entry), casing, lexicon.pack.language);
+  return text === typedText.replace(/’/g, "'") ? typedText : text;
+}

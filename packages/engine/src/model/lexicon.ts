@@ -1,0 +1,76 @@
+import { toWordKey, WORD_FLAGS, type LanguagePack } from '../pack';
+import { findWordNode, getNodeKey, NO_NODE } from '../trie';
+import type { LearnedVocabulary, LearnedWord } from '../vocabulary';
+
+/** A word that no pack lists is offered from its second use: one use may be an accident. */
+const MIN_SUGGESTION_COUNT = 2;
+/** From this many uses, a word that no pack lists counts as correctly spelled. */
+const MIN_VALID_COUNT = 3;
+
+/** What the pack and the learned vocabulary know about one lower-case spelling. */
+export type LexiconEntry = {
+  readonly key: string;
+  /** The word's node in the pack's trie, or `NO_NODE`. */
+  readonly node: number;
+  readonly learnedWord: LearnedWord | undefined;
+};
+
+/** The words of the current language, and the rules for which of them are offered or corrected to. */
+export class Lexicon {
+  constructor(
+    readonly pack: LanguagePack,
+    readonly vocabulary: LearnedVocabulary,
+    private readonly secondaryPacks: readonly LanguagePack[] = [],
+  ) {}
+
+  toKey(text: string): string {
+    return toWordKey(text, this.pack.language);
+  }
+
+  getEntry(key: string): LexiconEntry {
+    return { key, node: findWordNode(this.pack.trie, key), learnedWord: this.vocabulary.getWord(key) };
+  }
+
+  getPackEntry(node: number): LexiconEntry {
+    const key = getNodeKey(this.pack.trie, node);
+    return { key, node, learnedWord: this.vocabulary.getWord(key) };
+  }
+
+  /** @param learnedNode a word's node in the learned vocabulary's trie */
+  getLearnedEntry(learnedNode: number): LexiconEntry {
+    return this.getEntry(getNodeKey(this.vocabulary.trie, learnedNode));
+  }
+
+  /** The word in its mid-sentence casing. */
+  getText({ key, node, learnedWord }: LexiconEntry): string {
+    return node === NO_NODE ? (learnedWord?.text ?? key) : this.pack.getWordText(node, key);
+  }
+
+  isOffensive({ node }: LexiconEntry): boolean {
+    return this.pack.hasFlag(node, WORD_FLAGS.offensive);
+  }
+
+  isValid({ node, learnedWord }: LexiconEntry): boolean {
+    return node !== NO_NODE || hasUses(learnedWord, MIN_VALID_COUNT);
+  }
+
+  isSuggestible(entry: LexiconEntry): boolean {
+    if (this.isOffensive(entry)) return entry.learnedWord?.isAccepted === true;
+    return entry.node !== NO_NODE || hasUses(entry.learnedWord, MIN_SUGGESTION_COUNT);
+  }
+
+  isCorrectionTarget(entry: LexiconEntry): boolean {
+    if (this.isOffensive(entry)) return false;
+    if (hasUses(entry.learnedWord, MIN_VALID_COUNT)) return true;
+    return entry.node !== NO_NODE && !this.pack.hasFlag(entry.node, WORD_FLAGS.completionOnly);
+  }
+
+  /** Whether the word is a word of another enabled language. */
+  isSecondaryWord(text: string): boolean {
+    return this.secondaryPacks.some((pack) => pack.hasWord(text));
+  }
+}
+
+function hasUses(learnedWord: LearnedWord | undefined, minCount: number): boolean {
+  return learnedWord !== undefined && (learnedWord.isAccepted || learnedWord.count >= minCount);
+}

@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { getEditDistance } from '../correction/edit-distance';
+import { LearnedVocabulary } from '../vocabulary';
+import { createPredictor } from '.';
+import { ENGLISH_PACK, GERMAN_PACK, PASHTO_PACK, TURKISH_PACK } from './test-support/small-packs';
+import { TestTypist } from './test-support/test-typist';
+
+const typist = new TestTypist(ENGLISH_PACK);
+
+describe('auto-correction', () => {
+  test.each([
+    ['a neighbouring key', 'witj', 'with'],
+    ['a transposition', 'teh', 'the'],
+    ['an omitted letter', 'mornng', 'morning'],
+    ['an extra letter', 'morninbg', 'morning'],
+    ['a doubled and an undoubled letter', 'tommorow', 'tomorrow'],
+    ['a wrong vowel', 'seperate', 'separate'],
+    ["one of the pack's confusion rules", 'fone', 'phone'],
+    ['a missing apostrophe', 'im', "I'm"],
+    ['a missing accent', 'cafe', 'café'],
+    ['a missing capital', 'london', 'London'],
+    ['a missed space', 'thankyou', 'thank you'],
+    ['a letter instead of the space bar', 'seebyou', 'see you'],
+  ])('repairs %s', (_error, typed, expected) => {
+    expect(typist.predictWord(typed).correction).toBe(expected);
+  });
+
+  test.each([
+    ['a rare word near a frequent one', 'stew'],
+    ['an unknown word with no near word', 'zorblax'],
+    ['a word that a contraction also matches', 'were'],
+    ['a compound of words', 'left-over'],
+    ['a word with digits', 'w8ll'],
+    ['a word with inner capitals', 'teH'],
+    ['a valid lower-case variant', 'may'],
+    ['an offensive word', 'fuck'],
+    ['a near miss of an offensive word', 'fuxk'],
+    ['a near miss of a completion-only word', 'quokks'],
+    ['two words that are not an attested pair', 'houseboat'],
+    ['a word at edit distance 3', 'onfotmatiom'],
+  ])('leaves %s', (_kind, typed) => {
+    expect(typist.predictWord(typed).correction).toBeNull();
+  });
+
+  test('follows the side of the key that was touched', () => {
+    const corrections = [-0.45, 0.45].map((x) => typist.predictWord('cqt', { 2: { x, y: 0 } }).correction);
+
+    expect(corrections).toEqual(['car', 'cat']);
+  });
+
+  test('leaves a word of a secondary pack', () => {
+    const bilingualTypist = new TestTypist(ENGLISH_PACK, { secondaryPacks: [GERMAN_PACK] });
+
+    expect([typist, bilingualTypist].map((each) => each.predictWord('tee').correction)).toEqual([
+      'the',
+      null,
+    ]);
+  });
+
+  test('never exceeds edit distance 2, and is always the first candidate', () => {
+    const typedText = fc.string({ unit: fc.constantFrom(...'etaoinshrwm'), minLength: 1, maxLength: 9 });
+
+    fc.assert(
+      fc.property(typedText, (typed) => {
+        const { correction, candidates } = typist.predictWord(typed);
+        fc.pre(correction !== null);
+
+        expect(getEditDistance(typed, correction.toLowerCase())).toBeLessThanOrEqual(2);
+        expect(candidates[0]).toBe(correction);
+      }),
+      { seed: 11, numRuns: 200 },
+    );
+  });
+});
+
+describe('casing', () => {
+  test.each([
+    ['Theyre', "They're"],
+    ['TEH', 'THE'],
+    ['Iphone', 'iPhone'],
+    ['i', 'I'],
+  ])('%s becomes %s', (typed, expected) => {
+    expect(typist.predictWord(typed).correction).toBe(expected);
+  });
+
+  test("follows the pack's language", () => {
+    expect(new TestTypist(TURKISH_PACK).predictWord('İç').candidates[0]).toBe('İçin');
+  });
+});
+
+describe('candidates', () => {
+  test.each([
+    ['a completion', 'tomo', 'tomorrow'],
+    ['a completion after a touch error', 'tpmo', 'tomorrow'],
+    ['a completion-only word', 'quo', 'quokka'],
+    ['the contraction of a valid word', 'were', "we're"],
+    ['the letter under a digit', 'w8ll', 'will'],
+    ['two words that are not an attested pair', 'houseboat', 'house boat'],
+  ])('include %s', (_kind, typed, expected) => {
+    expect(typist.predictWord(typed).candidates.slice(0, 3)).toContain(expected);
+  });
+
+  test('follow the previous word', () => {
+    expect(['m', 'good m'].map((text) => typist.predictWord(text).candidates[0])).toEqual([
+      'more',
+      'morning',
+    ]);
+  });
+
+  test('exclude offensive words', () => {
+    expect(typist.predictWord('fuc').candidates).not.toContain('fuck');
+  });
+
+  test('match equivalent letters', () => {
+    expect(new TestTypist(PASHTO_PACK).predictWord('كوی').candidates[0]).toBe('کوي');
+  });
+
+  test('do not depend on what was typed and deleted before', () => {
+    const typedText = fc.string({ unit: fc.constantFrom(..."tehmor'É1"), minLength: 1, maxLength: 6 });
+
+    fc.assert(
+      fc.property(typedText, (typed) => {
+        expect(typist.predictWord(typed)).toEqual(new TestTypist(ENGLISH_PACK).predictWord(typed));
+      }),
+      { seed: 3, numRuns: 100 },
+    );
+  });
+
+  test('are empty for input that is too long to be a word', () => {
+    expect(typist.predictWord('a'.repeat(5000))).toEqual({ candidates: [], correction: null });
+  });
+
+  test('are empty without a pack', () => {
+    const predictor = createPredictor({ pack: null, vocabulary: new LearnedVocabulary('en') });
+
+    expect(predictor.predictWord(typist.createTypedWord('teh'))).toEqual({
+      candidates: [],
+      correction: null,
+    });
+  });
+});
+
+describe('next words', () => {
+  test('follow the bigrams', () => {
+    expect(typist.predictNextWords('Good').slice(0, 2)).toEqual(['morning', 'night']);
+  });
+
+  test('prefer a trigram', () => {
+    expect(typist.predictNextWords('a good')[0]).toBe('night');
+  });
+
+  test('follow the start of a sentence', () => {
+    expect(typist.predictor.predictNextWords({ previousWords: [], startsSentence: true })[0]).toBe('I');
+  });
+
+  test('are the most frequent words after an unknown word', () => {
+    expect(typist.predictNextWords('zorblax').slice(0, 2)).toEqual(['the', 'to']);
+  });
+});

@@ -1,0 +1,118 @@
+import {
+  applyCasing,
+  compareReadings,
+  getCasing,
+  getReadingKey,
+  ReadingFinder,
+  repairCasing,
+  TapDecoder,
+  type Reading,
+  type TypedInput,
+} from '../correction';
+import type { LetterGeometry } from '../geometry';
+import { ContextModel, type Lexicon, type WordContext } from '../model';
+import { countTouches, countWords, getStoredText, isLearnable, MAX_WORD_LENGTH } from './learning';
+import type { CommittedWord, Predictor, SwipedWord, TypedWord, WordPrediction } from './predictor-types';
+
+const MAX_CANDIDATE_COUNT = 5;
+
+export const NO_PREDICTION: WordPrediction = { candidates: [], correction: null };
+
+export class PackPredictor implements Predictor {
+  private readonly nextWordFinder = new ReadingFinder();
+  private tapDecoder: TapDecoder | undefined;
+
+  constructor(private readonly lexicon: Lexicon) {}
+
+  predictWord({ context, characters, geometry }: TypedWord): WordPrediction {
+    if (characters.length === 0 || characters.length > MAX_WORD_LENGTH) return NO_PREDICTION;
+    const { lexicon } = this;
+    const text = characters.map(({ character }) => character).join('');
+    const entry = lexicon.getEntry(lexicon.toKey(text));
+    const typed = { text, entry, casing: getCasing(text, lexicon.pack.language) };
+    // Normalization can merge characters, after which the touches no longer line up with the letters.
+    const points = entry.key.length === characters.length ? characters.map(({ point }) => point) : [];
+    const decoding = this.getTapDecoder(geometry).decode(new ContextModel(lexicon, context), typed, points);
+
+    const correctedText = decoding.correction
+      ? this.formatCandidate(decoding.correction, typed)
+      : repairCasing(lexicon, entry, text, typed.casing);
+    const candidates = this.selectReadings(decoding.readings).map((reading) =>
+      this.formatCandidate(reading, typed),
+    );
+    if (correctedText === text) return { candidates, correction: null };
+    const otherCandidates = candidates.filter((candidate) => candidate !== correctedText);
+    return {
+      candidates: [correctedText, ...otherCandidates].slice(0, MAX_CANDIDATE_COUNT),
+      correction: correctedText,
+    };
+  }
+
+  predictNextWords(context: WordContext): readonly string[] {
+    const readings = this.nextWordFinder.findCompletions(new ContextModel(this.lexicon, context), '');
+    return this.selectReadings(readings.sort(compareReadings)).map((reading) => this.getReadingText(reading));
+  }
+
+  decodeSwipe(_swipedWord: SwipedWord): readonly string[] {
+    return [];
+  }
+
+  getEmoji(word: string): readonly string[] {
+    return this.lexicon.pack.getEmoji(word);
+  }
+
+  learnWord(committedWord: CommittedWord): void {
+    this.countUse(committedWord, 1);
+  }
+
+  unlearnWord(committedWord: CommittedWord): void {
+    this.countUse(committedWord, -1);
+  }
+
+  acceptWord(word: string, timeMs: number): void {
+    if (isLearnable(word))
+      this.lexicon.vocabulary.acceptWord(getStoredText(this.lexicon, word, false), timeMs);
+  }
+
+  forgetWord(word: string): void {
+    this.lexicon.vocabulary.forgetWord(this.lexicon.toKey(word));
+  }
+
+  private countUse(committedWord: CommittedWord, increment: 1 | -1): void {
+    countWords(this.lexicon, committedWord, increment);
+    const { word, taps } = committedWord;
+    if (taps)
+      countTouches(
+        this.lexicon,
+        this.getTapDecoder(taps.geometry).letterMap,
+        word,
+        taps.characters,
+        increment,
+      );
+  }
+
+  private getTapDecoder(geometry: LetterGeometry): TapDecoder {
+    if (this.tapDecoder?.letterMap.geometry !== geometry)
+      this.tapDecoder = new TapDecoder(this.lexicon, geometry);
+    return this.tapDecoder;
+  }
+
+  /** The first distinct readings that may be offered. */
+  private selectReadings(rankedReadings: readonly Reading[]): Reading[] {
+    const selected = new Map<string, Reading>();
+    for (const reading of rankedReadings) {
+      if (selected.size === MAX_CANDIDATE_COUNT) break;
+      if (this.lexicon.isSuggestible(reading.entries[0])) selected.set(getReadingKey(reading), reading);
+    }
+    return [...selected.values()];
+  }
+
+  private getReadingText({ entries }: Reading): string {
+    return entries.map((entry) => this.lexicon.getText(entry)).join(' ');
+  }
+
+  private formatCandidate(reading: Reading, { text, entry, casing }: TypedInput): string {
+    if (getReadingKey(reading) === entry.key) return repairCasing(this.lexicon, entry, text, casing);
+    return applyCasing(this.getReadingText(reading), casing, this.lexicon.pack.language);
+  }
+}
