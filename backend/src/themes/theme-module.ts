@@ -1,15 +1,53 @@
 import type { Database } from '../database/database';
 import type { AppDependencies } from '../dependencies';
 import type { App, RouteContext } from '../http/route-context';
+import { generateLaunchCollection } from './collection/launch-collection';
+import { PostgresThemeFeedbackRepository } from './postgres-theme-feedback-repository';
+import { PostgresThemeRepository } from './postgres-theme-repository';
+import { registerImageRoutes } from './routes/image-routes';
+import { registerMarketRoutes } from './routes/market-routes';
+import { registerModerationRoutes } from './routes/moderation-routes';
+import { registerPublishingRoutes } from './routes/publishing-routes';
+import { registerShareRoutes } from './routes/share-routes';
+import { createSearchText } from './search-terms';
+import type { ThemeFeedbackRepository, ThemeRepository } from './theme-repository';
 
-export type ThemeTables = Record<never, never>;
+export type { ThemeTables } from './theme-tables';
 
-export type ThemeRepositories = Record<never, never>;
-
-export function createPostgresThemeRepositories(_database: Database): ThemeRepositories {
-  return {};
+export interface ThemeRepositories {
+  themes: ThemeRepository;
+  themeFeedback: ThemeFeedbackRepository;
 }
 
-export async function registerThemeRoutes(_app: App, _context: RouteContext): Promise<void> {}
+export function createPostgresThemeRepositories(database: Database): ThemeRepositories {
+  return {
+    themes: new PostgresThemeRepository(database),
+    themeFeedback: new PostgresThemeFeedbackRepository(database),
+  };
+}
 
-export async function seedThemes(_dependencies: AppDependencies): Promise<void> {}
+export function registerThemeRoutes(app: App, context: RouteContext): void {
+  registerMarketRoutes(app, context);
+  registerPublishingRoutes(app, context);
+  registerShareRoutes(app, context);
+  registerImageRoutes(app, context);
+  registerModerationRoutes(app, context);
+}
+
+/** Fills an empty market with the launch collection. Its ids are fixed, so instances may seed together. */
+export async function seedThemes({ repositories, getCurrentTime }: AppDependencies): Promise<void> {
+  if (await repositories.themes.hasThemes()) return;
+  await repositories.themes.createThemes(
+    generateLaunchCollection().map(({ name, appearance }) => ({
+      id: name.toLowerCase().replace(' ', '-'),
+      name,
+      appearance,
+      searchText: createSearchText(name, appearance),
+      status: 'published',
+      creatorId: null,
+      submissionKey: null,
+      revokeTokenHash: null,
+      createdAt: getCurrentTime(),
+    })),
+  );
+}

@@ -81,7 +81,10 @@ function getFunctionKeyColor(theme: ThemeAppearance, backgroundColor: string): s
     if (isDarkBackground) return blendColors(theme.keyColor, backgroundColor, 0.2);
     // The mean of a multicoloured design is greyish, so the base colour gives the hue.
     const baseColor = theme.background.type === 'color' ? theme.background.value : backgroundColor;
-    return deepenColor(isDarkColor(baseColor) ? backgroundColor : baseColor, 7);
+    return deepenColor(
+      colord({ ...colord(baseColor).toHsl(), l: colord(backgroundColor).toHsl().l }).toHex(),
+      7,
+    );
   }
   if (!isDarkColor(theme.keyColor)) return BLACK;
   return blendColors(

@@ -5,6 +5,8 @@ export const THEME_NAME_MAX_LENGTH = 30;
 export const THEME_IMAGE_MAX_BYTES = 2_000_000;
 /** Width over height of a portrait phone keyboard with its suggestion strip. */
 export const THEME_IMAGE_ASPECT_RATIO = 3 / 2;
+/** In pixels: the width of the widest phone screens. */
+export const THEME_IMAGE_WIDTH = 1440;
 export const MAX_IMAGE_DIMMING = 80;
 export const MAX_BORDER_WIDTH = 3;
 

@@ -1,0 +1,88 @@
+import { describe, expect, test } from 'vitest';
+
+import { setUpTestBackend, STORAGE_KINDS } from '../../test-support/test-backend';
+import {
+  createUpload,
+  listThemeNames,
+  sendRequest,
+  shareTheme,
+  submitTheme,
+} from '../test-support/theme-requests';
+import { SHARE_LIMIT } from './share-routes';
+
+describe.each(STORAGE_KINDS)('share routes on %s', (storageKind) => {
+  const getBackend = setUpTestBackend(storageKind);
+
+  function revokeLink(remoteId: string, token: string) {
+    const headers = { authorization: `Bearer ${token}` };
+    return getBackend().app.inject({ method: 'DELETE', url: `/shares/${remoteId}`, headers });
+  }
+
+  test('a link holds 128 random bits', async () => {
+    const { url } = await shareTheme(getBackend());
+
+    expect(url).toMatch(/^https:\/\/api\.example\.com\/s\/[0-9a-f]{32}$/);
+  });
+
+  test('a shared theme can be downloaded without a session', async () => {
+    const { remoteId } = await shareTheme(getBackend());
+
+    expect((await getBackend().app.inject(`/themes/${remoteId}/download`)).json()).toMatchObject(
+      createUpload(),
+    );
+  });
+
+  test.each([{}, { q: 'dusk' }])('a shared theme is not listed for query %o', async (query) => {
+    await shareTheme(getBackend());
+
+    expect(await listThemeNames(getBackend(), query)).toEqual([]);
+  });
+
+  test('the page links to the app', async () => {
+    const { remoteId } = await shareTheme(getBackend());
+
+    expect((await getBackend().app.inject(`/s/${remoteId}`)).body).toContain(
+      `href="keyloom://s/${remoteId}"`,
+    );
+  });
+
+  test('markup in a name stays text on the page', async () => {
+    const { remoteId } = await shareTheme(getBackend(), createUpload({ name: '"><b>Bold</b> & co' }));
+
+    const { body } = await getBackend().app.inject(`/s/${remoteId}`);
+
+    expect(body).toContain('&#34;&#62;&#60;b&#62;Bold&#60;/b&#62; &#38; co');
+    expect(body).not.toContain('<b>');
+  });
+
+  test('a pending theme has no page', async () => {
+    const id = await submitTheme(getBackend());
+
+    expect((await getBackend().app.inject(`/s/${id}`)).statusCode).toBe(404);
+  });
+
+  test('revoking a link removes its page, its download and its cached preview', async () => {
+    const { remoteId, revokeToken } = await shareTheme(getBackend());
+    await getBackend().app.inject(`/p/${remoteId}.png`);
+
+    await revokeLink(remoteId, revokeToken);
+
+    for (const url of [`/s/${remoteId}`, `/themes/${remoteId}/download`, `/p/${remoteId}.png`]) {
+      expect((await getBackend().app.inject(url)).statusCode, url).toBe(404);
+    }
+  });
+
+  test("another link's token does not revoke a link", async () => {
+    const [link, otherLink] = [await shareTheme(getBackend()), await shareTheme(getBackend())];
+
+    await revokeLink(link.remoteId, otherLink.revokeToken);
+
+    expect((await getBackend().app.inject(`/s/${link.remoteId}`)).statusCode).toBe(200);
+  });
+
+  test('sharing is rate-limited', async () => {
+    for (let index = 0; index < SHARE_LIMIT.maxRequests; index++) await shareTheme(getBackend());
+
+    expect((await sendRequest(getBackend(), null, 'POST', '/shares', createUpload())).statusCode).toBe(429);
+  });
+});

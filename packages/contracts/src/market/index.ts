@@ -1,0 +1,3 @@
+export * from './market-schemas';
+export * from './theme-facets';
+export * from './theme-links';
