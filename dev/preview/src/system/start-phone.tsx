@@ -1,0 +1,50 @@
+import { createAppServices } from '@keyloom/stand-ins/app-services';
+import { createCommonServices } from '@keyloom/stand-ins/common-services';
+import type { SimulatedDevice } from '@keyloom/stand-ins/simulated-device';
+import type { SimulatedTextInputHost } from '@keyloom/stand-ins/simulated-text-input-host';
+
+import { APP_RESOURCES } from '@/i18n/app-resources';
+import { createI18n } from '@/i18n/create-i18n';
+import { KeyboardRoot } from '@/keyboard/keyboard-root';
+
+import { createBrowserDevice, type PhoneSetup } from '../services/browser-device';
+import { BROWSER_MEDIA_SERVICES } from '../services/browser-media';
+import { createBrowserInputHost } from './browser-input-host';
+import { ForegroundApp } from './foreground-app';
+import { mountRoot } from './mount-root';
+
+declare global {
+  interface Window {
+    /** The simulated phone, for the studio's side panel and for end-to-end tests. */
+    phone?: { device: SimulatedDevice; host: SimulatedTextInputHost };
+    /** Set by end-to-end tests, which run one build against their own server. */
+    phoneSetup?: PhoneSetup;
+  }
+}
+
+function followAppLinks(device: SimulatedDevice): void {
+  device.calls.subscribe((calls) => {
+    const { name, value = '' } = calls[calls.length - 1];
+    if (name !== 'openApp') return;
+    device.state.setState({ foregroundApp: 'keyloom' });
+    history.pushState(null, '', value.replace('keyloom://', '/'));
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+}
+
+/** Mounts the app and the keyboard as two React roots, each with its own services. */
+export async function startPhone(): Promise<void> {
+  const device = await createBrowserDevice(
+    window.phoneSetup ?? { apiBaseUrl: process.env.EXPO_PUBLIC_API_URL ?? '', initialFiles: {} },
+  );
+  const host = createBrowserInputHost(device, document.querySelector('#keyboard') as HTMLElement);
+  const appServices = createAppServices(device, BROWSER_MEDIA_SERVICES);
+  const keyboardServices = { ...createCommonServices(device, 'keyboard'), textInputHost: host };
+  const direction = createI18n(APP_RESOURCES, appServices.device.locales).dir();
+  document.body.dir = direction;
+  followAppLinks(device);
+
+  mountRoot('root', () => <ForegroundApp device={device} services={appServices} direction={direction} />);
+  mountRoot('keyboard', () => <KeyboardRoot services={keyboardServices} />);
+  window.phone = { device, host };
+}

@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { Phone } from './phone';
+
+export { expect };
+
+export const test = baseTest.extend<{ phone: Phone }>({
+  // The API's fault switch selects clients by user agent, so each test has its own.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
+  userAgent: ({}, provide) => provide(`Mozilla/5.0 (Linux; Android 15) Chrome Mobile test-${randomUUID()}`),
+
+  phone: async ({ page, locale }, provide, testInfo) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(new Phone(page, locale ?? 'en-US', testInfo.project.name));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});

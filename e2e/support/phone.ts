@@ -1,0 +1,94 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { SystemCall, SystemState } from '@keyloom/stand-ins/system-state';
+import { expect, type Page } from '@playwright/test';
+
+import { APP_RESOURCES } from '@/i18n/app-resources';
+import { createI18n } from '@/i18n/create-i18n';
+
+import { API_URL } from './addresses';
+
+type LaunchOptions = {
+  /** A link path such as `/help`. */
+  path?: string;
+  system?: Partial<SystemState>;
+  /** Initial state by store name, at version 1. Onboarding is complete unless it is given here. */
+  stores?: Record<string, unknown>;
+};
+
+type ChatFieldName = 'Message' | 'Note' | 'Password' | 'URL' | 'Email' | 'Number' | 'Phone' | 'Incognito';
+
+// These rules describe web pages rather than phone screens.
+const WEB_PAGE_RULES = ['region', 'page-has-heading-one', 'landmark-one-main', 'scrollable-region-focusable'];
+
+/** Drives the simulated phone of the browser preview. */
+export class Phone {
+  /** Translates in the phone's language, so that one scenario serves every locale. */
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    private readonly locale: string,
+    private readonly variantName: string,
+  ) {
+    this.t = createI18n(APP_RESOURCES, [locale]).t;
+  }
+
+  async launch({ path = '/', system = {}, stores = {} }: LaunchOptions = {}) {
+    const states = Object.entries({ onboarding: { isComplete: true, stepIndex: 0 }, ...stores });
+    const initialFiles = Object.fromEntries(
+      states.map(([name, state]) => [`key-value/${name}`, JSON.stringify({ version: 1, state })]),
+    );
+    await this.page.addInitScript(
+      ({ setup, systemState }) => {
+        window.phoneSetup = setup;
+        localStorage['system-state'] ??= JSON.stringify(systemState);
+      },
+      { setup: { apiBaseUrl: API_URL, initialFiles }, systemState: { locales: [this.locale], ...system } },
+    );
+    await this.restart(path);
+  }
+
+  /** Ends both processes and starts them again on the same storage. */
+  async restart(path = '/') {
+    await this.page.goto(path);
+    await this.page.waitForFunction(() => window.phone !== undefined);
+  }
+
+  setSystem(changes: Partial<SystemState>) {
+    return this.page.evaluate((state) => window.phone.device.state.setState(state), changes);
+  }
+
+  getCalls(name: SystemCall['name']): Promise<SystemCall[]> {
+    return this.page.evaluate((callName) => window.phone.device.getCalls(callName), name);
+  }
+
+  /** Brings the demo chat to the front, focuses one of its fields and returns it. */
+  async openChat(fieldName: ChatFieldName = 'Message') {
+    await this.setSystem({ foregroundApp: 'chat' });
+    await this.page.getByLabel('Field type').selectOption(fieldName);
+    const field = this.page.getByTestId('chat-field');
+    await field.tap();
+    return field;
+  }
+
+  async hideKeyboard() {
+    await this.page.evaluate(() => window.phone.host.hideKeyboard());
+    await expect(this.page.locator('#keyboard')).toBeHidden();
+  }
+
+  /** Saves a screenshot and checks the screen's accessibility. */
+  async capture(name: string) {
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.page.screenshot({ path: `.output/screenshots/${this.variantName}/${name}.png` });
+    if (!['screens', 'dark'].includes(this.variantName)) return;
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .disableRules(WEB_PAGE_RULES)
+      .analyze();
+    const problems = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
+    );
+    expect.soft(problems, `Accessibility of ${name}`).toEqual([]);
+  }
+}

@@ -1,0 +1,3 @@
+import { appNamespaces as en } from './locales/en/app-namespaces';
+
+export const APP_RESOURCES = { en };

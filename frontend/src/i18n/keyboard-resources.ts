@@ -1,0 +1,4 @@
+import { keyboardNamespaces as en } from './locales/en/keyboard-namespaces';
+
+/** Only the namespaces that the keyboard shows, which keeps its bundle small. */
+export const KEYBOARD_RESOURCES = { en };

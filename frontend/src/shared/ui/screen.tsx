@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_MAX_WIDTHS, SPACING } from './tokens';
+import { useColors } from './use-colors';
+
+type ScreenProps = {
+  /** Stays in view above the content. */
+  header?: ReactNode;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** `wide` is for grids and two panes on a tablet. */
+  width?: keyof typeof CONTENT_MAX_WIDTHS;
+  children: ReactNode;
+  testID?: string;
+};
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  width = 'reading',
+  children,
+  testID,
+}: ScreenProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const column = [styles.column, { maxWidth: CONTENT_MAX_WIDTHS[width] }];
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]} testID={testID}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header ? <View style={[column, styles.bar]}>{header}</View> : null}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.scrollContent]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[column, styles.bar]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { alignSelf: 'center', gap: SPACING.md, paddingHorizontal: SPACING.md, width: '100%' },
+  bar: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl, paddingTop: SPACING.xxs },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
+import { useReducedMotion } from '@/shared/hooks/use-reduced-motion';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { RADIUS, SPACING } from './tokens';
+import { useColors } from './use-colors';
+
+type SheetProps = {
+  isVisible: boolean;
+  title: string;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A bottom sheet on phones, and a centred dialog on wide screens. */
+export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useContentLayout();
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animationType}
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView
+        style={[styles.fill, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, isWide && styles.wideFrame]}>
+          <View
+            style={[
+              styles.sheet,
+              isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
+              { backgroundColor: colors.background },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText role="heading" variant="section" style={styles.fill}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('close')} variant="plain" onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { alignItems: 'center', flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideFrame: { justifyContent: 'center' },
+  sheet: {
+    borderTopLeftRadius: RADIUS.large,
+    borderTopRightRadius: RADIUS.large,
+    flexShrink: 1,
+    marginTop: SPACING.sm,
+    width: '100%',
+  },
+  wideSheet: { borderRadius: RADIUS.large, marginBottom: SPACING.sm, maxWidth: 480 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingEnd: SPACING.xs,
+    paddingStart: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+});

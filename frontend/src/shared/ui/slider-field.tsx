@@ -1,0 +1,63 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './app-text';
+import { MIN_TOUCH_SIZE, SPACING } from './tokens';
+import { useColors } from './use-colors';
+
+type SliderFieldProps = {
+  label: string;
+  /** The value as the user reads it, such as "80%". */
+  valueLabel: string;
+  value: number;
+  minimum: number;
+  maximum: number;
+  step: number;
+  onChange: (value: number) => void;
+  onChangeEnd?: (value: number) => void;
+};
+
+export function SliderField({
+  label,
+  valueLabel,
+  value,
+  minimum,
+  maximum,
+  step,
+  onChange,
+  onChangeEnd,
+}: SliderFieldProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View>
+      <View style={styles.labels}>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText color="secondaryText">{valueLabel}</AppText>
+      </View>
+      <Slider
+        aria-label={label}
+        aria-valuenow={Math.round((100 * (value - minimum)) / (maximum - minimum))}
+        aria-valuetext={valueLabel}
+        value={value}
+        minimumValue={minimum}
+        maximumValue={maximum}
+        step={step}
+        onValueChange={onChange}
+        onSlidingComplete={onChangeEnd}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.control}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flexDirection: 'row', gap: SPACING.sm },
+  label: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
+});

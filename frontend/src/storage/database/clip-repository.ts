@@ -1,0 +1,44 @@
+import type { KeyboardDatabase } from './keyboard-database';
+
+export const CLIP_LIFETIME_MS = 60 * 60 * 1000;
+
+export type SavedClip = { text: string; /** Epoch milliseconds. */ copiedAt: number; isPinned: boolean };
+
+/** Deletes the expired clips, then lists the others: pinned first, then most recent first. */
+export function listClips(database: KeyboardDatabase): Promise<SavedClip[]> {
+  return database.write(async (connection) => {
+    await connection.run('DELETE FROM clip WHERE NOT is_pinned AND copied_at <= ?', [
+      Date.now() - CLIP_LIFETIME_MS,
+    ]);
+    const rows = await connection.getAll<{ text: string; copiedAt: number; isPinned: number }>(
+      'SELECT text, copied_at AS copiedAt, is_pinned AS isPinned FROM clip ORDER BY is_pinned DESC, copied_at DESC',
+      [],
+    );
+    return rows.map((row) => ({ ...row, isPinned: row.isPinned === 1 }));
+  });
+}
+
+/** A clip that is already saved keeps its time, so reading the clipboard again does not extend its life. */
+export function addClip(database: KeyboardDatabase, text: string): Promise<void> {
+  return database.write((connection) =>
+    connection.run('INSERT OR IGNORE INTO clip (text, copied_at, is_pinned) VALUES (?, ?, 0)', [
+      text,
+      Date.now(),
+    ]),
+  );
+}
+
+/** An unpinned clip starts a new lifetime. */
+export function setClipPinned(database: KeyboardDatabase, text: string, isPinned: boolean): Promise<void> {
+  return database.write((connection) =>
+    connection.run('UPDATE clip SET is_pinned = ?, copied_at = ? WHERE text = ?', [
+      Number(isPinned),
+      Date.now(),
+      text,
+    ]),
+  );
+}
+
+export function removeClip(database: KeyboardDatabase, text: string): Promise<void> {
+  return database.write((connection) => connection.run('DELETE FROM clip WHERE text = ?', [text]));
+}

@@ -1,0 +1,63 @@
+import { Gunzip } from 'fflate';
+
+import type { CommonServices } from '@/services';
+
+import type { LanguageSelection } from './models/language-selection';
+
+const BUNDLED_PACK_DIRECTORY = 'bundled-packs';
+// Small enough that Hermes inflates a chunk in about one frame.
+const INFLATE_CHUNK_BYTES = 32 * 1024;
+const GZIP_SIZE_FIELD_BYTES = 4;
+const MAX_PACK_BYTES = 32 * 1024 * 1024;
+
+type PackServices = Pick<CommonServices, 'files' | 'bundledPack'>;
+
+/** Inflates a gzipped pack in chunks, yielding to touches between them. */
+export async function unpackPack(compressed: Uint8Array): Promise<Uint8Array> {
+  const trailer = new DataView(compressed.buffer, compressed.byteOffset, compressed.length);
+  const sizeBytes = trailer.getUint32(compressed.length - GZIP_SIZE_FIELD_BYTES, true);
+  if (sizeBytes > MAX_PACK_BYTES) {
+    throw new RangeError(`Pack declares ${sizeBytes} unpacked bytes; the limit is ${MAX_PACK_BYTES}`);
+  }
+
+  const bytes = new Uint8Array(sizeBytes);
+  let writeOffset = 0;
+  const gunzip = new Gunzip((chunk) => {
+    bytes.set(chunk, writeOffset);
+    writeOffset += chunk.length;
+  });
+  for (let offset = 0; offset < compressed.length; offset += INFLATE_CHUNK_BYTES) {
+    const end = offset + INFLATE_CHUNK_BYTES;
+    gunzip.push(compressed.subarray(offset, end), end >= compressed.length);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  return bytes;
+}
+
+function getBundledPackFileName({ bundledPack }: PackServices): string {
+  return `${BUNDLED_PACK_DIRECTORY}/${bundledPack.code}-${bundledPack.contentHash}.pack`;
+}
+
+/** Unpacks the bundled pack into the shared container once per release, so that the keyboard opens it at once. */
+export async function installBundledPack(services: PackServices): Promise<void> {
+  const { files, bundledPack } = services;
+  const fileName = getBundledPackFileName(services);
+  if (await files.exists(fileName)) return;
+  const outdatedFileNames = await files.list(BUNDLED_PACK_DIRECTORY);
+  await files.write(fileName, await unpackPack(await bundledPack.readCompressedBytes()));
+  await Promise.all(outdatedFileNames.map((outdatedFileName) => files.remove(outdatedFileName)));
+}
+
+/** The unpacked bytes of a language's pack, or null when it has none. */
+export async function readPackBytes(
+  services: PackServices,
+  code: string,
+  installedPacks: LanguageSelection['installedPacks'],
+): Promise<Uint8Array | null> {
+  const { files, bundledPack } = services;
+  if (code in installedPacks) return files.readBytes(installedPacks[code].fileName);
+  if (code !== bundledPack.code) return null;
+  // The keyboard can start before the app has run `installBundledPack` for this release.
+  const installedBytes = await files.readBytes(getBundledPackFileName(services));
+  return installedBytes ?? unpackPack(await bundledPack.readCompressedBytes());
+}
