@@ -62,7 +62,10 @@ export function createBottomRow({ language, layer, fieldType, hasGlobeKey }: Bot
     isLetterLayer && addressSymbol ? createPunctuationKey(addressSymbol) : emojiKey,
     isLetterLayer && hasGlobeKey ? globeKey : commaKey,
   ];
+  const languageKeys =
+    isLetterLayer && !addressSymbol ? splitKeys(getLetterLayout(language).bottomRowKey) : [];
   const trailingKeys = [
+    ...languageKeys.map((text) => createPunctuationKey(text)),
     addressSymbol ? createAddressPeriodKey() : createPeriodKey(language),
     createActionKey({ type: 'enter' }, FUNCTION_KEY_WIDTH),
   ];

@@ -25,6 +25,15 @@ function addLongPressKeys(key: Key, longPressKeys: readonly LongPressKey[]): Key
   return { ...key, alternates: [...options, ...key.alternates], hint: options[0].label };
 }
 
+/** Dvorak has a comma and a period among its letters, which the bottom row repeats. */
+function makeKeyIdsUnique(row: KeyRow, otherRows: readonly KeyRow[]): KeyRow {
+  const usedIds = new Set(otherRows.flatMap(({ keys }) => keys.map((key) => key.id)));
+  return {
+    ...row,
+    keys: row.keys.map((key) => (usedIds.has(key.id) ? { ...key, id: `bottom-${key.id}` } : key)),
+  };
+}
+
 /** Without options, returns the English letters of a text field. */
 export function createLayout({
   language = getLanguage(DEFAULT_LANGUAGE_CODE),
@@ -42,7 +51,8 @@ export function createLayout({
     layer === 'letters'
       ? createLetterRows(language, customLayout, !fifthRow)
       : createSymbolRows(layer, language);
-  const rows = [...mainRows, createBottomRow({ language, layer, fieldType, hasGlobeKey })].map((row) => ({
+  const bottomRow = makeKeyIdsUnique(createBottomRow({ language, layer, fieldType, hasGlobeKey }), mainRows);
+  const rows = [...mainRows, bottomRow].map((row) => ({
     ...row,
     keys: row.keys.map((key) => addLongPressKeys(key, longPressKeys)),
   }));

@@ -2,7 +2,7 @@ import type { LetterGeometry, Point } from '../geometry';
 import type { Key, KeyOption, Layout } from './key';
 import { computeKeyFrames, FIFTH_ROW_HEIGHT_RATIO, type KeyFrame, type LayoutSize } from './key-frames';
 
-const LETTER_PATTERN = /^[\p{L}\p{M}]/u;
+const LETTER_PATTERN = /^[\p{L}\p{M}]$/u;
 
 function getLetters({ action }: KeyOption): string[] {
   return action.type === 'character' && LETTER_PATTERN.test(action.text) ? [action.text] : [];

@@ -4,7 +4,6 @@ import {
   createCharacterOption,
   createKey,
   createLetterOption,
-  FUNCTION_KEY_WIDTH,
   splitKeys,
   STANDARD_KEY_WIDTH,
   sumKeyWidths,
@@ -15,22 +14,24 @@ import { getLetterLayout } from './letter-layouts';
 import { getDigitRow } from './symbol-keys';
 
 function createLetterKey(letter: string, language: Language, width: number, digit: string | undefined): Key {
-  const { alternates: alternatesByKey, shift } = getLetterLayout(language);
-  const letters = splitKeys(alternatesByKey?.[letter]);
-  const option =
-    shift === 'firstAlternate'
-      ? createCharacterOption(letter, letters[0])
-      : createLetterOption(letter, language);
-  const alternates = letters.map((alternate) => createLetterOption(alternate, language));
-  // Without capitals, the first alternate is an everyday letter, so it takes precedence over the digit.
-  if (digit) alternates.splice(shift ? 1 : 0, 0, createCharacterOption(digit));
-  const hint = shift || digit ? (alternates[0]?.label ?? '') : '';
+  const layout = getLetterLayout(language);
+  const ownLetters = splitKeys(layout.alternates[letter]);
+  const letters = new Set([...ownLetters, ...splitKeys(layout.foreignAlternates?.[letter])]);
+  const alternates = [...letters].map((alternate) => createLetterOption(alternate, language));
+  // The language's most frequent alternate takes precedence over the digit.
+  if (digit) alternates.splice(Math.min(ownLetters.length, 1), 0, createCharacterOption(digit));
+
+  if (language.hasCase) {
+    return createKey(letter, createLetterOption(letter, language), { width, alternates, hint: digit ?? '' });
+  }
+  const option = createCharacterOption(letter, layout.shift === 'firstAlternate' ? ownLetters[0] : letter);
+  const hint = ownLetters.length > 0 ? alternates[0].label : (digit ?? '');
   return createKey(letter, option, { width, alternates, hint });
 }
 
 /** Adds shift and backspace, which share the width that the letters leave. */
 function addFunctionKeys(letterKeys: Key[], hasShiftKey: boolean): Key[] {
-  const width = Math.min(FUNCTION_KEY_WIDTH, (1 - sumKeyWidths(letterKeys)) / (hasShiftKey ? 2 : 1));
+  const width = (1 - sumKeyWidths(letterKeys)) / (hasShiftKey ? 2 : 1);
   const backspaceKey = createActionKey({ type: 'backspace' }, width);
   return [...(hasShiftKey ? [createActionKey({ type: 'shift' }, width)] : []), ...letterKeys, backspaceKey];
 }

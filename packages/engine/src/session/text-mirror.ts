@@ -24,6 +24,11 @@ function mergeContext(actual: FieldText, expected: FieldText): FieldText {
   return isTruncated ? { ...actual, textBefore: expected.textBefore.slice(-MAX_RETAINED_LENGTH) } : actual;
 }
 
+/** Whether the text around the cursor after `edit` is known only to the host. */
+function leavesKnownText(edit: EditOperation): boolean {
+  return edit.type === 'performAction' || (edit.type === 'moveCursor' && edit.expectedText === '');
+}
+
 /**
  * The keyboard's copy of the text around the cursor, since reading the field is slow and can fail. It is the text
  * that the host last confirmed, with the edits that the host has not echoed yet applied on top.
@@ -52,7 +57,7 @@ export class TextMirror {
     const editNumber = this.confirmedEditNumber + this.pendingEdits.length + 1;
     const edit = { ...operation, sessionId: this.sessionId, editNumber };
     this.pendingEdits.push(edit);
-    this.text = applyEdit(this.text, edit);
+    this.text = this.predictText(this.text, [edit]);
     this.host.applyEdit(edit);
   }
 
@@ -60,7 +65,7 @@ export class TextMirror {
   reconcile({ sessionId, editNumber, text: actualText }: FieldSnapshot): boolean {
     if (sessionId !== this.sessionId || editNumber < this.confirmedEditNumber) return false;
     const echoedEdits = this.pendingEdits.splice(0, editNumber - this.confirmedEditNumber);
-    const expectedText = echoedEdits.reduce(applyEdit, this.confirmedText);
+    const expectedText = this.predictText(this.confirmedText, echoedEdits);
     const isEcho = echoedEdits.length > 0;
     const isExpected = actualText ? isSameText(actualText, expectedText) : isEcho;
 
@@ -72,10 +77,17 @@ export class TextMirror {
     }
     this.confirmedEditNumber = editNumber;
 
-    const text = this.pendingEdits.reduce(applyEdit, this.confirmedText);
+    const text = this.predictText(this.confirmedText, this.pendingEdits);
     const hasChanged =
       !isExpected || text.textBefore !== this.text.textBefore || text.textAfter !== this.text.textAfter;
     if (hasChanged) this.text = text;
     return !isExpected;
+  }
+
+  private predictText(initialText: FieldText, edits: readonly TextEdit[]): FieldText {
+    return edits.reduce(
+      (text, edit) => (!this.isReadable && leavesKnownText(edit) ? EMPTY_TEXT : applyEdit(text, edit)),
+      initialText,
+    );
   }
 }

@@ -1,19 +1,17 @@
 import type { Language } from '../../languages';
-import { ARRANGEMENT_ROWS } from './arrangements';
+import { CYRILLIC_AND_GREEK_LAYOUTS } from './cyrillic-greek';
+import { INDIC_LAYOUTS } from './indic';
+import { LATIN_LAYOUTS } from './latin';
 import type { LetterLayout } from './letter-layout';
+import { RIGHT_TO_LEFT_LAYOUTS } from './right-to-left';
 
-export function getLetterLayout(_language: Language): LetterLayout {
-  return {
-    rows: ARRANGEMENT_ROWS.qwerty,
-    alternates: {
-      a: 'à á â ä æ ã å ā',
-      c: 'ç',
-      e: 'é è ê ë ē',
-      i: 'í î ï ì ī',
-      n: 'ñ',
-      o: 'ó ô ö ò œ ø ō õ',
-      s: 'ß',
-      u: 'ú û ü ù ū',
-    },
-  };
+const LETTER_LAYOUTS = {
+  ...LATIN_LAYOUTS,
+  ...CYRILLIC_AND_GREEK_LAYOUTS,
+  ...RIGHT_TO_LEFT_LAYOUTS,
+  ...INDIC_LAYOUTS,
+};
+
+export function getLetterLayout(language: Language): LetterLayout {
+  return LETTER_LAYOUTS[language.code];
 }
