@@ -2,6 +2,8 @@ import { Gunzip } from 'fflate';
 
 import type { CommonServices } from '@/services';
 
+import { yieldToEventLoop } from '@/shared/yield-to-event-loop';
+
 import type { LanguageSelection } from './models/language-selection';
 
 const BUNDLED_PACK_DIRECTORY = 'bundled-packs';
@@ -29,7 +31,7 @@ export async function unpackPack(compressed: Uint8Array): Promise<Uint8Array> {
   for (let offset = 0; offset < compressed.length; offset += INFLATE_CHUNK_BYTES) {
     const end = offset + INFLATE_CHUNK_BYTES;
     gunzip.push(compressed.subarray(offset, end), end >= compressed.length);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return bytes;
 }

@@ -38,6 +38,6 @@ export class StoreRegistry {
 
   reportProblem(problem: StorageProblem): void {
     // Deferred, because a store can be created while React renders.
-    queueMicrotask(() => this.problems.setState({ latest: problem }));
+    void Promise.resolve().then(() => this.problems.setState({ latest: problem }));
   }
 }
