@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 
 import type { AppDependencies } from '../dependencies';
 import { addMilliseconds, SECOND_MS } from '../durations';
@@ -12,6 +13,13 @@ export interface RateLimit {
   windowMs: number;
 }
 
+/** An IPv6 subscriber controls a whole /64 network, so that network counts as one client. */
+function getClientKey(clientAddress: string): string {
+  if (!ipaddr.isValid(clientAddress)) return clientAddress;
+  const address = ipaddr.process(clientAddress);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
 /** Fixed-window limits. The counters live in the repository, so they hold across instances. */
 export class RateLimiter {
   constructor(private readonly dependencies: AppDependencies) {}
@@ -19,7 +27,7 @@ export class RateLimiter {
   /** Counts a request against the client's address, and throws a 429 when it exceeds `limit`. */
   limitClient(limit: RateLimit, request: FastifyRequest): Promise<void> {
     const maxRequests = limit.maxRequests * this.dependencies.settings.clientRateLimitMultiplier;
-    return this.limitSubject({ ...limit, maxRequests }, request.ip);
+    return this.limitSubject({ ...limit, maxRequests }, getClientKey(request.ip));
   }
 
   /** Counts a request against `subject` (a user ID or an email), and throws a 429 when it exceeds `limit`. */

@@ -1,1 +1,7 @@
-export const moderationScreens = {};
+import { ModerationScreen } from './moderation-screen';
+import { SupportTicketScreen } from './support-ticket-screen';
+
+export const moderationScreens = {
+  Moderation: { screen: ModerationScreen, linking: 'moderation' },
+  SupportTicket: { screen: SupportTicketScreen },
+};

@@ -1,0 +1,58 @@
+import type { Diagnostics } from '@keyloom/contracts/support';
+import { findLanguage } from '@keyloom/engine/languages';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/shared/ui/app-text';
+import { SPACING } from '@/shared/ui/tokens';
+
+function getLanguageName(code: string): string {
+  return findLanguage(code)?.nativeName ?? code;
+}
+
+/** The return type has every field, so the preview cannot omit one that is sent. */
+function formatDiagnostics(
+  t: TFunction<'help'>,
+  diagnostics: Diagnostics,
+): Record<keyof Diagnostics, string> {
+  const formatBoolean = (value: boolean) => (value ? t('diagnostics.yes') : t('diagnostics.no'));
+  const featureNames = diagnostics.enabledFeatures.map((feature) => t(`diagnostics.features.${feature}`));
+  return {
+    appVersion: diagnostics.appVersion,
+    platform: t(`diagnostics.platforms.${diagnostics.platform}`),
+    osVersion: diagnostics.osVersion,
+    interfaceLanguage: getLanguageName(diagnostics.interfaceLanguage),
+    activeLanguages: diagnostics.activeLanguages.map(getLanguageName).join(', '),
+    isKeyboardEnabled: formatBoolean(diagnostics.isKeyboardEnabled),
+    isKeyboardSelected: formatBoolean(diagnostics.isKeyboardSelected),
+    hasFullAccess: formatBoolean(diagnostics.hasFullAccess),
+    enabledFeatures: featureNames.join(', ') || t('diagnostics.none'),
+  };
+}
+
+export function DiagnosticsTable({ diagnostics }: { diagnostics: Diagnostics }): ReactElement {
+  const { t } = useTranslation('help');
+  const rows = Object.entries(formatDiagnostics(t, diagnostics)) as [keyof Diagnostics, string][];
+  return (
+    <View style={styles.table} testID="diagnostics-table">
+      {rows.map(([field, value]) => (
+        <View key={field} accessible style={styles.row}>
+          <AppText variant="small" color="secondaryText" style={styles.cell}>
+            {t(`diagnostics.fields.${field}`)}
+          </AppText>
+          <AppText variant="smallLabel" style={styles.cell}>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: SPACING.xs, padding: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import type { SupportReply, SupportThread } from '@keyloom/contracts/support';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/shared/ui/app-text';
+import { TintedIcon } from '@/shared/ui/tinted-icon';
+import { RADIUS, SPACING } from '@/shared/ui/tokens';
+import { useColors } from '@/shared/ui/use-colors';
+
+import { describeTopic } from './topics';
+
+function formatDateTime(isoDateTime: string, language: string): string {
+  const date = new Date(isoDateTime);
+  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  return date.toLocaleString(language, {
+    year,
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
+
+type ThreadHeaderProps = { thread: Pick<SupportThread, 'topic' | 'createdAt'>; badge: ReactNode };
+
+export function ThreadHeader({ thread, badge }: ThreadHeaderProps): ReactElement {
+  const { t, i18n } = useTranslation('help');
+  const { label, icon, tint } = describeTopic(t, thread.topic);
+  return (
+    <View style={styles.header}>
+      <TintedIcon name={icon} tint={tint} />
+      <View style={styles.headerTexts}>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="small" color="secondaryText">
+          {formatDateTime(thread.createdAt, i18n.language)}
+        </AppText>
+      </View>
+      <View style={styles.badge}>{badge}</View>
+    </View>
+  );
+}
+
+export function ReplyList({ replies }: { replies: SupportReply[] }): ReactElement[] {
+  const { t, i18n } = useTranslation('help');
+  const colors = useColors();
+  return replies.map((reply) => (
+    <View key={reply.id} style={[styles.reply, { backgroundColor: colors.primarySoft }]}>
+      <View style={styles.replyHeader}>
+        <AppText variant="smallLabel" color="primary">
+          {t('requests.replyAuthor')}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {formatDateTime(reply.createdAt, i18n.language)}
+        </AppText>
+      </View>
+      <AppText selectable>{reply.message}</AppText>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  headerTexts: { flex: 1 },
+  badge: { maxWidth: '40%' },
+  reply: { borderRadius: RADIUS.small, gap: SPACING.xxs, padding: SPACING.sm },
+  replyHeader: { alignItems: 'center', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
+});
