@@ -1,6 +1,8 @@
 import { getDistance, hasLeftKey } from './touch-geometry';
 import {
+  KEY_HYSTERESIS_DP,
   LONG_PRESS_TIMEOUT_MS,
+  PAGE_DRAG_DP,
   SWIPE_START_KEY_WIDTHS,
   SWIPE_START_KEY_WIDTHS_PER_SECOND,
   TOUCH_SLOP_DP,
@@ -9,6 +11,13 @@ import type { GestureContext, PointerGesture, TouchListener, TouchPoint, TouchTa
 
 /** A pointer that has covered half of the swipe distance is moving, not holding. */
 const LONG_PRESS_CANCEL_KEY_WIDTHS = SWIPE_START_KEY_WIDTHS / 2;
+
+const FINISHED_GESTURE: PointerGesture = {
+  kind: 'press',
+  move: () => undefined,
+  release: () => undefined,
+  cancel: () => undefined,
+};
 
 function createSwipeGesture<Key extends TouchTarget>(
   listener: TouchListener<Key>,
@@ -26,16 +35,24 @@ function createSwipeGesture<Key extends TouchTarget>(
   };
 }
 
-function createLongPressGesture<Key extends TouchTarget>(listener: TouchListener<Key>): PointerGesture {
+/** Reports movement only once the pointer has left `startPoint`, so that tremor keeps a popup's first option. */
+function createLongPressGesture<Key extends TouchTarget>(
+  listener: TouchListener<Key>,
+  startPoint: TouchPoint,
+): PointerGesture {
+  let hasMoved = false;
   return {
     kind: 'press',
-    move: (point) => listener.onLongPressMove(point),
+    move: (point) => {
+      hasMoved ||= getDistance(startPoint, point) > KEY_HYSTERESIS_DP;
+      if (hasMoved) listener.onLongPressMove(point);
+    },
     release: () => listener.onLongPressEnd(true),
     cancel: () => listener.onLongPressEnd(false),
   };
 }
 
-/** A press that ends as a tap, unless it becomes a long-press or a swipe first. */
+/** A press that ends as a tap, unless it becomes a long-press, a swipe or a page drag first. */
 export class KeyGesture<Key extends TouchTarget> implements PointerGesture {
   readonly kind = 'press';
   private readonly path: TouchPoint[];
@@ -65,7 +82,10 @@ export class KeyGesture<Key extends TouchTarget> implements PointerGesture {
 
     const keyWidths = distance / this.context.surface.getLetterKeyWidth();
     const elapsedSeconds = (point.timeMs - this.movementStartMs) / 1000;
-    if (this.canSwipe && keyWidths >= elapsedSeconds * SWIPE_START_KEY_WIDTHS_PER_SECOND) {
+    const horizontalOffset = point.x - this.path[0].x;
+    if (this.key.touchRole === 'paged' && Math.abs(horizontalOffset) >= PAGE_DRAG_DP) {
+      this.turnPage(horizontalOffset < 0 ? 1 : -1);
+    } else if (this.canSwipe && keyWidths >= elapsedSeconds * SWIPE_START_KEY_WIDTHS_PER_SECOND) {
       this.trackFastMovement(keyWidths);
     } else if (hasLeftKey(point, this.key)) {
       this.slideToKey(point);
@@ -87,6 +107,12 @@ export class KeyGesture<Key extends TouchTarget> implements PointerGesture {
     if (keyWidths < (this.swipeStartKeyWidths ?? Infinity)) return;
     this.releaseKey();
     this.context.replaceGesture(createSwipeGesture(this.context.listener, this.path));
+  }
+
+  private turnPage(direction: 1 | -1): void {
+    this.releaseKey();
+    this.context.replaceGesture(FINISHED_GESTURE);
+    this.context.listener.onPageDrag(direction);
   }
 
   private slideToKey(point: TouchPoint): void {
@@ -111,6 +137,8 @@ export class KeyGesture<Key extends TouchTarget> implements PointerGesture {
   private startLongPress(): void {
     if (!this.context.listener.onLongPress(this.key)) return;
     this.releaseKey();
-    this.context.replaceGesture(createLongPressGesture(this.context.listener));
+    this.context.replaceGesture(
+      createLongPressGesture(this.context.listener, this.path[this.path.length - 1]),
+    );
   }
 }

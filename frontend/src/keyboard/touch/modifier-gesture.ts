@@ -4,15 +4,12 @@ import type { GestureContext, PointerGesture, TouchPoint, TouchTarget } from './
 /** A press of shift or a layer key. It acts at once, and the same pointer may slide to a key to type it. */
 export class ModifierGesture<Key extends TouchTarget> implements PointerGesture {
   readonly kind = 'modifier';
-  private readonly initialCommitCount: number;
   private slideTarget: { key: Key; point: TouchPoint } | undefined;
 
   constructor(
     private readonly context: GestureContext<Key>,
     private readonly key: Key,
-    private readonly getCommitCount: () => number,
   ) {
-    this.initialCommitCount = getCommitCount();
     context.listener.onKeyHighlight(key, true);
     context.listener.onModifierDown(key);
   }
@@ -29,17 +26,13 @@ export class ModifierGesture<Key extends TouchTarget> implements PointerGesture 
 
   release(): void {
     if (this.slideTarget) this.context.tapKey(this.slideTarget.key, this.slideTarget.point);
-    this.finish(this.slideTarget !== undefined || this.getCommitCount() > this.initialCommitCount);
+    this.cancel();
   }
 
   cancel(): void {
-    this.finish(true);
-  }
-
-  private finish(wasMomentary: boolean): void {
     this.clearSlideTarget();
     this.context.listener.onKeyHighlight(this.key, false);
-    this.context.listener.onModifierUp(this.key, wasMomentary);
+    this.context.listener.onModifierUp(this.key);
   }
 
   private clearSlideTarget(): void {

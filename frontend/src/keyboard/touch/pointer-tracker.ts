@@ -19,8 +19,6 @@ import type {
 /** Turns the raw touches of any number of pointers into taps, long-presses, drags and swipes. */
 export class PointerTracker<Key extends TouchTarget> {
   private readonly gestures = new Map<number, PointerGesture>();
-  /** The number of presses that have ended. A modifier that spans one was used momentarily. */
-  private commitCount = 0;
   private lastTapTimeMs = -Infinity;
 
   constructor(
@@ -47,9 +45,7 @@ export class PointerTracker<Key extends TouchTarget> {
   }
 
   releasePointer(pointerId: number): void {
-    const gesture = this.takeGesture(pointerId);
-    gesture?.release();
-    if (gesture?.kind === 'press') this.commitCount += 1;
+    this.takeGesture(pointerId)?.release();
   }
 
   cancelPointer(pointerId: number): void {
@@ -82,13 +78,14 @@ export class PointerTracker<Key extends TouchTarget> {
     };
     switch (key.touchRole) {
       case 'modifier':
-        return new ModifierGesture(context, key, () => this.commitCount);
+        return new ModifierGesture(context, key);
       case 'backspace':
         return new BackspaceGesture(context, key, point);
       case 'space':
         return new SpaceGesture(context, key, point);
       case 'letter':
         return new KeyGesture(context, key, point, this.getSwipeStartKeyWidths(point));
+      case 'paged':
       case 'plain':
         return new KeyGesture(context, key, point, undefined);
     }

@@ -13,6 +13,7 @@ export const TOUCH_SLOP_DP = 4;
 
 /** Horizontal travel that turns a press of the space bar or backspace into a drag. */
 export const DRAG_START_DP = 20;
+export const PAGE_DRAG_DP = 32;
 export const CURSOR_STEP_DP = 10;
 export const WORD_DELETION_STEP_DP = 36;
 

@@ -3,8 +3,8 @@ import type { Rectangle } from '@keyloom/engine/layout';
 /** A position in density-independent pixels, relative to the key area's top left corner. */
 export type TouchPoint = { readonly x: number; readonly y: number; readonly timeMs: number };
 
-/** `letter` keys can start a swipe, `modifier` keys act on touch-down, and `plain` keys only tap. */
-export type TouchRole = 'letter' | 'plain' | 'space' | 'backspace' | 'modifier';
+/** `letter` keys can start a swipe, `paged` keys turn their row's page, and `modifier` keys act on touch-down. */
+export type TouchRole = 'letter' | 'paged' | 'plain' | 'space' | 'backspace' | 'modifier';
 
 export type TouchTarget = Rectangle & { readonly touchRole: TouchRole };
 
@@ -21,8 +21,7 @@ export interface TouchListener<Key extends TouchTarget> {
   onKeyHighlight(key: Key, isPressed: boolean): void;
   onKeyTap(key: Key, point: TouchPoint): void;
   onModifierDown(key: Key): void;
-  /** `wasMomentary` is true when another key was typed while the modifier was held. */
-  onModifierUp(key: Key, wasMomentary: boolean): void;
+  onModifierUp(key: Key): void;
   /** Returns true when the long-press takes over the pointer, which then reports through `onLongPressMove`. */
   onLongPress(key: Key): boolean;
   onLongPressMove(point: TouchPoint): void;
@@ -33,6 +32,8 @@ export interface TouchListener<Key extends TouchTarget> {
   onWordDeletionEnd(wordCount: number): void;
   /** `stepCount` is negative for a drag to the left. */
   onCursorDrag(stepCount: number): void;
+  /** `direction` is 1 for a drag to the left, which reveals the next page. */
+  onPageDrag(direction: 1 | -1): void;
   onSwipeMove(path: readonly TouchPoint[]): void;
   /** `path` is undefined when the swipe was cancelled. */
   onSwipeEnd(path: readonly TouchPoint[] | undefined): void;

@@ -24,11 +24,12 @@ const KEYS = [
   createKey('space', 'space', 1, 1, 7),
   createKey('.', 'plain', 8, 1),
   createKey('backspace', 'backspace', 9, 1),
+  createKey('5', 'paged', 4, 2),
 ];
 
 type Offset = { x?: number; y?: number };
 
-/** A tracker on two rows of keys, where only `e` has a long-press. It needs Jest's fake timers. */
+/** A tracker on three rows of keys, where only `e` has a long-press. It needs Jest's fake timers. */
 export function createTestTracker({ isSwipeEnabled = true } = {}) {
   const events: string[] = [];
   const pressedKeys = new Set<string>();
@@ -39,7 +40,7 @@ export function createTestTracker({ isSwipeEnabled = true } = {}) {
       isPressed ? pressedKeys.add(key.name) : pressedKeys.delete(key.name),
     onKeyTap: (key) => record(`tap ${key.name}`),
     onModifierDown: (key) => record(`down ${key.name}`),
-    onModifierUp: (key, wasMomentary) => record(`up ${key.name}${wasMomentary ? ' momentary' : ''}`),
+    onModifierUp: (key) => record(`up ${key.name}`),
     onLongPress: (key) => key.name === 'e' && events.push('long-press e') > 0,
     onLongPressMove: () => record('long-press move'),
     onLongPressEnd: (isCommitted) => record(isCommitted ? 'long-press commit' : 'long-press cancel'),
@@ -47,6 +48,7 @@ export function createTestTracker({ isSwipeEnabled = true } = {}) {
     onWordDeletionChange: (wordCount) => record(`select ${wordCount}`),
     onWordDeletionEnd: (wordCount) => record(`delete ${wordCount}`),
     onCursorDrag: (stepCount) => record(`cursor ${stepCount}`),
+    onPageDrag: (direction) => record(`page ${direction}`),
     onSwipeMove: () => undefined,
     onSwipeEnd: (path) => record(path ? `swipe of ${path.length} points` : 'swipe cancel'),
   };

@@ -1,0 +1,109 @@
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+
+type Point = { x: number; y: number };
+
+const SWIPE_STEP_DP = 24;
+const KEY_IDS: Record<string, string> = { ' ': 'space', '\n': 'enter', '\b': 'backspace' };
+
+/** Operates the on-screen keyboard with real touch events. A key's id is its lower-case output or its action. */
+export class Keyboard {
+  readonly root: Locator;
+  readonly suggestions: Locator;
+  private client: CDPSession | undefined;
+
+  constructor(private readonly page: Page) {
+    this.root = page.getByTestId('keyboard');
+    this.suggestions = page.getByTestId('suggestion');
+  }
+
+  getKey(keyId: string): Locator {
+    return this.page.getByTestId(`key-${keyId}`);
+  }
+
+  /** Waits for next-word predictions in a text field, which show that the language pack has loaded. */
+  async waitForPredictions() {
+    await expect(this.suggestions.first()).toBeVisible();
+  }
+
+  async tapKey(keyId: string) {
+    const { x, y } = await this.getCenter(this.getKey(keyId));
+    await this.page.touchscreen.tap(x, y);
+  }
+
+  /** Uses shift and the symbol layers as `text` needs. `\n` is enter and `\b` is backspace. */
+  async typeText(text: string) {
+    for (const character of text) {
+      const keyId = KEY_IDS[character] ?? character.toLowerCase();
+      await this.showKey(keyId);
+      const hasCase = character.toLowerCase() !== character.toUpperCase();
+      if (hasCase && (await this.getKey(keyId).getAttribute('aria-label')) !== character)
+        await this.tapKey('shift');
+      await this.tapKey(keyId);
+    }
+  }
+
+  /** Holds a key until its popup opens, slides to `alternate` and lifts. */
+  async longPress(keyId: string, alternate: string) {
+    await this.pressAt(await this.getCenter(this.getKey(keyId)));
+    await this.moveTo(await this.getCenter(this.page.getByTestId(`alternate-${alternate}`)));
+    await this.release();
+  }
+
+  /** Draws a path through the letters of `word`. With `lifts: false` the finger stays down until `release`. */
+  async swipe(word: string, { lifts = true } = {}) {
+    const points = await Promise.all([...word].map((letter) => this.getCenter(this.getKey(letter))));
+    await this.drag(points);
+    if (lifts) await this.release();
+  }
+
+  /** Puts a finger on the first point and moves it through the others, without lifting it. */
+  async drag([start, ...waypoints]: Point[]) {
+    await this.pressAt(start);
+    let from = start;
+    for (const to of waypoints) {
+      const stepCount = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / SWIPE_STEP_DP);
+      for (let step = 1; step <= stepCount; step += 1) {
+        const progress = step / stepCount;
+        await this.moveTo({ x: from.x + (to.x - from.x) * progress, y: from.y + (to.y - from.y) * progress });
+      }
+      from = to;
+    }
+  }
+
+  /** `toolId` is one of search, expressions, fonts, clipboard, languages, resize, oneHanded, split, incognito. */
+  async openTool(toolId: string) {
+    await this.page.getByTestId('tools-button').tap();
+    await this.page.getByTestId(`tool-${toolId}`).tap();
+  }
+
+  async getCenter(locator: Locator): Promise<Point> {
+    await locator.waitFor();
+    const { x, y, width, height } = (await locator.boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  pressAt(point: Point) {
+    return this.sendTouch('touchStart', [point]);
+  }
+
+  moveTo(point: Point) {
+    return this.sendTouch('touchMove', [point]);
+  }
+
+  release() {
+    return this.sendTouch('touchEnd', []);
+  }
+
+  private async sendTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) {
+    this.client ??= await this.page.context().newCDPSession(this.page);
+    await this.client.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  private async showKey(keyId: string) {
+    await this.getKey('space').waitFor();
+    for (const layer of ['letters', 'symbols', 'moreSymbols']) {
+      if (await this.getKey(keyId).isVisible()) return;
+      if (await this.getKey(`layer-${layer}`).isVisible()) await this.tapKey(`layer-${layer}`);
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import type { InputSession } from '@keyloom/engine/session';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useSessionState } from '../runtime/runtime-context';
+import type { KeyAppearance } from './key-appearance';
+import { getKeyCapStyle } from './key-cap-style';
+import type { KeyController } from './key-controller';
+import { describeKey } from './key-description';
+import { getOptionLabel } from './key-face';
+import { KeyLabel } from './key-label';
+import type { TouchKey } from './key-layers';
+
+const NEXT_PAGE_ACTION = 'nextPage';
+
+type KeyViewProps = {
+  frame: TouchKey;
+  appearance: KeyAppearance;
+  controller: KeyController;
+  session: InputSession;
+};
+
+const MemoizedKeyLabel = memo(KeyLabel);
+
+/** Draws one key. The key area handles touches; screen readers act on the key itself. */
+export const KeyView = memo(function KeyView({
+  frame,
+  appearance,
+  controller,
+  session,
+}: KeyViewProps): ReactElement {
+  const { t } = useTranslation('keyboard');
+  const { key } = frame;
+  const isPressed = useStore(controller.store, (state) => state.pressedKeyIds.includes(key.id));
+  const shift = useSessionState(session, (state) => {
+    if (key.action.type === 'shift') return state.shift;
+    return state.shift !== 'off' && key.label !== key.shiftedLabel ? 'manual' : 'off';
+  });
+
+  function performAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') controller.performAction(key.action);
+    else if (actionName === 'longpress') controller.onLongPress(frame);
+    else if (actionName === NEXT_PAGE_ACTION) controller.onPageDrag(1);
+    else controller.performAction(key.alternates[Number(actionName)].action);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="keyboardkey"
+      aria-label={describeKey(t, key, shift, appearance.enterAction)}
+      accessibilityActions={[
+        { name: 'activate' },
+        ...key.alternates.map((option, index) => ({
+          name: `${index}`,
+          label: getOptionLabel(option, shift),
+        })),
+        ...(key.action.type === 'globe' ? [{ name: 'longpress', label: t('languages.title') }] : []),
+        ...(frame.touchRole === 'paged' ? [{ name: NEXT_PAGE_ACTION, label: t('keys.nextPage') }] : []),
+      ]}
+      onAccessibilityAction={performAccessibilityAction}
+      testID={`key-${key.id}`}
+      style={getKeyCapStyle(frame, appearance, isPressed)}
+    >
+      <MemoizedKeyLabel frame={frame} appearance={appearance} shift={shift} />
+    </View>
+  );
+});

@@ -1,0 +1,124 @@
+import type { Language } from '@keyloom/engine/languages';
+import { openPack, type LanguagePack } from '@keyloom/engine/pack';
+import { createPredictor, type Predictor } from '@keyloom/engine/prediction';
+import { LearnedVocabulary } from '@keyloom/engine/vocabulary';
+
+import type { KeyboardServices } from '@/services';
+import type { KeyboardDatabase } from '@/storage/database/keyboard-database';
+import { loadVocabulary } from '@/storage/database/vocabulary-repository';
+import type { LanguageSelection } from '@/storage/models/language-selection';
+import { readPackBytes } from '@/storage/pack-files';
+
+type InstalledPacks = LanguageSelection['installedPacks'];
+
+export type LanguageModel = {
+  readonly languageCode: string;
+  readonly pack: LanguagePack | null;
+  /** The language has a pack, but its file is missing or fails validation. */
+  readonly isPackDamaged: boolean;
+  readonly vocabulary: LearnedVocabulary;
+  readonly predictor: Predictor;
+};
+
+export type ModelRequest = {
+  readonly language: Language;
+  /** Languages whose valid words are not corrected away. */
+  readonly secondaryLanguages: readonly Language[];
+  readonly installedPacks: InstalledPacks;
+  readonly database: KeyboardDatabase;
+};
+
+function getPackKey(code: string, installedPacks: InstalledPacks): string {
+  const installedPack = installedPacks[code];
+  return installedPack ? `${installedPack.fileName}@${installedPack.version}` : code;
+}
+
+/** Builds language models. It holds only the packs and the vocabulary of the latest request. */
+export class LanguageModelLoader {
+  private readonly packs = new Map<string, LanguagePack>();
+  private cachedVocabulary: { languageCode: string; vocabulary: LearnedVocabulary } | null = null;
+  private latestModel: { packs: readonly LanguagePack[]; model: LanguageModel } | null = null;
+
+  constructor(
+    private readonly services: KeyboardServices,
+    private readonly onDatabaseError: (error: unknown) => void,
+  ) {}
+
+  /**
+   * Reports the model as soon as the language's own pack is open, and again with the secondary packs.
+   * A model keeps its identity while its packs and vocabulary are unchanged.
+   */
+  async loadModel(request: ModelRequest, onModel: (model: LanguageModel) => void): Promise<void> {
+    const { language, secondaryLanguages, installedPacks } = request;
+    const requiredKeys = [language, ...secondaryLanguages].map(({ code }) =>
+      getPackKey(code, installedPacks),
+    );
+    for (const key of this.packs.keys()) {
+      if (!requiredKeys.includes(key)) this.packs.delete(key);
+    }
+    const [vocabulary] = await Promise.all([
+      this.getVocabulary(request),
+      this.loadPack(language.code, installedPacks),
+    ]);
+    onModel(this.buildModel(request, vocabulary));
+    for (const { code } of secondaryLanguages) await this.loadPack(code, installedPacks);
+    onModel(this.buildModel(request, vocabulary));
+  }
+
+  /** Makes the next load read the learned words again. */
+  invalidateVocabulary(): void {
+    this.cachedVocabulary = null;
+  }
+
+  release(): void {
+    this.packs.clear();
+    this.cachedVocabulary = null;
+    this.latestModel = null;
+  }
+
+  private buildModel(request: ModelRequest, vocabulary: LearnedVocabulary): LanguageModel {
+    const { language, installedPacks } = request;
+    const packs = [...this.packs.values()];
+    const latest = this.latestModel;
+    const hasSamePacks =
+      latest?.packs.length === packs.length && packs.every((pack) => latest.packs.includes(pack));
+    if (hasSamePacks && latest.model.vocabulary === vocabulary) return latest.model;
+
+    const pack = this.packs.get(getPackKey(language.code, installedPacks)) ?? null;
+    const secondaryPacks = packs.filter((candidate) => candidate !== pack);
+    const hasPackFile = language.code in installedPacks || language.code === this.services.bundledPack.code;
+    const model = {
+      languageCode: language.code,
+      pack,
+      isPackDamaged: hasPackFile && !pack,
+      vocabulary,
+      predictor: createPredictor({ pack, secondaryPacks, vocabulary }),
+    };
+    this.latestModel = { packs, model };
+    return model;
+  }
+
+  private async loadPack(code: string, installedPacks: InstalledPacks): Promise<void> {
+    const key = getPackKey(code, installedPacks);
+    if (this.packs.has(key)) return;
+    try {
+      const bytes = await readPackBytes(this.services, code, installedPacks);
+      if (bytes) this.packs.set(key, openPack(bytes));
+    } catch (error) {
+      console.warn(`The pack of language "${code}" failed to open`, error);
+    }
+  }
+
+  /** Without a readable database the pack still predicts, and the next load tries the database again. */
+  private async getVocabulary({ language, database }: ModelRequest): Promise<LearnedVocabulary> {
+    if (this.cachedVocabulary?.languageCode === language.code) return this.cachedVocabulary.vocabulary;
+    try {
+      const vocabulary = new LearnedVocabulary(language.code, await loadVocabulary(database, language.code));
+      this.cachedVocabulary = { languageCode: language.code, vocabulary };
+      return vocabulary;
+    } catch (error) {
+      this.onDatabaseError(error);
+      return new LearnedVocabulary(language.code);
+    }
+  }
+}

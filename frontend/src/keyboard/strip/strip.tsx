@@ -1,0 +1,78 @@
+import type { Suggestion, SuggestionStrip } from '@keyloom/engine/session';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectCurrentModel, selectLanguage } from '../runtime/keyboard-state';
+import { useKeyboardRuntime, useKeyboardState, useSessionState } from '../runtime/runtime-context';
+import { KeyboardIconButton } from '../ui/keyboard-icon-button';
+import { DamagedPackMessage, DeletionPreview, ForgetPrompt } from './strip-messages';
+import { SuggestionRow } from './suggestion-row';
+import { Toolbar } from './toolbar';
+
+const BUTTON_WIDTH = 44;
+
+type StripContentProps = { width: number; isRightToLeft: boolean };
+
+function StripContent({ width, isRightToLeft }: StripContentProps): ReactElement {
+  const { session } = useKeyboardRuntime().field;
+  const strip = useSessionState(session, (state) => state.strip);
+  const allowsSuggestions = useSessionState(session, (state) => state.policy.allowsSuggestions);
+  const pendingDeletion = useKeyboardState((state) => state.pendingDeletion);
+  const isPackDamaged = useKeyboardState((state) => selectCurrentModel(state)?.isPackDamaged);
+  const [forgetRequest, setForgetRequest] = useState<{ suggestion: Suggestion; strip: SuggestionStrip }>();
+
+  if (pendingDeletion !== null) return <DeletionPreview text={pendingDeletion} />;
+  // Typing changes the strip, which withdraws the question.
+  if (forgetRequest?.strip === strip) {
+    return <ForgetPrompt suggestion={forgetRequest.suggestion} onClose={() => setForgetRequest(undefined)} />;
+  }
+  if (isPackDamaged && allowsSuggestions) return <DamagedPackMessage />;
+  if (strip.words.length + strip.emoji.length === 0) return <Toolbar />;
+  return (
+    <SuggestionRow
+      strip={strip}
+      width={width}
+      isRightToLeft={isRightToLeft}
+      onForgetRequest={(suggestion) => setForgetRequest({ suggestion, strip })}
+    />
+  );
+}
+
+/** The row above the keys: the tools button, then suggestions, the toolbar or a message. */
+export const Strip = memo(function Strip({ width, height }: { width: number; height: number }): ReactElement {
+  const { t } = useTranslation('keyboard');
+  const runtime = useKeyboardRuntime();
+  const { session } = runtime.field;
+  const isRightToLeft = useKeyboardState((state) => selectLanguage(state).direction === 'rtl');
+  const isIncognitoOn = useKeyboardState((state) => state.preferences.incognito);
+  const isIncognito = useSessionState(session, (state) => state.traits.isIncognito) || isIncognitoOn;
+  const allowsFontStyle = useSessionState(session, (state) => state.policy.allowsFontStyle);
+  const hasFontStyle = useKeyboardState((state) => state.preferences.fontStyle !== 'none') && allowsFontStyle;
+
+  return (
+    <View testID="strip" style={[styles.strip, { height }]}>
+      <KeyboardIconButton
+        icon={isIncognito ? 'incognito' : 'view-grid-outline'}
+        variant={isIncognito ? 'accent' : 'key'}
+        label={t(isIncognito ? 'tools.openIncognito' : 'tools.title')}
+        onPress={() => runtime.openPanel('tools')}
+        testID="tools-button"
+      />
+      <StripContent width={width - BUTTON_WIDTH * (hasFontStyle ? 2 : 1)} isRightToLeft={isRightToLeft} />
+      {hasFontStyle && (
+        <KeyboardIconButton
+          icon="format-font"
+          variant="accent"
+          label={t('fonts.change')}
+          onPress={() => runtime.openPanel('fonts')}
+          testID="font-button"
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center' },
+});
