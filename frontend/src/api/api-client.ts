@@ -15,6 +15,7 @@ export interface ApiRequest {
   query?: Record<string, string | number | null | undefined>;
   /** Sent as JSON. */
   body?: unknown;
+  /** Sent only to the API's own address. */
   token?: string;
   idempotencyKey?: string;
   /** Covers the whole exchange, including the response body. */
@@ -81,9 +82,10 @@ export function createApiClient(services: ClientServices): ApiClient {
     request.signal?.addEventListener('abort', abortRequest);
     try {
       const url = resolveApiUrl(services.apiBaseUrl, request.path) + formatQuery(request.query);
+      const token = url.startsWith(`${services.apiBaseUrl}/`) ? request.token : undefined;
       const response = await services.fetch(url, {
         method: request.method ?? 'GET',
-        headers: createHeaders(request),
+        headers: createHeaders({ ...request, token }),
         body: request.body === undefined ? undefined : JSON.stringify(request.body),
         signal: controller.signal,
       });
