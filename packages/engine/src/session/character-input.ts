@@ -3,8 +3,9 @@ import { composeSyllable } from '../languages';
 import { isWordJoiner, startsWithWordCharacter } from '../text';
 import { OTHER_ACTION, type Editor } from './editor';
 import { unlearnWord } from './learning';
-import { isTrailingPunctuation, removesAutomaticSpace } from './punctuation';
+import { isSpacedPunctuation, isTrailingPunctuation, removesAutomaticSpace } from './punctuation';
 import { finishWord } from './separator-input';
+import { getLeadingSpace } from './word-insertion';
 import { getCorrection } from './word-prediction';
 
 /** In "jsmith.dev" and "https://", the mark turns out not to have ended a word. */
@@ -50,9 +51,8 @@ export function typeCharacter(editor: Editor, text: string, point: Point | undef
   const isWordCharacter = startsWithWordCharacter(text);
   if (isWordCharacter || text === '/') revertAddressCorrection(editor);
 
-  const { rules } = editor.options.language;
-  const followsSwipe = editor.lastAction.type === 'swipe' && editor.policy.isProse;
-  if (followsSwipe && (isWordCharacter || rules.spacedPunctuation.includes(text))) editor.insertText(' ');
+  const needsSpace = isWordCharacter || isSpacedPunctuation(text, editor.options.language);
+  if (needsSpace && editor.lastAction.type === 'swipe' && getLeadingSpace(editor)) editor.insertText(' ');
 
   if (isWordCharacter || (isWordJoiner(text) && editor.getCursor().word !== ''))
     typeWordCharacter(editor, text, point);

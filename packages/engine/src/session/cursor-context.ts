@@ -1,8 +1,8 @@
 import { getStyledSuffix, toPlainText } from '../fonts';
 import type { Language } from '../languages';
 import type { WordContext } from '../prediction';
-import { findWordSpans, isWordJoiner, splitGraphemes, startsWithWordCharacter, type WordSpan } from '../text';
-import { toPredictorWords } from './elision';
+import { findWordSpans, isWordJoiner, splitGraphemes, startsWithWordCharacter } from '../text';
+import { isElision, toPredictorWords } from './elision';
 import type { FieldText } from './host-port';
 import { getLastToken } from './punctuation';
 import { isSentenceStart } from './sentence-boundary';
@@ -62,12 +62,13 @@ export function getCursorContext(field: FieldText): CursorContext {
 
 /** The predictor's context for a word that follows `textBefore`. */
 export function getWordContext(textBefore: string, language: Language): WordContext {
-  const spans: WordSpan[] = findWordSpans(textBefore).slice(-PREVIOUS_WORD_COUNT);
+  const spans = findWordSpans(textBefore).slice(-PREVIOUS_WORD_COUNT);
   const previousWords: string[] = [];
   let startsSentence = isSentenceStart(textBefore, language);
-  for (const { word, start } of spans.reverse()) {
+  for (const { word, start, end } of spans.reverse()) {
     if (startsSentence) break;
-    previousWords.unshift(...toPredictorWords(word, language));
+    const isBareElision = textBefore[end] === "'" && isElision(`${word}'`, language);
+    previousWords.unshift(...(isBareElision ? [`${word}'`] : toPredictorWords(word, language)));
     startsSentence = isSentenceStart(textBefore.slice(0, start), language);
   }
   return { previousWords, startsSentence };

@@ -81,7 +81,7 @@ export class Editor {
     if (options.settings.incognito !== this.options.settings.incognito) {
       this.policy = getFieldPolicy(this.traits, options.settings.incognito);
     }
-    if (options.predictor !== this.options.predictor) this.acceptedWords.clear();
+    if (options.predictor !== this.options.predictor) this.discardLearningState();
     if (options.geometry !== this.options.geometry) this.touchPoints &&= [];
     this.options = options;
     this.cachedPrediction = null;
@@ -127,6 +127,12 @@ export class Editor {
     this.mirror.sendEdit(
       expectedText ? { type: 'replace', expectedText, text, fallbackText } : { type: 'insert', text },
     );
+  }
+
+  /** A new predictor has another vocabulary, in which the last word must not be unlearned. */
+  private discardLearningState(): void {
+    this.acceptedWords.clear();
+    if ('learnedWord' in this.lastAction) this.lastAction = { ...this.lastAction, learnedWord: undefined };
   }
 
   private isCapitalExpected(textBefore: string): boolean {

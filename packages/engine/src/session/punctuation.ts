@@ -19,9 +19,14 @@ export function isTrailingPunctuation(character: string): boolean {
   return isOneOf(SENTENCE_TERMINATORS + PAUSE_MARKS + CLOSING_MARKS, character);
 }
 
+/** Whether `character` is separated by a space from the word before it. */
+export function isSpacedPunctuation(character: string, { rules }: Language): boolean {
+  return isOneOf(OPENING_MARKS + rules.spacedPunctuation, character);
+}
+
 /** Whether an automatic space before `character` is removed. */
-export function removesAutomaticSpace(character: string, { rules }: Language): boolean {
-  return isTrailingPunctuation(character) && !isOneOf(rules.spacedPunctuation, character);
+export function removesAutomaticSpace(character: string, language: Language): boolean {
+  return isTrailingPunctuation(character) && !isSpacedPunctuation(character, language);
 }
 
 function trimMarks(text: string, marks: string): string {

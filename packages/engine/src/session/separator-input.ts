@@ -4,6 +4,7 @@ import type { Editor, Replacement } from './editor';
 import { announceWord, learnWord } from './learning';
 import { trimClosingMarks } from './punctuation';
 import { getShortcutExpansion } from './shortcuts';
+import { getLeadingSpace } from './word-insertion';
 import { getCorrection, getTypedCharacters } from './word-prediction';
 
 export const DOUBLE_SPACE_TIMEOUT_MS = 1100;
@@ -86,8 +87,8 @@ export function pressEnter(editor: Editor, timeMs: number): void {
 /** Inserts an emoji, a snippet or a custom key's output exactly as given. */
 export function insertLiteralText(editor: Editor, text: string, timeMs: number): void {
   if (text === '') return;
-  if (startsWithWordCharacter(text))
-    editor.insertText(editor.lastAction.type === 'swipe' && editor.policy.isProse ? ` ${text}` : text);
+  const leadingSpace = editor.lastAction.type === 'swipe' ? getLeadingSpace(editor) : '';
+  if (startsWithWordCharacter(text)) editor.insertText(leadingSpace + text);
   else finishWord(editor, text, null, timeMs);
   editor.resetInput();
 }

@@ -56,6 +56,11 @@ function getAutomaticSuggestion(editor: Editor): Suggestion | null {
   return correction === null ? null : createSuggestion(correction, 'word', true);
 }
 
+/** Only a predictor without a pack has no word to offer in an empty context. */
+function hasPack({ options }: Editor): boolean {
+  return options.predictor.predictNextWords({ previousWords: [], startsSentence: false }).length > 0;
+}
+
 function createCurrentWordStrip(editor: Editor): SuggestionStrip {
   const { word, styledWordAfter } = editor.getCursor();
   const typed = createSuggestion(word + normalizeText(styledWordAfter), 'typed');
@@ -63,10 +68,11 @@ function createCurrentWordStrip(editor: Editor): SuggestionStrip {
   const candidates = isPredictionEnabled ? predictCurrentWord(editor).candidates : [];
   const ranked = candidates.map((text) => (text === typed.text ? typed : createSuggestion(text)));
   const automatic = getAutomaticSuggestion(editor);
+  const hasPrediction = isPredictionEnabled && (candidates.length > 0 || hasPack(editor));
   const best = automatic ?? ranked[0] ?? typed;
   return {
     // With prediction off, the strip still shows a pending replacement, so that it can be declined.
-    words: isPredictionEnabled || automatic ? arrangeWords([best, typed, ...ranked]) : [],
+    words: hasPrediction || automatic ? arrangeWords([best, typed, ...ranked]) : [],
     emoji: suggestEmoji(editor, [typed.text, best.text]),
     candidates,
   };

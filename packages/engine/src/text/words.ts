@@ -1,11 +1,12 @@
-/** A letter, mark or digit that is not part of an emoji such as a keycap. */
-const WORD_CHARACTER = String.raw`(?:(?![\ufe0f\u20e3])[\p{L}\p{M}\p{N}](?![\ufe0f\u20e3]))`;
-/** Apostrophes, zero-width non-joiner and joiner, the Catalan middle dot, Hebrew geresh and gershayim. */
-const JOINER = String.raw`['’\u200c\u200d·׳״]`;
+// The patterns are literals so that Babel can expand their Unicode properties for older Hermes versions.
 
-const WORD_PATTERN = new RegExp(`${WORD_CHARACTER}+(?:${JOINER}${WORD_CHARACTER}+)*`, 'gu');
-const WORD_START_PATTERN = new RegExp(`^${WORD_CHARACTER}`, 'u');
-const JOINER_PATTERN = new RegExp(`^${JOINER}$`, 'u');
+/** A letter, mark or digit that is not part of an emoji such as a keycap. */
+const WORD_START_PATTERN = /^(?![\ufe0f\u20e3])[\p{L}\p{M}\p{N}](?![\ufe0f\u20e3])/u;
+/** Apostrophes, zero-width non-joiner and joiner, the Catalan middle dot, Hebrew geresh and gershayim. */
+const JOINER_PATTERN = /^['’\u200c\u200d·׳״]$/;
+/** A run of word characters, each of which a joiner may connect to the next. */
+const WORD_PATTERN =
+  /(?:(?![\ufe0f\u20e3])[\p{L}\p{M}\p{N}](?![\ufe0f\u20e3])(?:['’\u200c\u200d·׳״](?=[\p{L}\p{M}\p{N}]))?)+/gu;
 
 export type WordSpan = { readonly word: string; readonly start: number; readonly end: number };
 
