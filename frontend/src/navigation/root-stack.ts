@@ -6,6 +6,7 @@ import { avatarScreens } from '@/features/avatar/routes';
 import { expressionsScreens } from '@/features/expressions/routes';
 import { helpScreens } from '@/features/help/routes';
 import { languagesScreens } from '@/features/languages/routes';
+import { licencesScreens } from '@/features/licences/routes';
 import { marketScreens } from '@/features/market/routes';
 import { moderationScreens } from '@/features/moderation/routes';
 import { onboardingScreens } from '@/features/onboarding/routes';
@@ -28,6 +29,7 @@ export const RootStack = createNativeStackNavigator({
     ...expressionsScreens,
     ...helpScreens,
     ...languagesScreens,
+    ...licencesScreens,
     ...marketScreens,
     ...moderationScreens,
     ...privacyScreens,

@@ -1,0 +1,76 @@
+import { getDefaultTheme } from '@keyloom/contracts/theme';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectActiveTheme, THEME_STORE } from '@/features/themes/theme-store';
+import { KeyboardPreview } from '@/keyboard/keyboard-preview';
+import type { KeyboardStatus } from '@/services/keyboard-setup';
+import { useAppServices } from '@/services/services-context';
+import { useKeyboardStatus } from '@/shared/hooks/use-keyboard-status';
+import { AppText } from '@/shared/ui/app-text';
+import { Button } from '@/shared/ui/button';
+import { Card } from '@/shared/ui/card';
+import { Icon } from '@/shared/ui/icon';
+import { RADIUS, SPACING } from '@/shared/ui/tokens';
+import { useColors, useIsDarkMode } from '@/shared/ui/use-colors';
+import { usePersistedState } from '@/storage/stores/store-hooks';
+
+function getStatusName(status: KeyboardStatus | undefined): 'on' | 'notEnabled' | 'notSelected' {
+  if (!status || status.isSelected) return 'on';
+  return status.isEnabled ? 'notSelected' : 'notEnabled';
+}
+
+/** `isStacked` puts the preview below the text, where there is no room beside it. */
+export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { files } = useAppServices();
+  const statusName = getStatusName(useKeyboardStatus());
+  const isOn = statusName === 'on';
+  const activeTheme = selectActiveTheme(usePersistedState(THEME_STORE));
+  const defaultTheme = getDefaultTheme(useIsDarkMode());
+  const theme = activeTheme ?? defaultTheme;
+  const imageUri = theme.background.type === 'image' ? files.getUri(theme.background.value) : undefined;
+
+  return (
+    <Card variant="hero" style={!isStacked && styles.row}>
+      <View style={[styles.texts, !isStacked && styles.textColumn]}>
+        <View style={styles.status}>
+          <Icon name={isOn ? 'check-circle' : 'alert-circle'} color={colors.highlight} size={16} />
+          <AppText variant="smallLabel" color="highlight" style={styles.statusText}>
+            {t(`hero.${statusName}`)}
+          </AppText>
+        </View>
+        <AppText variant="section" color="onHero" numberOfLines={2}>
+          {activeTheme?.name ?? t('hero.systemTheme')}
+        </AppText>
+        <Button
+          label={t(isOn ? 'hero.changeTheme' : 'hero.finishSetup')}
+          variant="highlight"
+          isCompact
+          onPress={() =>
+            isOn ? navigation.navigate('Tabs', { screen: 'Themes' }) : navigation.navigate('Setup')
+          }
+          style={styles.button}
+        />
+      </View>
+      <View style={[styles.preview, !isStacked && styles.previewColumn]}>
+        <KeyboardPreview theme={theme} imageUri={imageUri} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row' },
+  texts: { alignItems: 'flex-start', gap: SPACING.xxs },
+  textColumn: { flex: 4 },
+  status: { alignItems: 'center', flexDirection: 'row', gap: 5 },
+  statusText: { flexShrink: 1 },
+  button: { marginTop: SPACING.xxs },
+  preview: { borderRadius: RADIUS.small, overflow: 'hidden' },
+  previewColumn: { flex: 5, maxWidth: 280 },
+});

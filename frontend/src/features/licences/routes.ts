@@ -1,0 +1,3 @@
+import { LicencesScreen } from './licences-screen';
+
+export const licencesScreens = { Licences: { screen: LicencesScreen, linking: 'licences' } };
