@@ -1,15 +1,16 @@
 import type { Database } from '../database/database';
-import type { AppDependencies } from '../dependencies';
-import type { App, RouteContext } from '../http/route-context';
+import type { ExpressionRepository } from './expression-repository';
+import { PostgresExpressionRepository } from './postgres-expression-repository';
 
-export type ExpressionTables = Record<never, never>;
+export { registerExpressionRoutes } from './expression-routes';
+export type { ExpressionTables } from './postgres-expression-repository';
 
-export type ExpressionRepositories = Record<never, never>;
-
-export function createPostgresExpressionRepositories(_database: Database): ExpressionRepositories {
-  return {};
+export interface ExpressionRepositories {
+  expressions: ExpressionRepository;
 }
 
-export async function registerExpressionRoutes(_app: App, _context: RouteContext): Promise<void> {}
+export function createPostgresExpressionRepositories(database: Database): ExpressionRepositories {
+  return { expressions: new PostgresExpressionRepository(database) };
+}
 
-export async function seedExpressions(_dependencies: AppDependencies): Promise<void> {}
+export async function seedExpressions(_dependencies: unknown): Promise<void> {}

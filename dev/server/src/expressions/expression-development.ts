@@ -1,17 +1,11 @@
-import type { AppDependencies } from '@keyloom/backend/dependencies';
-import type { App } from '@keyloom/backend/http/route-context';
 import type { ExpressionRepositories } from '@keyloom/backend/expressions/expression-module';
 
-import type { InMemoryAccountRepository } from '../account/in-memory-account-repository';
+import { InMemoryExpressionRepository } from './in-memory-expression-repository';
 
-export function createInMemoryExpressionRepositories(
-  _accounts: InMemoryAccountRepository,
-): ExpressionRepositories {
-  return {};
+export function createInMemoryExpressionRepositories(_accounts: unknown): ExpressionRepositories {
+  return { expressions: new InMemoryExpressionRepository() };
 }
 
-/** Fills the in-memory repositories. It runs instead of the production seeding. */
-export async function addSampleExpressions(_dependencies: AppDependencies): Promise<void> {}
+export async function addSampleExpressions(_dependencies: unknown): Promise<void> {}
 
-/** Registers development-only routes. Their paths get the prefix `/dev`. */
-export function registerExpressionControls(_app: App, _dependencies: AppDependencies): void {}
+export function registerExpressionControls(_app: unknown, _dependencies: unknown): void {}

@@ -1,1 +1,5 @@
-export const expressionsScreens = {};
+import { ExpressionsScreen } from './expressions-screen';
+
+export const expressionsScreens = {
+  Expressions: { screen: ExpressionsScreen, linking: 'expressions' },
+};

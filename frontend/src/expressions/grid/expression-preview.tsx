@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { KeyboardIcon } from '@/keyboard/ui/keyboard-icon';
+import { KeyboardText } from '@/keyboard/ui/keyboard-text';
+import { useCommonServices } from '@/services/services-context';
+
+import { useExpressionAppearance } from '../appearance';
+import { isTextExpression, type Expression, type ImageExpression, type TextExpression } from '../expression';
+import { getImageUri } from '../image-files';
+
+export const PREVIEW_RADIUS = 10;
+
+// Sizes relative to the font size.
+const EMOJI_ADVANCE = 1.3;
+const FACE_CHARACTER_ADVANCE = 0.72;
+const PICTURE_PADDING = 0.05;
+
+type PreviewProps<Value> = { expression: Value; width: number; height: number };
+
+function getFontSize({ expression, width, height }: PreviewProps<TextExpression>): number {
+  if (expression.type === 'emoji') return height * 0.7;
+  if (expression.kind === 'symbol') return height * 0.52;
+  if (expression.kind === 'face') {
+    return Math.min(height * 0.38, width / (expression.text.length * FACE_CHARACTER_ADVANCE));
+  }
+  const columnCount = expression.columnCount ?? 1;
+  const emojiSize = Math.min(width / columnCount, height / expression.text.split('\n').length);
+  return (emojiSize * (1 - 2 * PICTURE_PADDING)) / EMOJI_ADVANCE;
+}
+
+function TextPreview(props: PreviewProps<TextExpression>): ReactElement {
+  const { colors } = useExpressionAppearance();
+  const { expression } = props;
+  const fontSize = getFontSize(props);
+  const lineHeight = fontSize * (expression.type === 'art' && expression.kind !== 'picture' ? 1.6 : 1.25);
+  return (
+    <KeyboardText
+      numberOfLines={expression.text.split('\n').length}
+      ellipsizeMode="clip"
+      style={[styles.text, { color: colors.text, fontSize, lineHeight }]}
+    >
+      {expression.text}
+    </KeyboardText>
+  );
+}
+
+function ImagePreview({ uri, expression, width, height }: PreviewProps<ImageExpression> & { uri: string }) {
+  const { colors } = useExpressionAppearance();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const isSticker = expression.type === 'sticker';
+  const backgroundColor = isSticker && status === 'loaded' ? 'transparent' : colors.surface;
+  return (
+    <View style={[styles.imageFrame, { width, height, backgroundColor }]}>
+      {status === 'failed' ? (
+        <KeyboardIcon name="image-off-outline" color={colors.secondaryText} />
+      ) : (
+        <Image
+          source={{ uri }}
+          resizeMode={isSticker ? 'contain' : 'cover'}
+          style={{ width, height }}
+          onLoad={() => setStatus('loaded')}
+          onError={() => setStatus('failed')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Draws any expression at the given size. The control around it carries the accessible label. */
+export function ExpressionPreview({
+  expression,
+  isFullSize = false,
+  ...size
+}: PreviewProps<Expression> & { isFullSize?: boolean }): ReactElement {
+  const services = useCommonServices();
+  if (isTextExpression(expression)) return <TextPreview expression={expression} {...size} />;
+  const uri = getImageUri(services, expression, isFullSize ? 'url' : 'previewUrl');
+  return <ImagePreview key={uri} uri={uri} expression={expression} {...size} />;
+}
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false, textAlign: 'center', writingDirection: 'ltr' },
+  imageFrame: {
+    alignItems: 'center',
+    borderRadius: PREVIEW_RADIUS,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

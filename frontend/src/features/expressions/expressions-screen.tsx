@@ -1,0 +1,144 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ExpressionBrowser } from '@/expressions/browser/expression-browser';
+import { EXPRESSION_TABS, useTabSelection, type ExpressionTab } from '@/expressions/browser/tabs';
+import { useBrowserContent } from '@/expressions/browser/use-browser-content';
+import type { Expression } from '@/expressions/expression';
+import { useExpressionLibrary } from '@/expressions/library/use-expression-library';
+import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
+import { SETTINGS_STORE } from '@/features/typing/settings-store';
+import { Chip } from '@/shared/ui/chip';
+import { IconButton } from '@/shared/ui/icon-button';
+import { ListGroup } from '@/shared/ui/list-group';
+import { ListRow } from '@/shared/ui/list-row';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/screen-header';
+import { SearchField } from '@/shared/ui/search-field';
+import { MIN_TOUCH_SIZE, SPACING } from '@/shared/ui/tokens';
+import { useKeyboardDatabase } from '@/storage/database/database-context';
+import { usePersistedState, useStoreRegistry } from '@/storage/stores/store-hooks';
+
+import { AppAppearanceProvider } from './app-appearance';
+import { ExpressionSheet } from './expression-sheet';
+import { OptionsSheet } from './options-sheet';
+import { useSearchLanguage } from './use-search-language';
+
+type ScreenTab = ExpressionTab | 'favorites';
+
+const SCREEN_TABS: readonly ScreenTab[] = [...EXPRESSION_TABS, 'favorites'];
+/** In a shorter window, the search field and the tabs share a row and the animated message is a header button. */
+const TALL_WINDOW_MINIMUM_HEIGHT = 640;
+
+export function ExpressionsScreen(): ReactElement {
+  const { t } = useTranslation('expressions');
+  const linkTo = useLinkTo();
+  const stores = useStoreRegistry();
+  const window = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  const [openExpression, setOpenExpression] = useState<Expression | null>(null);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const { tab, view, selectTab } = useTabSelection<ScreenTab>('emoji', query);
+  const library = useExpressionLibrary({
+    database: useKeyboardDatabase(),
+    avatarGifs: usePersistedState(AVATAR_GIFS_STORE),
+    defaultTone: usePersistedState(SETTINGS_STORE).skinTone,
+    onStorageError: useCallback(() => stores.reportProblem('saveFailed'), [stores]),
+  });
+  const content = useBrowserContent({
+    library,
+    view,
+    firstTab: tab === 'favorites' ? 'emoji' : tab,
+    query,
+    language: useSearchLanguage(query !== ''),
+    onSelectTab: selectTab,
+    onOpenAvatarStudio: () => linkTo('/avatar'),
+  });
+
+  const isTall = window.height >= TALL_WINDOW_MINIMUM_HEIGHT;
+  const isSingleRow = !isTall && window.width > window.height;
+  const openAnimatedMessage = () => linkTo('/animated-message');
+  const headerActions = (
+    <>
+      {!isTall && (
+        <IconButton icon="creation" label={t('animatedMessage.title')} onPress={openAnimatedMessage} />
+      )}
+      <IconButton icon="tune-variant" label={t('options.title')} onPress={() => setAreOptionsOpen(true)} />
+    </>
+  );
+
+  return (
+    <AppAppearanceProvider>
+      <Screen
+        isScrollable={false}
+        width="wide"
+        header={<StackHeader title={t('title')} actions={headerActions} />}
+      >
+        {isTall && query === '' && (
+          <ListGroup>
+            <ListRow
+              icon="creation"
+              tint="violet"
+              title={t('animatedMessage.title')}
+              subtitle={t('animatedMessage.subtitle')}
+              onPress={openAnimatedMessage}
+            />
+          </ListGroup>
+        )}
+        <View style={styles.browser}>
+          <View style={[styles.filters, isSingleRow && styles.filterRow]}>
+            <View style={isSingleRow && styles.browser}>
+              <SearchField label={t('search.placeholder')} value={query} onChangeText={setQuery} />
+            </View>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              role="radiogroup"
+              aria-label={t('title')}
+              style={styles.tabs}
+              contentContainerStyle={styles.tabContent}
+            >
+              {SCREEN_TABS.map((id) => (
+                <Chip
+                  key={id}
+                  label={t(`tabs.${id}`)}
+                  isSelected={id === view}
+                  onPress={() => selectTab(id)}
+                />
+              ))}
+            </ScrollView>
+          </View>
+          {library.isLoaded && (
+            <ExpressionBrowser
+              content={content}
+              barHeight={MIN_TOUCH_SIZE}
+              onPress={setOpenExpression}
+              onLongPress={setOpenExpression}
+            />
+          )}
+        </View>
+      </Screen>
+      {openExpression && (
+        <ExpressionSheet
+          initialExpression={openExpression}
+          library={library}
+          onClose={() => setOpenExpression(null)}
+        />
+      )}
+      {areOptionsOpen && (
+        <OptionsSheet onRecentsCleared={library.reload} onClose={() => setAreOptionsOpen(false)} />
+      )}
+    </AppAppearanceProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  browser: { flex: 1 },
+  filters: { gap: SPACING.xs },
+  filterRow: { alignItems: 'center', flexDirection: 'row' },
+  tabs: { flexGrow: 0 },
+  tabContent: { gap: SPACING.xs },
+});

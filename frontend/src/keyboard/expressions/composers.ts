@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import type { PanelProps } from '../panels/panel-props';
+import type { KeyboardIconName } from '../ui/keyboard-icon';
+
+/** A view that makes a new image inside the panel. It sends the image with `useSendImage`. */
+export type Composer = {
+  icon: KeyboardIconName;
+  /** Names the composer's button in the Avatar and GIF tabs. */
+  useLabel: () => string;
+  /** Replaces the whole panel until it calls `onClose`. */
+  View: ComponentType<PanelProps & { onClose: () => void }>;
+};
+
+export const COMPOSERS: readonly Composer[] = [];

@@ -1,0 +1,73 @@
+import { removeDiacritics, splitTerms } from './terms';
+
+/** A posting is one integer: `documentIndex << WEIGHT_BITS | weight`. */
+export const WEIGHT_BITS = 4;
+export const MAXIMUM_WEIGHT = (1 << WEIGHT_BITS) - 1;
+
+export interface WeightedText {
+  text: string;
+  /** How well a match in `text` describes the document, from 1 to `MAXIMUM_WEIGHT`. */
+  weight: number;
+}
+
+/** An inverted index. It is plain JSON, so it can be built ahead of time. */
+export interface KeywordIndex {
+  /** Sorted by UTF-16 code unit. */
+  keywords: string[];
+  postings: number[][];
+}
+
+export interface KeywordMatch {
+  keyword: string;
+  postings: readonly number[];
+}
+
+/** Returns the keywords that start with `prefix`. */
+export type KeywordLookup = (prefix: string) => KeywordMatch[];
+
+export function createPosting(documentIndex: number, weight: number): number {
+  return (documentIndex << WEIGHT_BITS) | Math.min(weight, MAXIMUM_WEIGHT);
+}
+
+/** Indexes `documents`. A keyword that occurs in several texts of a document keeps its highest weight. */
+export function buildKeywordIndex(documents: readonly (readonly WeightedText[])[]): KeywordIndex {
+  const postingsByKeyword = new Map<string, number[]>();
+  documents.forEach((texts, documentIndex) => {
+    const weights = new Map<string, number>();
+    for (const { text, weight } of texts) {
+      for (const keyword of splitTerms(text).map(removeDiacritics)) {
+        weights.set(keyword, Math.max(weight, weights.get(keyword) ?? 0));
+      }
+    }
+    for (const [keyword, weight] of weights) {
+      const postings = postingsByKeyword.get(keyword) ?? [];
+      postings.push(createPosting(documentIndex, weight));
+      postingsByKeyword.set(keyword, postings);
+    }
+  });
+  const keywords = [...postingsByKeyword.keys()].sort();
+  return { keywords, postings: keywords.map((keyword) => postingsByKeyword.get(keyword) ?? []) };
+}
+
+function findLowerBound(keywords: readonly string[], target: string): number {
+  let low = 0;
+  let high = keywords.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (keywords[middle] < target) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function createIndexLookup({ keywords, postings }: KeywordIndex): KeywordLookup {
+  return (prefix) => {
+    const foldedPrefix = removeDiacritics(prefix);
+    const endIndex = findLowerBound(keywords, `${foldedPrefix}\uffff`);
+    const matches: KeywordMatch[] = [];
+    for (let index = findLowerBound(keywords, foldedPrefix); index < endIndex; index += 1) {
+      matches.push({ keyword: keywords[index], postings: postings[index] });
+    }
+    return matches;
+  };
+}
