@@ -23,4 +23,10 @@ if (!process.env.REUSE_BUILD) {
   );
 }
 await startDevelopmentServer({ portBase: PORT_BASE });
-createServer(sirv(outputDirectory, { single: true, dev: true })).listen(PREVIEW_PORT, '127.0.0.1');
+const serveFiles = sirv(outputDirectory, {
+  single: true,
+  dev: true,
+  // Otherwise the browser inflates the bundled pack, which the app must receive compressed.
+  setHeaders: (response) => response.setHeader('Content-Encoding', 'identity'),
+});
+createServer(serveFiles).listen(PREVIEW_PORT, '127.0.0.1');
