@@ -17,6 +17,7 @@ import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerHealthRoutes } from './http/health-routes';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import type { App, RouteContext } from './http/route-context';
+import { registerLanguageRoutes } from './languages/language-routes';
 import { RateLimiter } from './rate-limits/rate-limiter';
 import { registerSupportModerationRoutes, registerSupportRoutes } from './support/support-routes';
 import { registerThemeRoutes, seedThemes } from './themes/theme-module';
@@ -32,6 +33,7 @@ const ROUTE_GROUPS: ((app: App, context: RouteContext) => void | Promise<void>)[
   registerAccountRoutes,
   registerSupportRoutes,
   registerSupportModerationRoutes,
+  registerLanguageRoutes,
   registerThemeRoutes,
   registerExpressionRoutes,
 ];
