@@ -12,7 +12,7 @@ import { registerAccountRoutes } from './account/account-routes';
 import { createGuards } from './account/guards';
 import { registerSignInRoutes } from './account/sign-in-routes';
 import type { AppDependencies } from './dependencies';
-import { registerExpressionRoutes, seedExpressions } from './expressions/expression-module';
+import { registerExpressionRoutes } from './expressions/expression-module';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerHealthRoutes } from './http/health-routes';
 import { createLoggerOptions, type LogOptions } from './http/logging';
@@ -20,7 +20,7 @@ import type { App, RouteContext } from './http/route-context';
 import { registerLanguageRoutes } from './languages/language-routes';
 import { RateLimiter } from './rate-limits/rate-limiter';
 import { registerSupportModerationRoutes, registerSupportRoutes } from './support/support-routes';
-import { registerThemeRoutes, seedThemes } from './themes/theme-module';
+import { registerThemeRoutes } from './themes/theme-module';
 
 /** Routes that take images raise their own `bodyLimit`. */
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -82,10 +82,4 @@ export function createApp(dependencies: AppDependencies, logOptions?: LogOptions
     app.register(async (scope: App) => registerRoutes(scope, context));
   }
   return app;
-}
-
-/** Adds the content that a new deployment starts with. Safe to repeat, and to run on several instances. */
-export async function seedContent(dependencies: AppDependencies): Promise<void> {
-  await seedThemes(dependencies);
-  await seedExpressions(dependencies);
 }

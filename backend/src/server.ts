@@ -1,4 +1,4 @@
-import { createApp, seedContent } from './app';
+import { createApp } from './app';
 import type { Configuration } from './configuration';
 import { createDatabase } from './database/database';
 import { applyMigrations } from './database/migrations';
@@ -7,6 +7,7 @@ import type { AppDependencies } from './dependencies';
 import { scheduleCleanup } from './expired-records';
 import type { App } from './http/route-context';
 import { createSmtpMailer } from './mail/smtp-mailer';
+import { seedThemes } from './themes/theme-module';
 
 /** Migrates and seeds the database, then listens. Closing the app releases the connection pool. */
 export async function startServer(configuration: Configuration): Promise<App> {
@@ -24,7 +25,7 @@ export async function startServer(configuration: Configuration): Promise<App> {
   scheduleCleanup(app, dependencies);
 
   app.log.info({ appliedMigrations: await applyMigrations(database) }, 'database schema is current');
-  await seedContent(dependencies);
+  await seedThemes(dependencies);
   await app.listen({ host: configuration.host, port: configuration.port });
   return app;
 }

@@ -12,5 +12,3 @@ export interface ExpressionRepositories {
 export function createPostgresExpressionRepositories(database: Database): ExpressionRepositories {
   return { expressions: new PostgresExpressionRepository(database) };
 }
-
-export async function seedExpressions(_dependencies: unknown): Promise<void> {}

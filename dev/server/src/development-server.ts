@@ -1,13 +1,13 @@
-import { createApp, seedContent } from '@keyloom/backend/app';
+import { createApp } from '@keyloom/backend/app';
 import { createDatabase } from '@keyloom/backend/database/database';
 import { applyMigrations } from '@keyloom/backend/database/migrations';
 import { createPostgresRepositories } from '@keyloom/backend/database/postgres-repositories';
 import type { AppDependencies } from '@keyloom/backend/dependencies';
 import type { App } from '@keyloom/backend/http/route-context';
 import { createSmtpMailer } from '@keyloom/backend/mail/smtp-mailer';
+import { seedThemes } from '@keyloom/backend/themes/theme-module';
 
 import { DEVELOPMENT_MODERATOR_EMAIL, registerAccountControls } from './account/account-controls';
-import { addSampleExpressions, registerExpressionControls } from './expressions/expression-development';
 import { registerFaultSwitch } from './fault-switch';
 import { createInMemoryRepositories } from './in-memory-repositories';
 import { startMailCatcher } from './mail/mail-catcher';
@@ -53,10 +53,9 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions):
 
   if (database) {
     await applyMigrations(database);
-    await seedContent(dependencies);
+    await seedThemes(dependencies);
   } else {
     await addSampleThemes(dependencies);
-    await addSampleExpressions(dependencies);
   }
 
   const app = createApp(dependencies, { level: 'warn' });
@@ -65,7 +64,6 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions):
     async (scope: App) => {
       registerAccountControls(scope, dependencies, moderatorEmails);
       registerThemeControls(scope, dependencies);
-      registerExpressionControls(scope, dependencies);
     },
     { prefix: '/dev' },
   );

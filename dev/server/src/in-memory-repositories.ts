@@ -16,6 +16,6 @@ export function createInMemoryRepositories(): Repositories {
     rateLimits: new InMemoryRateLimitRepository(),
     support: new InMemorySupportRepository(accounts),
     ...createInMemoryThemeRepositories(accounts),
-    ...createInMemoryExpressionRepositories(accounts),
+    ...createInMemoryExpressionRepositories(),
   };
 }
