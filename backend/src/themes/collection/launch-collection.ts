@@ -1,3 +1,4 @@
+import { getThemeFacets, type ThemeColor } from '@keyloom/contracts/market';
 import {
   createSeededRandom,
   DESIGN_KINDS,
@@ -20,6 +21,7 @@ export type LaunchTheme = {
   appearance: ThemeAppearance;
   kind: BackgroundKind;
   palette: Palette;
+  color: ThemeColor;
 };
 
 const COLLECTION_SEED = 2_000;
@@ -29,6 +31,9 @@ const KEY_SHAPES: KeyShape[] = ['rounded', 'rounded', 'rounded', 'rounded', 'cir
 export const MINIMUM_COLOR_DISTANCE = 0.04;
 /** Three rows of a two-column grid. */
 export const NEIGHBOR_COUNT = 6;
+const COLOR_NEIGHBOR_COUNT = 2;
+/** Bounds how far a theme is deferred, so that hard-to-place themes do not gather at the end. */
+const CANDIDATE_COUNT = 20;
 
 /** The themes that open the collection, chosen to show its range. */
 const FEATURED_THEMES: readonly (readonly [paletteName: string, kind: BackgroundKind])[] = [
@@ -77,7 +82,9 @@ function createThemes(kind: BackgroundKind, getRandom: () => number): LaunchThem
     const isDistinct = themes.every(
       (other) => getAppearanceDistance(appearance, other.appearance) >= MINIMUM_COLOR_DISTANCE,
     );
-    if (isDistinct) themes.push({ name: `${palette.name} ${pickItem(nouns)}`, appearance, kind, palette });
+    if (!isDistinct) continue;
+    const { color } = getThemeFacets(appearance);
+    themes.push({ name: `${palette.name} ${pickItem(nouns)}`, appearance, kind, palette, color });
   }
   return themes;
 }
@@ -100,11 +107,20 @@ function spreadThemes(themes: readonly LaunchTheme[], getRandom: () => number): 
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ theme }) => theme);
   const ordered: LaunchTheme[] = [];
+  const previousByColor = new Map<ThemeColor, LaunchTheme[]>();
   for (;;) {
     const previous = ordered.slice(-NEIGHBOR_COUNT);
-    const index = remaining.findIndex((theme) => canFollow(theme, previous));
-    if (index === -1) return ordered;
-    ordered.push(...remaining.splice(index, 1));
+    const candidates = remaining.slice(0, CANDIDATE_COUNT).filter((theme) => canFollow(theme, previous));
+    // A colour filter makes neighbours of the themes that share a colour, so those are spread too.
+    const next =
+      candidates.find((theme) => canFollow(theme, previousByColor.get(theme.color) ?? [])) ??
+      candidates.at(0);
+    if (!next) return ordered;
+    ordered.push(...remaining.splice(remaining.indexOf(next), 1));
+    previousByColor.set(
+      next.color,
+      [...(previousByColor.get(next.color) ?? []), next].slice(-COLOR_NEIGHBOR_COUNT),
+    );
   }
 }
 

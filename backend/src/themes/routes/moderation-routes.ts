@@ -12,7 +12,7 @@ import { getVisibleTheme, themeParamsSchema } from '../theme-access';
 import type { StoredTheme } from '../theme-repository';
 import { getImageUrl, toMarketTheme, toSubmission } from '../theme-responses';
 
-/** Both lists are work queues: handling an item makes room for the next. */
+/** Both lists are single-page work queues: handling an item makes room for the next. */
 const QUEUE_LENGTH = 100;
 
 function toModerationItem(theme: StoredTheme, reports: ThemeReport[]): ModerationItem {
@@ -31,6 +31,7 @@ export function registerModerationRoutes(app: App, { guards, repositories }: Rou
     },
     async () => ({
       items: (await themes.listPendingThemes(QUEUE_LENGTH)).map((theme) => toModerationItem(theme, [])),
+      nextCursor: null,
     }),
   );
 
@@ -48,7 +49,7 @@ export function registerModerationRoutes(app: App, { guards, repositories }: Rou
         const themeReports = reports.filter(({ themeId }) => themeId === id);
         if (theme) items.push(toModerationItem(theme, themeReports));
       }
-      return { items };
+      return { items, nextCursor: null };
     },
   );
 

@@ -5,6 +5,7 @@ import { THEME_IMAGE_MAX_BYTES, themeAppearanceSchema, themeNameSchema } from '.
 import { THEME_COLORS, THEME_STYLES } from './theme-facets';
 
 export const SEARCH_QUERY_MAX_LENGTH = 60;
+export const REASON_MIN_LENGTH = 3;
 export const REASON_MAX_LENGTH = 300;
 export const REPORT_REASONS = ['offensive', 'copyright', 'personal', 'unreadable', 'other'] as const;
 export const THEME_FILE_VERSION = 1;
@@ -87,7 +88,9 @@ export const reportRequestSchema = z.object({
   details: createTextSchema(0, REASON_MAX_LENGTH).default(''),
 });
 
-export const rejectionRequestSchema = z.object({ reason: createTextSchema(3, REASON_MAX_LENGTH) });
+export const rejectionRequestSchema = z.object({
+  reason: createTextSchema(REASON_MIN_LENGTH, REASON_MAX_LENGTH),
+});
 
 export const moderationItemSchema = marketThemeSchema.extend({
   status: themeStatusSchema,
@@ -96,7 +99,7 @@ export const moderationItemSchema = marketThemeSchema.extend({
   reports: z.array(z.object({ reason: z.enum(REPORT_REASONS), details: z.string() })),
 });
 
-export const moderationListSchema = z.object({ items: z.array(moderationItemSchema) });
+export const moderationListSchema = createPageSchema(moderationItemSchema);
 
 export type MarketQuery = z.infer<typeof marketQuerySchema>;
 export type MarketTheme = z.infer<typeof marketThemeSchema>;

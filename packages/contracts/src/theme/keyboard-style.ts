@@ -53,6 +53,7 @@ export type KeyboardStyle = {
 const KEY_RADII: Record<KeyShape, number> = { square: 3, rounded: 8, circle: 100 };
 const SCRIM_OPACITIES = [0, 0.15, 0.3, 0.45, 0.6, 0.75];
 const SHADOW_MINIMUM_KEY_OPACITY = 90;
+const OPAQUE_KEY_OPACITY = 70;
 const PANEL_OPACITY = 0.9;
 
 /** Returns a darker shade of the same hue; `amount` is HSL lightness in percentage points. */
@@ -78,11 +79,12 @@ function createKeyColors(color: string, opacity: number, text: string, surfaces:
 function getFunctionKeyColor(theme: ThemeAppearance, backgroundColor: string): string {
   const isDarkBackground = isDarkColor(backgroundColor);
   if (isDarkColor(theme.keyTextColor)) {
-    if (isDarkBackground) return blendColors(theme.keyColor, backgroundColor, 0.2);
-    // The mean of a multicoloured design is greyish, so the base colour gives the hue.
-    const baseColor = theme.background.type === 'color' ? theme.background.value : backgroundColor;
+    if (isDarkBackground || theme.background.type === 'image')
+      return blendColors(theme.keyColor, backgroundColor, 0.3);
+    // The mean of a multicoloured design is greyish, which shows on opaque keys: they take the base hue.
+    const hueSource = theme.keyOpacity >= OPAQUE_KEY_OPACITY ? theme.background.value : backgroundColor;
     return deepenColor(
-      colord({ ...colord(baseColor).toHsl(), l: colord(backgroundColor).toHsl().l }).toHex(),
+      colord({ ...colord(hueSource).toHsl(), l: colord(backgroundColor).toHsl().l }).toHex(),
       7,
     );
   }

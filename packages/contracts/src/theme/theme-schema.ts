@@ -114,7 +114,10 @@ export const themeSchema = themeAppearanceSchema.extend({
   origin: z.enum(['builtIn', 'own', 'market', 'shared']),
   remoteId: z.string().optional(),
   publishState: z.enum(['local', 'pending', 'published', 'rejected']),
+  /** The moderator's words. */
   rejectionReason: z.string().optional(),
+  /** The API's error code, when the upload itself was refused. */
+  refusalCode: z.string().optional(),
 });
 
 export type Theme = z.infer<typeof themeSchema>;

@@ -1,0 +1,3 @@
+import type { ThemeAppearance } from '@keyloom/contracts/theme';
+
+export type PanelProps = { theme: ThemeAppearance; onChange: (changes: Partial<ThemeAppearance>) => void };

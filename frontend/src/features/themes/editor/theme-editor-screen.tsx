@@ -1,0 +1,129 @@
+import { getKeyContrast, KEY_CONTRAST_WARNING_RATIO } from '@keyloom/contracts/theme';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
+import { useDiscardGuard } from '@/shared/hooks/use-discard-guard';
+import { Button } from '@/shared/ui/button';
+import { IconButton } from '@/shared/ui/icon-button';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/screen-header';
+import { useShowToast } from '@/shared/ui/toast';
+import { SPACING } from '@/shared/ui/tokens';
+import { useConfirm } from '@/shared/ui/use-confirm';
+
+import { usePublishing } from '../publishing/use-publishing';
+import { ShareSheet } from '../sharing/share-sheet';
+import { FULL_PREVIEW_ASPECT_RATIO, ThemePreview } from '../theme-preview';
+import { EditorControls } from './editor-controls';
+import { RenameSheet } from './rename-sheet';
+import { useThemeDraft } from './use-theme-draft';
+
+/** The preview shrinks on short screens and above the keyboard, so that the controls keep the rest. */
+const MAX_PREVIEW_HEIGHT_SHARE = 0.42;
+
+type Completion = 'save' | 'publish';
+
+export function ThemeEditorScreen({
+  route,
+}: StaticScreenProps<{ themeId?: string } | undefined>): ReactElement {
+  const { t } = useTranslation('themes');
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { publishTheme } = usePublishing();
+  const { contentWidth, isWide } = useContentLayout('wide');
+  const { draft, hasChanges, changeDraft, saveDraft } = useThemeDraft(route.params?.themeId);
+  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'share' | null>(null);
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [completion, setCompletion] = useState<Completion | null>(null);
+  const discardSheet = useDiscardGuard(hasChanges && completion === null);
+
+  const closeEditor = useEffectEvent(() => {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Themes' }));
+    if (completion === 'publish') void publishTheme(draft.id);
+    else showToast({ message: t('applied', { name: draft.name }) });
+  });
+  // Leaving waits for the render that turns the discard guard off.
+  useEffect(() => {
+    if (completion) closeEditor();
+  }, [completion]);
+
+  async function completeEditing(requested: Completion): Promise<void> {
+    const contrast = getKeyContrast(draft);
+    const isAccepted =
+      contrast >= KEY_CONTRAST_WARNING_RATIO ||
+      (await requestConfirmation({
+        title: t('contrast.title'),
+        message: t('contrast.message', {
+          ratio: Math.floor(contrast * 10) / 10,
+          minimum: KEY_CONTRAST_WARNING_RATIO,
+        }),
+        confirmLabel: t(`contrast.${requested}Anyway`),
+        cancelLabel: t('contrast.keepEditing'),
+      }));
+    if (isAccepted && (await saveDraft())) setCompletion(requested);
+  }
+
+  const headerActions = (
+    <>
+      <IconButton icon="pencil-outline" label={t('editor.rename')} onPress={() => setOpenSheet('rename')} />
+      <IconButton icon="share-variant" label={t('actions.share')} onPress={() => setOpenSheet('share')} />
+    </>
+  );
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label={t('actions.publish')}
+        variant="secondary"
+        onPress={() => completeEditing('publish')}
+        style={styles.publish}
+      />
+      <Button label={t('editor.save')} onPress={() => completeEditing('save')} style={styles.save} />
+    </View>
+  );
+  const paneWidth = isWide ? (contentWidth - SPACING.xl) / 2 : contentWidth;
+  const maxPreviewHeight = bodyHeight * (isWide ? 0.7 : MAX_PREVIEW_HEIGHT_SHARE);
+  const previewWidth = Math.min(paneWidth, maxPreviewHeight * FULL_PREVIEW_ASPECT_RATIO);
+
+  return (
+    <Screen
+      width="wide"
+      isScrollable={false}
+      header={<StackHeader title={draft.name} actions={headerActions} />}
+      footer={!isWide && buttons}
+    >
+      <View
+        style={[styles.body, isWide && styles.wideBody]}
+        onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={[styles.previewPane, { width: paneWidth }]}>
+          <ThemePreview theme={draft} width={previewWidth} />
+          {isWide && buttons}
+        </View>
+        <EditorControls theme={draft} onChange={changeDraft} />
+      </View>
+      {openSheet === 'rename' && (
+        <RenameSheet
+          name={draft.name}
+          onRename={(name) => changeDraft({ name })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'share' && <ShareSheet theme={draft} onClose={() => setOpenSheet(null)} />}
+      {confirmationSheet}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: SPACING.sm },
+  wideBody: { flexDirection: 'row', gap: SPACING.xl, paddingBottom: SPACING.xs },
+  previewPane: { gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  publish: { flex: 2, paddingHorizontal: SPACING.xs },
+  save: { flex: 3, paddingHorizontal: SPACING.xs },
+});

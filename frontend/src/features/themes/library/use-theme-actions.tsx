@@ -1,0 +1,114 @@
+import type { Theme } from '@keyloom/contracts/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppServices } from '@/services/services-context';
+import { useShowToast } from '@/shared/ui/toast';
+import { useConfirm } from '@/shared/ui/use-confirm';
+import { usePersistedState, usePersistedStore } from '@/storage/stores/store-hooks';
+
+import { usePublishing } from '../publishing/use-publishing';
+import { ShareSheet } from '../sharing/share-sheet';
+import { createOwnTheme, createUniqueName } from '../theme-copies';
+import { getImageName, removeUnusedImage } from '../theme-images';
+import { findTheme, removeTheme, THEME_STORE, upsertTheme } from '../theme-store';
+import { ThemeMenu, type ThemeAction } from './theme-menu';
+
+type ThemeActions = {
+  applyTheme(themeId: string, name: string): Promise<void>;
+  confirmWithdrawal(remoteId: string, name: string): Promise<void>;
+  openMenu(themeId: string): void;
+  /** Render this in the screen. */
+  sheets: ReactNode;
+};
+
+export function useThemeActions(): ThemeActions {
+  const { t } = useTranslation(['themes', 'common']);
+  const { files, crypto, haptics } = useAppServices();
+  const navigation = useNavigation();
+  const store = usePersistedStore(THEME_STORE);
+  const state = usePersistedState(THEME_STORE);
+  const publishing = usePublishing();
+  const showToast = useShowToast();
+  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const [menuThemeId, setMenuThemeId] = useState<string>();
+  const [sharedTheme, setSharedTheme] = useState<Theme>();
+  const menuTheme = findTheme(state, menuThemeId);
+
+  async function applyTheme(themeId: string, name: string): Promise<void> {
+    haptics.playSelection();
+    if (await store.update((current) => ({ ...current, themeId })))
+      showToast({ message: t('applied', { name }) });
+  }
+
+  async function duplicateTheme(theme: Theme): Promise<void> {
+    const copy = createOwnTheme(
+      theme,
+      crypto.createUuid(),
+      createUniqueName(theme.name, [theme, ...state.themes]),
+    );
+    if (await store.update((current) => upsertTheme(current, copy)))
+      showToast({ message: t('duplicated', { name: copy.name }) });
+  }
+
+  async function confirmDeletion(theme: Theme): Promise<void> {
+    const isListed = theme.publishState === 'pending' || theme.publishState === 'published';
+    const consequences = [
+      t('delete.message'),
+      ...(theme.id === state.themeId ? [t('delete.active')] : []),
+      ...(isListed ? [t('delete.listed')] : []),
+    ];
+    const request = { title: t('delete.title', { name: theme.name }), message: consequences.join(' ') };
+    if (!(await requestConfirmation({ ...request, confirmLabel: t('common:delete'), isDestructive: true })))
+      return;
+    if (!(await store.update((current) => removeTheme(current, theme.id)))) return;
+    await publishing.cancelPublish(theme.id);
+    await removeUnusedImage(files, store.getState(), getImageName(theme));
+  }
+
+  async function confirmWithdrawal(remoteId: string, name: string): Promise<void> {
+    const request = { title: t('withdraw.title', { name }), message: t('withdraw.message') };
+    const isConfirmed = await requestConfirmation({
+      ...request,
+      confirmLabel: t('actions.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await publishing.withdrawTheme(remoteId);
+  }
+
+  function runAction(theme: Theme, action: ThemeAction): void {
+    const { id, name, remoteId = '' } = theme;
+    const handlers: Record<ThemeAction, () => unknown> = {
+      apply: () => applyTheme(id, name),
+      edit: () => navigation.navigate('ThemeEditor', { themeId: id }),
+      duplicate: () => duplicateTheme(theme),
+      share: () => setSharedTheme(theme),
+      publish: () => publishing.publishTheme(id),
+      cancelPublish: () => publishing.cancelPublish(id),
+      withdraw: () => confirmWithdrawal(remoteId, name),
+      viewListing: () => navigation.navigate('ThemeDetail', { remoteId }),
+      delete: () => confirmDeletion(theme),
+    };
+    setMenuThemeId(undefined);
+    handlers[action]();
+  }
+
+  const sheets = (
+    <>
+      {menuTheme && (
+        <ThemeMenu
+          theme={menuTheme}
+          status={publishing.getStatus(menuTheme)}
+          isActive={menuTheme.id === state.themeId}
+          onAction={(action) => runAction(menuTheme, action)}
+          onClose={() => setMenuThemeId(undefined)}
+        />
+      )}
+      {sharedTheme && <ShareSheet theme={sharedTheme} onClose={() => setSharedTheme(undefined)} />}
+      {confirmationSheet}
+    </>
+  );
+
+  return { applyTheme, confirmWithdrawal, openMenu: setMenuThemeId, sheets };
+}

@@ -1,0 +1,43 @@
+import { THEME_IMAGE_MAX_BYTES } from '@keyloom/contracts/theme';
+import UPNG from 'upng-js';
+
+import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
+
+import { importPhoto } from './import-photo';
+
+const REGION = { uri: 'file:///gallery/photo.heic', crop: { x: 0, y: 0, width: 6000, height: 4000 } };
+
+/** The editor renders one RGBA `pixel` throughout, and JPEGs of `bytesPerPixel`. */
+async function createServices(pixel: number[], bytesPerPixel = 0.1) {
+  const pixels = Uint8Array.from({ length: 48 * 32 * 4 }, (_, index) => pixel[index % 4]);
+  return createTestAppServices(await createTestDevice(), {
+    imageEditor: {
+      renderImage: async ({ format, width }) =>
+        format === 'png'
+          ? new Uint8Array(UPNG.encode([pixels.buffer], 48, 32, 0))
+          : new Uint8Array(Math.round(((width * width) / 1.5) * bytesPerPixel)),
+    },
+  });
+}
+
+test('a photo that encodes above the limit is shrunk until it fits', async () => {
+  const services = await createServices([0, 0, 0, 255], 4);
+
+  const background = await importPhoto(services, REGION);
+
+  expect((await services.files.readBytes(background.value))?.length).toBeLessThanOrEqual(
+    THEME_IMAGE_MAX_BYTES,
+  );
+});
+
+test("the background records the photo's colours", async () => {
+  const background = await importPhoto(await createServices([51, 102, 204, 255]), REGION);
+
+  expect(background.sampleColors).toEqual(Array(12).fill('#3366cc'));
+});
+
+test('transparent areas count as black', async () => {
+  const background = await importPhoto(await createServices([255, 255, 255, 0]), REGION);
+
+  expect(background.sampleColors).toEqual(Array(12).fill('#000000'));
+});
