@@ -27,15 +27,16 @@ function createPunctuationKey(text: string, overrides: Partial<Key> = {}): Key {
   return createKey(text, createCharacterOption(text), { role: 'function', ...overrides });
 }
 
-function createPeriodKey(language: Language): Key {
+function createPeriodKey(language: Language, hasCommaKey: boolean): Key {
   const { period, comma, questionMark, semicolon } = language.rules;
   const languageMarks = getLetterLayout(language).punctuation ?? '';
   const marks = new Set(
     splitKeys(`${comma} ${questionMark} ! ${languageMarks} . ' " - : ${semicolon} ( ) @ &`),
   );
   marks.delete(period);
+  if (hasCommaKey) marks.delete(comma);
   const alternates = [...marks].map((mark) => createSymbolOption(mark, language));
-  return createPunctuationKey(period, { alternates, hint: comma });
+  return createPunctuationKey(period, { alternates, hint: hasCommaKey ? '' : comma });
 }
 
 function createAddressPeriodKey(): Key {
@@ -66,7 +67,7 @@ export function createBottomRow({ language, layer, fieldType, hasGlobeKey }: Bot
     isLetterLayer && !addressSymbol ? splitKeys(getLetterLayout(language).bottomRowKey) : [];
   const trailingKeys = [
     ...languageKeys.map((text) => createPunctuationKey(text)),
-    addressSymbol ? createAddressPeriodKey() : createPeriodKey(language),
+    addressSymbol ? createAddressPeriodKey() : createPeriodKey(language, leadingKeys.includes(commaKey)),
     createActionKey({ type: 'enter' }, FUNCTION_KEY_WIDTH),
   ];
   const spaceKey = createActionKey({ type: 'space' }, 1 - sumKeyWidths([...leadingKeys, ...trailingKeys]));

@@ -38,6 +38,10 @@ test('a long-press on the period gives a comma', () => {
   expect(findKey('.')?.alternates[0].action).toMatchObject({ text: ',' });
 });
 
+test('beside a comma key, a long-press on the period gives a question mark', () => {
+  expect(findKey('.', { hasGlobeKey: false })?.alternates[0].action).toMatchObject({ text: '?' });
+});
+
 test('a top-row letter shows its digit and preselects it', () => {
   expect(findKey('e')?.hint).toBe('3');
   expect(findKey('e')?.alternates[0].label).toBe('3');
