@@ -10,15 +10,18 @@ const MIN_SCORE_ADVANTAGE = Math.log(2);
 /** A learned word is still a typo if its correction has been typed this many times as often. */
 const TYPO_COUNT_RATIO = 10;
 
+/** The cost of typing a word that the lexicon lacks, before the cost of its letters. */
+const UNKNOWN_WORD_COST = 2.5;
+
 /** In nats: how much better than the typed word a correction must be. */
-export const KEEP = {
-  validWordMargin: 2.5,
-  /** The cost of a word that is not in the lexicon is this, plus its weighted spelling cost. */
-  unknownWordCost: 10,
-  spellingWeight: 0.55,
+const MARGINS = {
+  validWord: 2,
   /** A capital that was typed on purpose suggests a name or an abbreviation. */
-  capitalMargin: 3,
+  deliberateCapital: 4,
+  /** Two words written as one are often a new compound, unless the pair is frequent. */
+  rareSplit: 6,
 };
+const MAX_FREQUENT_PAIR_COST = 12;
 
 export type TypedInput = { readonly text: string; readonly entry: LexiconEntry; readonly casing: Casing };
 
@@ -49,13 +52,15 @@ function getCostLimit(model: ContextModel, { entry, casing }: TypedInput, readin
   const { lexicon } = model;
   const hasDeliberateCapital =
     casing === 'upper' || (casing === 'capitalized' && !isFirstWord(model.context));
-  const capitalMargin = hasDeliberateCapital ? KEEP.capitalMargin : 0;
-  const unknownCost = KEEP.unknownWordCost + KEEP.spellingWeight * lexicon.pack.getSpellingCost(entry.key);
-  if (!lexicon.isValid(entry) || isFrequentTypo(entry, reading)) return unknownCost - capitalMargin;
+  const isRareSplit = reading.entries.length > 1 && reading.languageCost > MAX_FREQUENT_PAIR_COST;
+  const margin =
+    (hasDeliberateCapital ? MARGINS.deliberateCapital : 0) + (isRareSplit ? MARGINS.rareSplit : 0);
+  const unknownCost = UNKNOWN_WORD_COST + lexicon.pack.getSpellingCost(entry.key);
+  if (!lexicon.isValid(entry) || isFrequentTypo(entry, reading)) return unknownCost - margin;
 
   const typedCost = model.getCost(entry);
   if (reading.languageCost > typedCost - MIN_SCORE_ADVANTAGE) return -Infinity;
-  return Math.min(unknownCost, typedCost - KEEP.validWordMargin) - capitalMargin;
+  return Math.min(unknownCost, typedCost - MARGINS.validWord) - margin;
 }
 
 /**

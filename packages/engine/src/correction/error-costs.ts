@@ -5,22 +5,26 @@ export const ERROR_COSTS = {
   /** Another form of the same base letter, where the intended form has its own key or no accent. */
   wrongAccent: 4,
   vowelSubstitution: 6,
-  substitution: 10,
+  substitution: 10.5,
   confusion: 5.5,
-  transposition: 5.5,
+  transposition: 5,
+  /** Two letters swapped across a third, as in "revelant". */
+  distantTransposition: 9,
   /** An omitted apostrophe or hyphen. */
   optionalOmission: 1.5,
-  doubleOmission: 4,
-  vowelOmission: 5.5,
-  omission: 6,
+  doubleOmission: 3.5,
+  vowelOmission: 4.25,
+  omission: 5.25,
   doubleInsertion: 5,
   /** An extra touch next to the previous touch. */
   adjacentInsertion: 7,
-  vowelInsertion: 7,
+  vowelInsertion: 7.5,
   insertion: 8,
   /** Added to an omission, an insertion or a spelling error in the first letter, where they are rare. */
   firstLetter: 2,
-  missedSpace: 5,
+  missedSpace: 6.5,
+  /** Added to a split into two words that neither the pack nor the user has paired. */
+  unattestedPair: 2.5,
   /** Added to the touch cost of a letter that was typed instead of the space bar. */
   misHitSpace: 1.5,
 };
@@ -28,9 +32,9 @@ export const ERROR_COSTS = {
 /** Touches scatter around the key centre by a Student's t distribution, whose tails are heavy. */
 export const TOUCH_SCATTER = {
   /** In key widths. */
-  scaleX: 0.36,
+  scaleX: 0.3,
   /** In key heights. */
-  scaleY: 0.28,
+  scaleY: 0.22,
   degreesOfFreedom: 12,
 };
 

@@ -6,6 +6,8 @@ import type { LetterInfo, LetterMap } from './letter-map';
 const MAX_ADJACENT_DISTANCE = 1.3;
 /** The space bar spans about this part of the keyboard's width, directly below the letter rows. */
 const SPACE_BAR = { left: 0.3, right: 0.72 };
+/** In nats. */
+const MAX_STRAY_DISCOUNT = 3;
 const DIGITS = '1234567890';
 
 /** One typed letter, with the evidence about which letter was meant. */
@@ -74,12 +76,16 @@ function isAdjacent({ position: first }: Keystroke, { position: second }: Keystr
   return !!first && !!second && Math.hypot(first.x - second.x, first.y - second.y) <= MAX_ADJACENT_DISTANCE;
 }
 
-/** The cost of this keystroke if no letter was meant. */
-export function getInsertionCost(keystroke: Keystroke, previous: Keystroke | undefined): number {
+function getExtraLetterCost(keystroke: Keystroke, previous: Keystroke | undefined): number {
   const cost = keystroke.typed.isVowel ? ERROR_COSTS.vowelInsertion : ERROR_COSTS.insertion;
   if (!previous) return cost + ERROR_COSTS.firstLetter;
   if (previous.typed === keystroke.typed || keystroke.typed.isOptional) return ERROR_COSTS.doubleInsertion;
-  return isAdjacent(keystroke, previous) ? Math.min(cost, ERROR_COSTS.adjacentInsertion) : cost;
+  return isAdjacent(keystroke, previous) ? ERROR_COSTS.adjacentInsertion : cost;
+}
+
+/** The cost of this keystroke if no letter was meant. A touch far from its key's centre is more often a stray. */
+export function getInsertionCost(keystroke: Keystroke, previous: Keystroke | undefined): number {
+  return getExtraLetterCost(keystroke, previous) - Math.min(MAX_STRAY_DISCOUNT, keystroke.typedKeyCost / 2);
 }
 
 export function getOmissionCost({ isOptional, isVowel }: LetterInfo): number {

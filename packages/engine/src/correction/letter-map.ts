@@ -37,6 +37,16 @@ export class LetterMap {
     return info;
   }
 
+  /** Reduces each letter to its base letter, and drops optional characters. */
+  removeMarks(key: string): string {
+    let bareKey = '';
+    for (let index = 0; index < key.length; index += 1) {
+      const { isOptional, baseLetter } = this.getInfo(key[index]);
+      if (!isOptional) bareKey += baseLetter;
+    }
+    return bareKey;
+  }
+
   private getBaseLetter(letter: string): string {
     const unaccentedLetter = letter.normalize('NFD').charAt(0);
     const group = this.spelling.letterEquivalences.find(

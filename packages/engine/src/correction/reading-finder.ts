@@ -12,12 +12,8 @@ import {
 import type { Frontier } from './beam';
 import type { Reading } from './reading';
 
-export const COMPLETION = {
-  /** The cost of the letters that have not been typed yet. */
-  cost: 0.5,
-  /** An error weighs more in an unfinished word, where fewer letters confirm it. */
-  errorWeight: 1.6,
-};
+/** An error weighs more in an unfinished word, where fewer letters confirm it. */
+const COMPLETION_ERROR_WEIGHT = 2;
 
 /**
  * Turns a search frontier into scored words in three stages: many nodes by frequency alone, fewer by the
@@ -26,8 +22,8 @@ export const COMPLETION = {
 export class ReadingFinder {
   private readonly prefixes = new BestList(4);
   private readonly wordShortlist = new BestList(14);
-  private readonly completionShortlist = new BestList(6);
-  private readonly packFinalists = new BestList(6);
+  private readonly completionShortlist = new BestList(7);
+  private readonly packFinalists = new BestList(7);
   private readonly learnedFinalists = new BestList(4);
 
   /** The complete words that the keystrokes may have meant. */
@@ -60,7 +56,7 @@ export class ReadingFinder {
     const successorReadings = (learnedSuccessors?.frequentBigrams ?? [])
       .filter(({ next }) => next.startsWith(typedKey))
       .slice(0, this.learnedFinalists.nodes.length)
-      .map(({ next }) => createReading(model, lexicon.getEntry(next), COMPLETION.cost));
+      .map(({ next }) => createReading(model, lexicon.getEntry(next), 0));
     return [...this.readFinalists(model), ...successorReadings];
   }
 
@@ -69,11 +65,11 @@ export class ReadingFinder {
     const { prefixes } = this;
     prefixes.reset();
     const typedNode = findNode(trie, typedKey);
-    if (typedNode !== NO_NODE) prefixes.add(typedNode, -Infinity, COMPLETION.cost);
+    if (typedNode !== NO_NODE) prefixes.add(typedNode, -Infinity, 0);
     if (!frontier) return;
     for (let index = 0; index < frontier.length; index += 1) {
       const node = frontier.nodes[index];
-      const errorCost = COMPLETION.cost + COMPLETION.errorWeight * frontier.costs[index];
+      const errorCost = COMPLETION_ERROR_WEIGHT * frontier.costs[index];
       const estimate = errorCost + trie.bestCosts[node] * COST_STEP;
       if (estimate < prefixes.costLimit) prefixes.add(node, estimate, errorCost);
     }

@@ -15,6 +15,11 @@ export function compareReadings(first: Reading, second: Reading): number {
   return first.cost - second.cost;
 }
 
+export function addCost(reading: Reading, cost: number): Reading {
+  const { entries, languageCost, isCorrectionTarget } = reading;
+  return { entries, languageCost, cost: reading.cost + cost, isCorrectionTarget };
+}
+
 export function getReadingKey({ entries }: Reading): string {
   return entries.length === 1 ? entries[0].key : entries.map(({ key }) => key).join(' ');
 }

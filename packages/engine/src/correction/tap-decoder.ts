@@ -1,17 +1,25 @@
 import type { LetterGeometry, Point } from '../geometry';
-import type { ContextModel, Lexicon } from '../model';
-import type { BeamSize } from './beam';
+import { getLearnedCostOffset, type ContextModel, type Lexicon, type LexiconEntry } from '../model';
+import type { BeamSize, Frontier } from './beam';
 import { chooseCorrection, type TypedInput } from './choose-correction';
 import { findSplits } from './find-splits';
 import { createKeystroke, type Keystroke } from './keystroke';
 import { LetterMap } from './letter-map';
-import { compareReadings, type Reading } from './reading';
+import { addCost, compareReadings, getReadingKey, type Reading } from './reading';
 import { createReading, ReadingFinder } from './reading-finder';
+import { resolveTouch } from './resolve-touch';
 import { TapSearch } from './tap-search';
 
 export const PACK_BEAM: BeamSize = { width: 13, maxCount: 96 };
 /** Narrower, because the pack's search covers every learned word that the pack lists. */
 export const LEARNED_BEAM: BeamSize = { width: 9, maxCount: 16 };
+
+/** In nats. The more letters have been typed, the more likely the word is finished. */
+const COMPLETION_COST_PER_LETTER = 0.2;
+/** In nats. A word that was offered and not taken stays in front only if it is far more probable than the rest. */
+const SKIPPED_COMPLETION_COST = 3;
+/** In nats. Input that is no word but lacks only accents or an apostrophe ("im") was typed so on purpose. */
+const RESTORATION_BONUS = 4;
 
 export type TapDecoding = {
   /** Complete words and completions in ascending order of cost. A word may occur more than once. */
@@ -38,26 +46,75 @@ export class TapDecoder {
   }
 
   /** @param points the touch of each letter of the typed key, where there was one */
-  decode(model: ContextModel, typed: TypedInput, points: readonly (Point | undefined)[]): TapDecoding {
-    const { lexicon, finder } = this;
-    if (this.vocabularyRevision !== lexicon.vocabulary.revision) {
-      this.vocabularyRevision = lexicon.vocabulary.revision;
-      this.learnedSearch.reset();
-    }
+  decode(
+    model: ContextModel,
+    typed: TypedInput,
+    points: readonly (Point | undefined)[],
+    skippedKeys: readonly string[],
+  ): TapDecoding {
+    const { finder } = this;
     const { key } = typed.entry;
     const keystrokes = this.createKeystrokes(key, points);
     const packFrontier = this.packSearch.search(keystrokes);
-    const learnedFrontier = this.learnedSearch.search(keystrokes);
+    const learnedFrontier = this.searchLearnedWords(keystrokes);
 
-    const words = finder.findWords(model, packFrontier, learnedFrontier);
-    if (lexicon.isSuggestible(typed.entry)) words.push(createReading(model, typed.entry, 0));
-    if (!lexicon.isValid(typed.entry)) words.push(...findSplits(model, key, keystrokes, this.letterMap));
-    words.sort(compareReadings);
-    const completions = finder.findCompletions(model, key, packFrontier, learnedFrontier);
+    const words = this.rankWords(
+      model,
+      typed.entry,
+      keystrokes,
+      finder.findWords(model, packFrontier, learnedFrontier),
+    );
+    const completions = finder.findCompletions(model, key, packFrontier, learnedFrontier).map((reading) => {
+      const skipCost = skippedKeys.includes(getReadingKey(reading)) ? SKIPPED_COMPLETION_COST : 0;
+      return addCost(reading, COMPLETION_COST_PER_LETTER * key.length + skipCost);
+    });
     return {
       readings: [...words, ...completions].sort(compareReadings),
       correction: chooseCorrection(model, typed, words),
     };
+  }
+
+  /** The letter that the last touch of `typedKey` stands for. */
+  resolveLastTouch(typedKey: string, points: readonly (Point | undefined)[]): string {
+    const { pack, vocabulary } = this.lexicon;
+    const keystrokes = this.createKeystrokes(typedKey, points);
+    const prefix = keystrokes.slice(0, -1);
+    return resolveTouch(keystrokes[prefix.length], this.letterMap, [
+      { trie: pack.trie, frontier: this.packSearch.search(prefix), costOffset: 0 },
+      {
+        trie: vocabulary.trie,
+        frontier: this.searchLearnedWords(prefix),
+        costOffset: getLearnedCostOffset(vocabulary),
+      },
+    ]);
+  }
+
+  /** Adds the typed word itself, or else its splits into two words, to the search's readings. */
+  private rankWords(
+    model: ContextModel,
+    typedEntry: LexiconEntry,
+    keystrokes: readonly Keystroke[],
+    readings: readonly Reading[],
+  ): Reading[] {
+    const { lexicon, letterMap } = this;
+    const typedReadings = lexicon.isSuggestible(typedEntry) ? [createReading(model, typedEntry, 0)] : [];
+    if (lexicon.isValid(typedEntry)) return [...typedReadings, ...readings].sort(compareReadings);
+
+    const bareKey = letterMap.removeMarks(typedEntry.key);
+    const adjustedReadings = readings.map((reading) => {
+      const key = getReadingKey(reading);
+      const isRestoration = key !== typedEntry.key && letterMap.removeMarks(key) === bareKey;
+      return isRestoration ? addCost(reading, -RESTORATION_BONUS) : reading;
+    });
+    const splits = findSplits(model, typedEntry.key, keystrokes, letterMap);
+    return [...typedReadings, ...adjustedReadings, ...splits].sort(compareReadings);
+  }
+
+  private searchLearnedWords(keystrokes: readonly Keystroke[]): Frontier {
+    const { revision } = this.lexicon.vocabulary;
+    if (this.vocabularyRevision !== revision) this.learnedSearch.reset();
+    this.vocabularyRevision = revision;
+    return this.learnedSearch.search(keystrokes);
   }
 
   private createKeystrokes(key: string, points: readonly (Point | undefined)[]): Keystroke[] {

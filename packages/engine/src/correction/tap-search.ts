@@ -67,17 +67,17 @@ export class TapSearch {
   private advance(keystroke: Keystroke): void {
     const { keystrokes, letters, substitutionCosts } = this;
     const count = keystrokes.length;
-    const previous: Keystroke | undefined = keystrokes[count - 1];
     keystrokes.push(keystroke);
     for (let symbol = 1; symbol < letters.length; symbol += 1) {
       substitutionCosts[symbol] = getSubstitutionCost(keystroke, letters[symbol], count === 0);
     }
     this.beam.reset();
-    this.addSubstitutionsAndInsertions(this.frontiers[count], getInsertionCost(keystroke, previous));
-    if (previous && previous.typed !== keystroke.typed) {
-      const swappedLetters = keystroke.typed.letter + previous.typed.letter;
-      this.addReplacements(this.frontiers[count - 1], swappedLetters, ERROR_COSTS.transposition);
-    }
+    this.addSubstitutionsAndInsertions(
+      this.frontiers[count],
+      getInsertionCost(keystroke, keystrokes[count - 1]),
+    );
+    this.addTransposition(2, ERROR_COSTS.transposition);
+    this.addTransposition(3, ERROR_COSTS.distantTransposition);
     this.addConfusions();
     this.finishStep();
   }
@@ -100,6 +100,15 @@ export class TapSearch {
       if (insertionCost + bestCosts[parent] * lookaheadScale < budget)
         beam.add(parent, parentCost + insertionCost);
     }
+  }
+
+  /** Reads the last `letterCount` keystrokes in reverse order. */
+  private addTransposition(letterCount: number, stepCost: number): void {
+    const start = this.keystrokes.length - letterCount;
+    if (start < 0) return;
+    const letters = this.keystrokes.slice(start).map(({ typed }) => typed.letter);
+    if (letters[0] === letters[letterCount - 1]) return;
+    this.addReplacements(this.frontiers[start], letters.reverse().join(''), stepCost);
   }
 
   private addConfusions(): void {

@@ -1,22 +1,23 @@
 import { NO_CONTEXT, NO_WORD_ID, SENTENCE_START, SENTENCE_START_ID, type LanguagePack } from '../pack';
 import { dequantizeProbability, findWordNode, NO_NODE } from '../trie';
-import { RECENT_WORD_COUNT, TRIE_COUNT_SCALE, type LearnedSuccessors } from '../vocabulary';
+import {
+  RECENT_WORD_COUNT,
+  TRIE_COUNT_SCALE,
+  type LearnedSuccessors,
+  type LearnedVocabulary,
+} from '../vocabulary';
 import type { Lexicon, LexiconEntry } from './lexicon';
-import { blendProbability, computeScore } from './score';
+import { blendBigram, blendUnigram, computeScore, UNIGRAM_PRIOR_COUNT } from './score';
 import { getPreviousKey, type WordContext } from './word-context';
-
-export const PRIORS = {
-  /** The pack's word frequencies weigh as much as this many typed words. */
-  unigram: 8000,
-  /** The pack's successors of a word weigh as much as this many typed uses of that word. */
-  bigram: 10,
-  /** Subtracted from each learned pair's count, because a pair seen once often never recurs. */
-  discount: 0.6,
-};
 
 function getWordId(pack: LanguagePack, key: string | undefined): number {
   if (key === undefined) return NO_WORD_ID;
   return key === SENTENCE_START ? SENTENCE_START_ID : pack.ngrams.getWordId(findWordNode(pack.trie, key));
+}
+
+/** Added to a cost in the learned trie, it gives a unigram cost that is comparable to the pack's. */
+export function getLearnedCostOffset({ totalCount }: LearnedVocabulary): number {
+  return Math.log((totalCount + UNIGRAM_PRIOR_COUNT) / TRIE_COUNT_SCALE);
 }
 
 /** Scores words after one context. It is valid until the learned vocabulary changes. */
@@ -25,8 +26,6 @@ export class ContextModel {
   readonly bigramContext: number;
   readonly trigramContext: number;
   readonly learnedSuccessors: LearnedSuccessors | undefined;
-  /** Added to a cost in the learned trie, it gives an estimate that is comparable to the pack's costs. */
-  readonly learnedCostOffset: number;
   private readonly previousKey: string | undefined;
 
   constructor(
@@ -41,23 +40,20 @@ export class ContextModel {
     this.trigramContext = olderId === NO_WORD_ID ? NO_CONTEXT : pack.ngrams.findContext(olderId, newerId);
     this.learnedSuccessors =
       this.previousKey === undefined ? undefined : vocabulary.getSuccessors(this.previousKey);
-    this.learnedCostOffset = Math.log((vocabulary.totalCount + PRIORS.unigram) / TRIE_COUNT_SCALE);
+  }
+
+  get learnedCostOffset(): number {
+    return getLearnedCostOffset(this.lexicon.vocabulary);
   }
 
   /** The negative logarithm of the word's score. Infinity for a word that is neither listed nor learned. */
   getCost({ key, node, learnedWord }: LexiconEntry): number {
     const { vocabulary } = this.lexicon;
     const count = learnedWord ? Math.max(learnedWord.count, 1) : 0;
-    const packUnigram = this.getPackUnigram(node);
-    const unigram = blendProbability(count, vocabulary.totalCount, packUnigram, PRIORS.unigram);
+    const unigram = blendUnigram(count, vocabulary.totalCount, this.getPackUnigram(node));
     const packBigram = node === NO_NODE ? unigram : this.getPackBigram(node, unigram);
     const bigram = this.learnedSuccessors
-      ? blendProbability(
-          Math.max(0, this.getLearnedBigramCount(key) - PRIORS.discount),
-          this.learnedSuccessors.totalCount * (1 - PRIORS.discount),
-          packBigram,
-          PRIORS.bigram,
-        )
+      ? blendBigram(this.getLearnedBigramCount(key), this.learnedSuccessors, packBigram)
       : packBigram;
     const recency = (learnedWord?.recentCount ?? 0) / RECENT_WORD_COUNT;
     return -Math.log(computeScore(bigram, unigram, recency));

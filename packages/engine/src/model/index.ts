@@ -1,3 +1,3 @@
-export { ContextModel } from './context-model';
+export { ContextModel, getLearnedCostOffset } from './context-model';
 export { Lexicon, type LexiconEntry } from './lexicon';
 export { appendWord, getPreviousKey, isFirstWord, type WordContext } from './word-context';

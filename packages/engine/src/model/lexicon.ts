@@ -1,5 +1,5 @@
 import { toWordKey, WORD_FLAGS, type LanguagePack } from '../pack';
-import { findWordNode, getNodeKey, NO_NODE } from '../trie';
+import { findNode, findWordNode, getNodeKey, NO_NODE } from '../trie';
 import type { LearnedVocabulary, LearnedWord } from '../vocabulary';
 
 /** A word that no pack lists is offered from its second use: one use may be an accident. */
@@ -68,6 +68,12 @@ export class Lexicon {
   /** Whether the word is a word of another enabled language. */
   isSecondaryWord(text: string): boolean {
     return this.secondaryPacks.some((pack) => pack.hasWord(text));
+  }
+
+  isSecondaryPrefix(text: string): boolean {
+    return this.secondaryPacks.some(
+      ({ trie, language }) => findNode(trie, toWordKey(text, language)) !== NO_NODE,
+    );
   }
 }
 

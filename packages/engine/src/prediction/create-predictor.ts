@@ -14,6 +14,7 @@ export type PredictorOptions = {
 };
 
 const EMPTY_PREDICTOR: Predictor = {
+  resolveTouch: ({ characters }) => characters[characters.length - 1].character,
   predictWord: () => NO_PREDICTION,
   predictNextWords: () => [],
   decodeSwipe: () => [],

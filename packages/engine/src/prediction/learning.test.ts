@@ -131,11 +131,11 @@ describe('touch offsets', () => {
 
   test('a habit of touching right of the centre moves an ambiguous touch to the left key', () => {
     const leftEdgeOfF = { 0: { x: -0.35, y: 0 } };
-    const before = typist.predictWord('fpg', leftEdgeOfF).correction;
+    const before = typist.predictWord('fog', leftEdgeOfF).candidates[0];
 
     learnRightwardTouches();
 
-    expect([before, typist.predictWord('fpg', leftEdgeOfF).correction]).toEqual(['fog', 'dog']);
+    expect([before, typist.predictWord('fog', leftEdgeOfF).candidates[0]]).toEqual(['fog', 'dog']);
   });
 
   test('touches are reported as sums per letter', () => {

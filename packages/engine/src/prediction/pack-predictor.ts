@@ -9,14 +9,29 @@ import {
   type Reading,
   type TypedInput,
 } from '../correction';
-import type { LetterGeometry } from '../geometry';
+import type { LetterGeometry, Point } from '../geometry';
 import { ContextModel, type Lexicon, type WordContext } from '../model';
 import { countTouches, countWords, getStoredText, isLearnable, MAX_WORD_LENGTH } from './learning';
-import type { CommittedWord, Predictor, SwipedWord, TypedWord, WordPrediction } from './predictor-types';
+import type {
+  CommittedWord,
+  Predictor,
+  SwipedWord,
+  TypedCharacter,
+  TypedWord,
+  WordPrediction,
+} from './predictor-types';
 
 const MAX_CANDIDATE_COUNT = 5;
 
 export const NO_PREDICTION: WordPrediction = { candidates: [], correction: null };
+
+function joinCharacters(characters: readonly TypedCharacter[]): string {
+  return characters.map(({ character }) => character).join('');
+}
+
+function getPoints(characters: readonly TypedCharacter[]): (Point | undefined)[] {
+  return characters.map(({ point }) => point);
+}
 
 export class PackPredictor implements Predictor {
   private readonly nextWordFinder = new ReadingFinder();
@@ -24,15 +39,31 @@ export class PackPredictor implements Predictor {
 
   constructor(private readonly lexicon: Lexicon) {}
 
-  predictWord({ context, characters, geometry }: TypedWord): WordPrediction {
+  resolveTouch({ characters, geometry }: Pick<TypedWord, 'characters' | 'geometry'>): string {
+    const { lexicon } = this;
+    const { character, point } = characters[characters.length - 1];
+    const text = joinCharacters(characters);
+    const key = lexicon.toKey(text);
+    const isEligible =
+      point !== undefined &&
+      key.length === characters.length &&
+      key.length <= MAX_WORD_LENGTH &&
+      key.endsWith(character) &&
+      !lexicon.isSecondaryPrefix(text);
+    return isEligible ? this.getTapDecoder(geometry).resolveLastTouch(key, getPoints(characters)) : character;
+  }
+
+  predictWord({ context, characters, geometry, skippedWords = [] }: TypedWord): WordPrediction {
     if (characters.length === 0 || characters.length > MAX_WORD_LENGTH) return NO_PREDICTION;
     const { lexicon } = this;
-    const text = characters.map(({ character }) => character).join('');
+    const text = joinCharacters(characters);
     const entry = lexicon.getEntry(lexicon.toKey(text));
     const typed = { text, entry, casing: getCasing(text, lexicon.pack.language) };
     // Normalization can merge characters, after which the touches no longer line up with the letters.
-    const points = entry.key.length === characters.length ? characters.map(({ point }) => point) : [];
-    const decoding = this.getTapDecoder(geometry).decode(new ContextModel(lexicon, context), typed, points);
+    const points = entry.key.length === characters.length ? getPoints(characters) : [];
+    const skippedKeys = skippedWords.map((word) => lexicon.toKey(word));
+    const model = new ContextModel(lexicon, context);
+    const decoding = this.getTapDecoder(geometry).decode(model, typed, points, skippedKeys);
 
     const correctedText = decoding.correction
       ? this.formatCandidate(decoding.correction, typed)
@@ -40,12 +71,7 @@ export class PackPredictor implements Predictor {
     const candidates = this.selectReadings(decoding.readings).map((reading) =>
       this.formatCandidate(reading, typed),
     );
-    if (correctedText === text) return { candidates, correction: null };
-    const otherCandidates = candidates.filter((candidate) => candidate !== correctedText);
-    return {
-      candidates: [correctedText, ...otherCandidates].slice(0, MAX_CANDIDATE_COUNT),
-      correction: correctedText,
-    };
+    return { candidates, correction: correctedText === text ? null : correctedText };
   }
 
   predictNextWords(context: WordContext): readonly string[] {

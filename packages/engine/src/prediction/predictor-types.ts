@@ -12,6 +12,8 @@ export type TypedWord = {
   readonly context: WordContext;
   readonly characters: readonly TypedCharacter[];
   readonly geometry: LetterGeometry;
+  /** What the strip showed for shorter prefixes of this word. As completions, these words rank lower. */
+  readonly skippedWords?: readonly string[];
 };
 
 export type SwipedWord = {
@@ -26,7 +28,7 @@ export type WordPrediction = {
    * capitals applied. A candidate for a missed space contains a space.
    */
   readonly candidates: readonly string[];
-  /** What a word separator replaces the typed word with, or null to keep it. Always `candidates[0]`. */
+  /** What a word separator replaces the typed word with, or null to keep it. A completion may outrank it. */
   readonly correction: string | null;
 };
 
@@ -41,6 +43,11 @@ export type CommittedWord = {
 
 /** Without a pack every query returns an empty result and nothing is learned. */
 export type Predictor = {
+  /**
+   * The character to enter for the last of `characters`, which is not in the field yet: that character, or
+   * a neighbouring key's if the touch was at the edge and only the neighbour continues the word well.
+   */
+  resolveTouch(typedWord: Pick<TypedWord, 'characters' | 'geometry'>): string;
   /** Reuses the search of the previous call for the characters that both have in common. */
   predictWord(typedWord: TypedWord): WordPrediction;
   /** At most 5 words, best first, in mid-sentence casing: the caller applies the shift state. */

@@ -7,9 +7,13 @@ type Bigram = { readonly prev: string; readonly next: string; count: number };
 
 export type LearnedSuccessors = {
   readonly totalCount: number;
+  /** The number of different successors. */
+  readonly distinctCount: number;
   /** The most frequent successors, in descending order of count. */
   readonly frequentBigrams: readonly LearnedBigramRow[];
 };
+
+type Successors = { totalCount: number; distinctCount: number; readonly frequentBigrams: Bigram[] };
 
 export function getBigramKey(prev: string, next: string): string {
   return `${prev} ${next}`;
@@ -27,7 +31,7 @@ function updateFrequentBigrams(frequentBigrams: Bigram[], bigram: Bigram): void 
 
 export class LearnedBigrams {
   private readonly bigrams = new Map<string, Bigram>();
-  private readonly successors = new Map<string, { totalCount: number; frequentBigrams: Bigram[] }>();
+  private readonly successors = new Map<string, Successors>();
 
   getCount(prev: string, next: string): number {
     return this.bigrams.get(getBigramKey(prev, next))?.count ?? 0;
@@ -43,17 +47,19 @@ export class LearnedBigrams {
     const bigram = this.bigrams.get(key) ?? { prev, next, count: 0 };
     const appliedIncrement = Math.max(increment, -bigram.count);
     if (appliedIncrement === 0) return 0;
-    bigram.count += appliedIncrement;
-    if (bigram.count > 0) this.bigrams.set(key, bigram);
-    else this.bigrams.delete(key);
-
-    const successors = this.successors.get(prev);
-    if (successors) {
-      successors.totalCount += appliedIncrement;
-      updateFrequentBigrams(successors.frequentBigrams, bigram);
-    } else {
-      this.successors.set(prev, { totalCount: appliedIncrement, frequentBigrams: [bigram] });
+    const successors = this.successors.get(prev) ?? { totalCount: 0, distinctCount: 0, frequentBigrams: [] };
+    this.successors.set(prev, successors);
+    successors.totalCount += appliedIncrement;
+    if (bigram.count === 0) {
+      this.bigrams.set(key, bigram);
+      successors.distinctCount += 1;
     }
+    bigram.count += appliedIncrement;
+    if (bigram.count === 0) {
+      this.bigrams.delete(key);
+      successors.distinctCount -= 1;
+    }
+    updateFrequentBigrams(successors.frequentBigrams, bigram);
     return appliedIncrement;
   }
 

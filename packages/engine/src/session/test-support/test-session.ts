@@ -76,6 +76,7 @@ export class TestSession {
       language,
       geometry: this.geometry,
       predictor: {
+        resolveTouch: (typedWord) => predictor.resolveTouch(typedWord),
         predictWord: (typedWord) => {
           this.predictionCount += 1;
           return predictor.predictWord(typedWord);
