@@ -5,6 +5,7 @@ import { OTHER_ACTION, type Editor } from './editor';
 import { unlearnWord } from './learning';
 import { isSpacedPunctuation, isTrailingPunctuation, removesAutomaticSpace } from './punctuation';
 import { finishWord } from './separator-input';
+import { resolveTouch } from './touch-resolution';
 import { getLeadingSpace } from './word-insertion';
 import { getCorrection } from './word-prediction';
 
@@ -45,6 +46,7 @@ function typeSymbol(editor: Editor, text: string, timeMs: number): void {
   }
   // A shortcut's trigger may end with a symbol.
   editor.touchPoints = [];
+  editor.shownWords = [];
 }
 
 export function typeCharacter(editor: Editor, text: string, point: Point | undefined, timeMs: number): void {
@@ -55,6 +57,6 @@ export function typeCharacter(editor: Editor, text: string, point: Point | undef
   if (needsSpace && editor.lastAction.type === 'swipe' && getLeadingSpace(editor)) editor.insertText(' ');
 
   if (isWordCharacter || (isWordJoiner(text) && editor.getCursor().word !== ''))
-    typeWordCharacter(editor, text, point);
+    typeWordCharacter(editor, resolveTouch(editor, text, point), point);
   else typeSymbol(editor, text, timeMs);
 }

@@ -64,6 +64,9 @@ export class Editor {
   lastAction: LastAction = OTHER_ACTION;
   /** Null unless the user is typing the text before the cursor. Only such text is corrected and learned. */
   touchPoints: TouchPoints | null = null;
+  /** The words that the strip showed during the current word, by the length that the word had then. */
+  shownWords: (readonly string[])[] = [];
+  isAfterBackspace = false;
   /** The strip's prediction, which a separator reuses while the text is the same. */
   cachedPrediction: { readonly cursor: CursorContext; readonly prediction: WordPrediction } | null = null;
 
@@ -91,6 +94,7 @@ export class Editor {
   resetInput(): void {
     this.lastAction = OTHER_ACTION;
     this.touchPoints = null;
+    this.shownWords = [];
   }
 
   getCursor(): CursorContext {

@@ -19,6 +19,7 @@ function pressCharacterKey(
   editor.shiftKey.applyChord();
   const output = editor.getShiftState() === 'off' ? text : shiftedText;
   typeCharacter(editor, output, point, timeMs);
+  editor.isAfterBackspace = false;
   editor.layerSwitch.recordCharacter(output);
   // Shift waits for the letter after an opening quote or bracket.
   if (trimOpeningMarks(output) !== '') editor.shiftKey.consume();
@@ -67,6 +68,8 @@ export function handleEvent(editor: Editor, event: InputEvent, timeMs: number): 
       return;
     default:
       handleEdit(editor, event, timeMs);
+      editor.shownWords = [];
+      editor.isAfterBackspace = event.type === 'backspace';
       editor.shiftKey.consume();
   }
 }

@@ -7,12 +7,21 @@ import type { TextShortcut } from './session-types';
 
 const shortcutIndexes = new WeakMap<readonly TextShortcut[], ReadonlyMap<string, TextShortcut>>();
 
-export function findShortcut(shortcuts: readonly TextShortcut[], text: string): TextShortcut | undefined {
+function getShortcutIndex(shortcuts: readonly TextShortcut[]): ReadonlyMap<string, TextShortcut> {
   const index =
     shortcutIndexes.get(shortcuts) ??
     new Map(shortcuts.map((shortcut) => [foldCase(normalizeText(shortcut.trigger)), shortcut]));
   shortcutIndexes.set(shortcuts, index);
-  return index.get(foldCase(text));
+  return index;
+}
+
+export function findShortcut(shortcuts: readonly TextShortcut[], text: string): TextShortcut | undefined {
+  return getShortcutIndex(shortcuts).get(foldCase(text));
+}
+
+export function isTriggerPrefix(shortcuts: readonly TextShortcut[], text: string): boolean {
+  const prefix = foldCase(text);
+  return [...getShortcutIndex(shortcuts).keys()].some((trigger) => trigger.startsWith(prefix));
 }
 
 /** What a space would expand. A trigger is a whole token, such as ";addr", or a word after punctuation. */

@@ -34,6 +34,20 @@ test('the best next word is in the centre and not automatic', () => {
   expect(words[1]).toEqual({ text: 'morning', kind: 'word', isAutomatic: false });
 });
 
+test('words that the strip showed for a shorter prefix reach the predictor as skipped', () => {
+  const session = createTestSession().typeText('good ');
+  const shownWords = session.getSuggestions();
+  session.typeText('m').getStrip();
+  expect(session.skippedWords).toEqual(shownWords);
+});
+
+test.each(['mo⌫', 'm t', 'm(t'])('after %j no word counts as skipped', (keys) => {
+  const session = createTestSession().typeText('good ');
+  session.getStrip();
+  session.typeText(keys).getStrip();
+  expect(session.skippedWords).toEqual([]);
+});
+
 test('the context ends at a sentence boundary', () => {
   expect(createTestSession({ textBefore: 'good. ' }).getSuggestions()).not.toContain('morning');
 });

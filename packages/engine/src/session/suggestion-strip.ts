@@ -92,13 +92,21 @@ function createNextWordStrip(editor: Editor): SuggestionStrip {
   );
 }
 
+/** A trigger that ends with a symbol is no word, but space still expands it. */
+function createBetweenWordsStrip(editor: Editor): SuggestionStrip {
+  const automatic = getAutomaticSuggestion(editor);
+  return automatic ? { ...EMPTY_STRIP, words: [automatic] } : createNextWordStrip(editor);
+}
+
+/** Also records the words in `editor.shownWords`, since typing on means that the user skipped them. */
 export function createStrip(editor: Editor): SuggestionStrip {
   const { lastAction } = editor;
   if (!editor.policy.allowsSuggestions || editor.mirror.text.selectedText) return EMPTY_STRIP;
   if (lastAction.type === 'swipe') {
     return createWordStrip(lastAction.candidates, suggestEmoji(editor, [lastAction.candidates[0]]));
   }
-  if (editor.getCursor().word) return createCurrentWordStrip(editor);
-  const automatic = getAutomaticSuggestion(editor);
-  return automatic ? { ...EMPTY_STRIP, words: [automatic] } : createNextWordStrip(editor);
+  const { word } = editor.getCursor();
+  const strip = word ? createCurrentWordStrip(editor) : createBetweenWordsStrip(editor);
+  editor.shownWords[word.length] = strip.words.filter(({ kind }) => kind === 'word').map(({ text }) => text);
+  return strip;
 }

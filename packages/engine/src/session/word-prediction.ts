@@ -41,7 +41,12 @@ function computePrediction(editor: Editor): WordPrediction {
     return { candidates: predictNextWords(editor, context).map((next) => prefix + next), correction: null };
 
   const characters = getTypedCharacters(editor, word).slice(prefix.length);
-  const { candidates, correction } = predictor.predictWord({ context, characters, geometry });
+  const skippedWords = editor.shownWords
+    .slice(0, word.length)
+    .flat()
+    .map((shownWord) => splitElision(shownWord, language))
+    .flatMap(([shownPrefix, shownStem]) => (foldCase(shownPrefix) === foldCase(prefix) ? [shownStem] : []));
+  const { candidates, correction } = predictor.predictWord({ context, characters, geometry, skippedWords });
   return {
     candidates: candidates.map((candidate) => prefix + completeElision(editor, candidate, context)),
     correction:

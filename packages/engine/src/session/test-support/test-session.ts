@@ -52,6 +52,8 @@ export class TestSession {
   readonly committedWords: string[] = [];
   vocabularyChangeCount = 0;
   predictionCount = 0;
+  /** The `skippedWords` of the last prediction. */
+  skippedWords: readonly string[] = [];
   /** What the swipe decoder answers for any path. */
   swipeCandidates = ['good', 'god', 'food'];
 
@@ -79,6 +81,7 @@ export class TestSession {
         resolveTouch: (typedWord) => predictor.resolveTouch(typedWord),
         predictWord: (typedWord) => {
           this.predictionCount += 1;
+          this.skippedWords = typedWord.skippedWords ?? [];
           return predictor.predictWord(typedWord);
         },
         predictNextWords: (context) => predictor.predictNextWords(context),
