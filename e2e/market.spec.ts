@@ -51,7 +51,7 @@ test('a theme is found, tried and installed without an account', async ({ phone,
   await page.getByTestId('preview-key-i').click();
   await expect(page.getByTestId('trial-field')).toHaveText('hi');
   await page.getByRole('button', { name: 'Install', exact: true }).click();
-  await page.getByRole('button', { name: 'On your keyboard' }).waitFor();
+  await page.getByText('is on your keyboard.').waitFor();
 
   await phone.restart('/themes');
   await expect(page.getByRole('radio', { name: /^Twilight/ })).toBeChecked();

@@ -138,6 +138,7 @@ test('a publish made offline shows as queued, and is sent after a restart online
 
   await runThemeAction(phone, theme.name, 'publish');
   await expect(getTile(page, theme.name).getByText('Queued')).toBeVisible();
+  await page.getByText("It will be sent when you're back online.").waitFor();
   await phone.restart('/themes');
   await phone.setSystem({ isOnline: true });
 
@@ -178,7 +179,7 @@ test('withdrawing a theme removes it from the server and keeps it on the phone',
   await getTile(page, theme.name).getByText('Pending').waitFor();
 
   await runThemeAction(phone, theme.name, 'withdraw');
-  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).last().click();
 
   await expect(getTile(page, theme.name).getByText('Pending')).toBeHidden();
   await expect(getTile(page, theme.name)).toBeVisible();
@@ -197,7 +198,7 @@ test('a shared photo theme is announced, and installs from its link without an a
   await page.getByRole('button', { name: 'Create link' }).click();
   await phone.restart(new URL(await page.getByTestId('share-link').innerText()).pathname);
   await page.getByRole('button', { name: 'Install' }).click();
-  await page.getByRole('button', { name: 'On your keyboard' }).waitFor();
+  await page.getByText('is on your keyboard.').waitFor();
 
   await phone.openChat();
   await expect(new Keyboard(page).root.getByTestId('theme-image').locator('img')).toHaveJSProperty(

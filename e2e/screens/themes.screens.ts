@@ -41,6 +41,10 @@ test('My themes', async ({ phone, page }) => {
   await page.getByRole('button', { name: t('themes:share.create') }).click();
   await page.getByTestId('share-link').waitFor();
   await phone.capture('themes-share-link');
+  await page
+    .getByRole('button', { name: t('close') })
+    .last()
+    .click();
   await page.getByRole('button', { name: t('close') }).click();
 
   await page.getByRole('button', { name: t('themes:links.title') }).click();

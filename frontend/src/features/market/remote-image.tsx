@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { resolveApiUrl } from '@/api/api-client';
@@ -24,7 +24,7 @@ export function RemoteImage({
   aspectRatio = PREVIEW_ASPECT_RATIO,
   isPrivate = false,
 }: RemoteImageProps): ReactElement {
-  const { apiBaseUrl } = useAppServices();
+  const { apiBaseUrl, network } = useAppServices();
   const { sessions } = useBackendConnection();
   const colors = useColors();
   const [hasFailed, setHasFailed] = useState(false);
@@ -36,16 +36,25 @@ export function RemoteImage({
     }),
     [apiBaseUrl, path, token],
   );
+  // Mounting the image again repeats its request.
+  useEffect(
+    () => (hasFailed ? network.subscribe((isOnline) => setHasFailed(!isOnline)) : undefined),
+    [hasFailed, network],
+  );
+
   return (
     <View aria-hidden style={[styles.frame, { aspectRatio, backgroundColor: colors.surfaceMuted }]}>
-      {hasFailed && <Icon name="image-off-outline" color={colors.control} size={28} />}
-      <Image
-        source={source}
-        accessibilityLabel=""
-        cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
-        onError={() => setHasFailed(true)}
-        style={StyleSheet.absoluteFill}
-      />
+      {hasFailed ? (
+        <Icon name="image-off-outline" color={colors.control} size={28} />
+      ) : (
+        <Image
+          source={source}
+          accessibilityLabel=""
+          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+          onError={() => setHasFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -34,7 +34,8 @@ async function runAction(actionLabel: string): Promise<void> {
 
 async function deleteTheme(): Promise<void> {
   await runAction('Delete');
-  fireEvent.press(await screen.findByLabelText('Delete'));
+  const [, confirmButton] = screen.getAllByLabelText('Delete');
+  fireEvent.press(confirmButton);
   await waitForElementToBeRemoved(() => screen.queryByLabelText('Options for Beach'));
 }
 

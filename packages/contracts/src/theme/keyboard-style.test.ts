@@ -47,3 +47,9 @@ test('key contrast composites the key over the background', () => {
 test('translucent keys have no shadow', () => {
   expect(resolveKeyboardStyle({ ...DEFAULT_LIGHT_THEME, keyOpacity: 50 }).keyShadowColor).toBeNull();
 });
+
+test('hints keep the text colour when no fainter colour is readable', () => {
+  const whiteOnGrey = { ...DEFAULT_LIGHT_THEME, keyColor: '#999999', keyTextColor: '#ffffff' };
+
+  expect(resolveKeyboardStyle(whiteOnGrey).letterKey.hint).toBe('#ffffff');
+});

@@ -52,6 +52,7 @@ export type KeyboardStyle = {
 
 const KEY_RADII: Record<KeyShape, number> = { square: 3, rounded: 8, circle: 100 };
 const SCRIM_OPACITIES = [0, 0.15, 0.3, 0.45, 0.6, 0.75];
+const TEXT_FADE_AMOUNTS = [0.35, 0.28, 0.2, 0.1];
 const SHADOW_MINIMUM_KEY_OPACITY = 90;
 const OPAQUE_KEY_OPACITY = 70;
 const PANEL_OPACITY = 0.9;
@@ -62,8 +63,11 @@ function deepenColor(color: string, amount: number): string {
   return colord({ h, s: s * (1 - amount / 50), l: l - amount }).toHex();
 }
 
+/** Fades `text` towards the surface as far as it stays readable, which may be not at all. */
 function muteText(text: string, surfaces: readonly string[]): string {
-  return ensureContrast(blendColors(text, getMeanColor(surfaces), 0.35), surfaces);
+  const surface = getMeanColor(surfaces);
+  const candidates = TEXT_FADE_AMOUNTS.map((amount) => blendColors(text, surface, amount));
+  return candidates.find((color) => getMinimumContrast(color, surfaces) >= READABLE_CONTRAST) ?? text;
 }
 
 function createKeyColors(color: string, opacity: number, text: string, surfaces: string[]): KeyColors {

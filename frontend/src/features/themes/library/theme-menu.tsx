@@ -1,5 +1,5 @@
 import type { Theme } from '@keyloom/contracts/theme';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,9 +49,18 @@ type ThemeMenuProps = {
   isActive: boolean;
   onAction: (action: ThemeAction) => void;
   onClose: () => void;
+  /** Sheets that open over the menu. */
+  children: ReactNode;
 };
 
-export function ThemeMenu({ theme, status, isActive, onAction, onClose }: ThemeMenuProps): ReactElement {
+export function ThemeMenu({
+  theme,
+  status,
+  isActive,
+  onAction,
+  onClose,
+  children,
+}: ThemeMenuProps): ReactElement {
   const { t } = useTranslation('themes');
   return (
     <Sheet isVisible title={theme.name} onClose={onClose}>
@@ -78,6 +87,7 @@ export function ThemeMenu({ theme, status, isActive, onAction, onClose }: ThemeM
         variant={isActive ? 'soft' : 'primary'}
         onPress={() => onAction('apply')}
       />
+      {children}
     </Sheet>
   );
 }

@@ -15,6 +15,9 @@ import { getImageName, removeUnusedImage } from '../theme-images';
 import { findTheme, removeTheme, THEME_STORE, upsertTheme } from '../theme-store';
 import { ThemeMenu, type ThemeAction } from './theme-menu';
 
+/** Their sheet opens over the menu: iOS cannot present one modal while it dismisses another. */
+const ACTIONS_WITH_SHEET: readonly ThemeAction[] = ['share', 'withdraw', 'delete'];
+
 type ThemeActions = {
   applyTheme(themeId: string, name: string): Promise<void>;
   confirmWithdrawal(remoteId: string, name: string): Promise<void>;
@@ -33,7 +36,7 @@ export function useThemeActions(): ThemeActions {
   const showToast = useShowToast();
   const { requestConfirmation, confirmationSheet } = useConfirm();
   const [menuThemeId, setMenuThemeId] = useState<string>();
-  const [sharedTheme, setSharedTheme] = useState<Theme>();
+  const [isSharing, setIsSharing] = useState(false);
   const menuTheme = findTheme(state, menuThemeId);
 
   async function applyTheme(themeId: string, name: string): Promise<void> {
@@ -74,7 +77,9 @@ export function useThemeActions(): ThemeActions {
       confirmLabel: t('actions.withdraw'),
       isDestructive: true,
     });
-    if (isConfirmed) await publishing.withdrawTheme(remoteId);
+    if (!isConfirmed) return;
+    setMenuThemeId(undefined);
+    await publishing.withdrawTheme(remoteId);
   }
 
   function runAction(theme: Theme, action: ThemeAction): void {
@@ -83,31 +88,30 @@ export function useThemeActions(): ThemeActions {
       apply: () => applyTheme(id, name),
       edit: () => navigation.navigate('ThemeEditor', { themeId: id }),
       duplicate: () => duplicateTheme(theme),
-      share: () => setSharedTheme(theme),
+      share: () => setIsSharing(true),
       publish: () => publishing.publishTheme(id),
       cancelPublish: () => publishing.cancelPublish(id),
       withdraw: () => confirmWithdrawal(remoteId, name),
       viewListing: () => navigation.navigate('ThemeDetail', { remoteId }),
       delete: () => confirmDeletion(theme),
     };
-    setMenuThemeId(undefined);
+    if (!ACTIONS_WITH_SHEET.includes(action)) setMenuThemeId(undefined);
     handlers[action]();
   }
 
-  const sheets = (
-    <>
-      {menuTheme && (
-        <ThemeMenu
-          theme={menuTheme}
-          status={publishing.getStatus(menuTheme)}
-          isActive={menuTheme.id === state.themeId}
-          onAction={(action) => runAction(menuTheme, action)}
-          onClose={() => setMenuThemeId(undefined)}
-        />
-      )}
-      {sharedTheme && <ShareSheet theme={sharedTheme} onClose={() => setSharedTheme(undefined)} />}
+  const sheets = menuTheme ? (
+    <ThemeMenu
+      theme={menuTheme}
+      status={publishing.getStatus(menuTheme)}
+      isActive={menuTheme.id === state.themeId}
+      onAction={(action) => runAction(menuTheme, action)}
+      onClose={() => setMenuThemeId(undefined)}
+    >
+      {isSharing && <ShareSheet theme={menuTheme} onClose={() => setIsSharing(false)} />}
       {confirmationSheet}
-    </>
+    </ThemeMenu>
+  ) : (
+    confirmationSheet
   );
 
   return { applyTheme, confirmWithdrawal, openMenu: setMenuThemeId, sheets };

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { QueueHandler } from '@/api/queue-handler';
 
+import { ignoreNotFound } from '../not-found';
 import { createThemeUpload, IMAGE_TRANSFER_TIMEOUT_MS } from '../theme-images';
 import { findTheme, patchTheme, THEME_STORE } from '../theme-store';
 
@@ -37,6 +38,10 @@ export const PUBLISH_HANDLER: QueueHandler<{ themeId: string }> = {
     const store = stores.getStore(THEME_STORE);
     const theme = findTheme(store.getState(), themeId);
     if (!theme) return;
+    // A new submission replaces a rejected one, whose photo should not stay on the server.
+    if (theme.publishState === 'rejected' && theme.remoteId) {
+      await api.sendRequest({ method: 'DELETE', path: `/themes/${theme.remoteId}` }).catch(ignoreNotFound);
+    }
     const submission = await api.requestJson({
       method: 'POST',
       path: '/themes',
