@@ -20,6 +20,11 @@ type ChatFieldName = 'Message' | 'Note' | 'Password' | 'URL' | 'Email' | 'Number
 // These rules describe web pages rather than phone screens.
 const WEB_PAGE_RULES = ['region', 'page-has-heading-one', 'landmark-one-main', 'scrollable-region-focusable'];
 
+// Keys have the phones' `keyboardkey` role, which ARIA lacks, so the browser sees a label without a role.
+function isKeyRoleViolation(ruleId: string, html: string) {
+  return ruleId === 'aria-prohibited-attr' && html.includes('data-testid="key-');
+}
+
 /** Drives the simulated phone of the browser preview. */
 export class Phone {
   /** Translates in the phone's language, so that one scenario serves every locale. */
@@ -87,7 +92,9 @@ export class Phone {
       .disableRules(WEB_PAGE_RULES)
       .analyze();
     const problems = violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
+      nodes
+        .filter(({ html }) => !isKeyRoleViolation(id, html))
+        .map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
     );
     expect.soft(problems, `Accessibility of ${name}`).toEqual([]);
   }

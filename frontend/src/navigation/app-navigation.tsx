@@ -2,6 +2,8 @@ import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigati
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnboardingComplete } from '@/features/onboarding/onboarding-store';
+import { useAppServices } from '@/services/services-context';
 import { useColors, useIsDarkMode } from '@/shared/ui/use-colors';
 
 import { navigationRef } from './navigation-ref';
@@ -9,20 +11,21 @@ import { RootStack } from './root-stack';
 
 const Navigation = createStaticNavigation(RootStack);
 
-// A link opens its screen above the tabs, so that Back leads to Home.
-const LINKING = { prefixes: ['keyloom://'], config: { initialRouteName: 'Tabs' as const } };
 const DOCUMENT_TITLE = { enabled: false };
 
 export function AppNavigation(): ReactElement {
   const { i18n } = useTranslation();
+  const { apiBaseUrl } = useAppServices();
   const { background, primary } = useColors();
   const baseTheme = useIsDarkMode() ? DarkTheme : DefaultTheme;
+  // A link opens its screen above this one, so that Back has a destination.
+  const initialRouteName = useIsOnboardingComplete() ? 'Tabs' : 'Onboarding';
   return (
     <Navigation
       ref={navigationRef}
       direction={i18n.dir()}
       documentTitle={DOCUMENT_TITLE}
-      linking={LINKING}
+      linking={{ prefixes: ['keyloom://', apiBaseUrl], config: { initialRouteName } }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}
     />
   );

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ApiProvider } from '@/features/account/api-provider';
+import { PackManagerProvider } from '@/features/languages/pack-manager-context';
 import { AppServicesContext, CommonServicesContext } from '@/services/services-context';
 import { ToastProvider } from '@/shared/ui/toast';
 import { KeyboardDatabaseContext } from '@/storage/database/database-context';
@@ -19,7 +20,9 @@ export function AppProviders({ instance, children }: AppProvidersProps): ReactEl
           <KeyboardDatabaseContext value={instance.database}>
             <QueryClientProvider client={instance.queryClient}>
               <ToastProvider>
-                <ApiProvider>{children}</ApiProvider>
+                <ApiProvider>
+                  <PackManagerProvider>{children}</PackManagerProvider>
+                </ApiProvider>
               </ToastProvider>
             </QueryClientProvider>
           </KeyboardDatabaseContext>

@@ -9,6 +9,7 @@ import { APP_RESOURCES } from '@/i18n/app-resources';
 import { createI18n } from '@/i18n/create-i18n';
 import { AppNavigation } from '@/navigation/app-navigation';
 import type { AppServices } from '@/services';
+import { ReducedMotionContext, useSystemReducedMotion } from '@/shared/hooks/use-reduced-motion';
 import { APP_FONTS } from '@/shared/ui/app-fonts';
 
 import { type AppInstance, createAppInstance } from './app-instance';
@@ -26,6 +27,7 @@ export function AppRoot({ services, onReady }: AppRootProps): ReactElement {
   const [i18n] = useState(() => createI18n(APP_RESOURCES, services.device.locales));
   const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
   const [instance, setInstance] = useState<AppInstance | 'loading' | 'failed'>('loading');
+  const isMotionReduced = useSystemReducedMotion();
   const isReady = (areFontsLoaded || fontError !== null) && instance !== 'loading';
 
   const loadInstance = useCallback(() => {
@@ -47,7 +49,9 @@ export function AppRoot({ services, onReady }: AppRootProps): ReactElement {
           )}
           {isReady && instance !== 'failed' && (
             <AppProviders instance={instance}>
-              <RunningApp instance={instance} />
+              <ReducedMotionContext value={isMotionReduced}>
+                <RunningApp instance={instance} />
+              </ReducedMotionContext>
             </AppProviders>
           )}
         </I18nextProvider>

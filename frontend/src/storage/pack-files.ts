@@ -10,7 +10,7 @@ const BUNDLED_PACK_DIRECTORY = 'bundled-packs';
 // Small enough that Hermes inflates a chunk in about one frame.
 const INFLATE_CHUNK_BYTES = 32 * 1024;
 const GZIP_SIZE_FIELD_BYTES = 4;
-const MAX_PACK_BYTES = 32 * 1024 * 1024;
+export const MAX_PACK_BYTES = 32 * 1024 * 1024;
 
 type PackServices = Pick<CommonServices, 'files' | 'bundledPack'>;
 
@@ -42,10 +42,13 @@ function getBundledPackFileName({ bundledPack }: PackServices): string {
 
 /** Unpacks the bundled pack into the shared container once per release, so that the keyboard opens it at once. */
 export async function installBundledPack(services: PackServices): Promise<void> {
+  if (!(await services.files.exists(getBundledPackFileName(services)))) await reinstallBundledPack(services);
+}
+
+export async function reinstallBundledPack(services: PackServices): Promise<void> {
   const { files, bundledPack } = services;
   const fileName = getBundledPackFileName(services);
-  if (await files.exists(fileName)) return;
-  const outdatedFileNames = await files.list(BUNDLED_PACK_DIRECTORY);
+  const outdatedFileNames = (await files.list(BUNDLED_PACK_DIRECTORY)).filter((name) => name !== fileName);
   await files.write(fileName, await unpackPack(await bundledPack.readCompressedBytes()));
   await Promise.all(outdatedFileNames.map((outdatedFileName) => files.remove(outdatedFileName)));
 }

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ThemePreview } from '@/features/themes/theme-preview';
 import { selectActiveTheme, THEME_STORE } from '@/features/themes/theme-store';
-import { KeyboardPreview } from '@/keyboard/keyboard-preview';
 import type { KeyboardStatus } from '@/services/keyboard-setup';
-import { useAppServices } from '@/services/services-context';
 import { useKeyboardStatus } from '@/shared/hooks/use-keyboard-status';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
@@ -27,13 +26,10 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const colors = useColors();
-  const { files } = useAppServices();
   const statusName = getStatusName(useKeyboardStatus());
   const isOn = statusName === 'on';
   const activeTheme = selectActiveTheme(usePersistedState(THEME_STORE));
   const defaultTheme = getDefaultTheme(useIsDarkMode());
-  const theme = activeTheme ?? defaultTheme;
-  const imageUri = theme.background.type === 'image' ? files.getUri(theme.background.value) : undefined;
 
   return (
     <Card variant="hero" style={!isStacked && styles.row}>
@@ -58,7 +54,7 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
         />
       </View>
       <View style={[styles.preview, !isStacked && styles.previewColumn]}>
-        <KeyboardPreview theme={theme} imageUri={imageUri} />
+        <ThemePreview theme={activeTheme ?? defaultTheme} />
       </View>
     </Card>
   );

@@ -1,1 +1,3 @@
-export const languagesScreens = {};
+import { LanguagesScreen } from './languages-screen';
+
+export const languagesScreens = { Languages: { screen: LanguagesScreen, linking: 'languages' } };

@@ -1,0 +1,88 @@
+import { expect, test } from './support/fixtures';
+import { Keyboard } from './support/keyboard';
+
+async function downloadLanguage(page, code, name) {
+  await page.getByRole('button', { name: `Download ${name}` }).tap();
+  await expect(page.getByTestId(`drag-handle-${code}`)).toBeVisible({ timeout: 60_000 });
+}
+
+const getActiveHandles = (page) => page.getByTestId(/^drag-handle-/);
+
+test('a downloaded language corrects on the keyboard', async ({ phone, page }) => {
+  await phone.launch({ path: '/languages' });
+  await downloadLanguage(page, 'es', 'Español');
+  const field = await phone.openChat();
+  const keyboard = new Keyboard(page);
+
+  await keyboard.tapKey('globe');
+  await expect(keyboard.getKey('space')).toContainText('Español');
+  await keyboard.waitForPredictions();
+  await keyboard.typeText('Muchas graicas ');
+
+  await expect(field).toHaveValue('Muchas gracias ');
+});
+
+test('a download that fails offline succeeds on Retry', async ({ phone, page }) => {
+  await phone.launch({ path: '/languages', system: { isOnline: false } });
+  const row = page.getByTestId('language-cy');
+  await row.getByRole('button', { name: 'Download Cymraeg' }).tap();
+  await expect(row.getByRole('alert')).toContainText('The download failed');
+  await expect(page.getByText('On your keyboard · 1 of 5')).toBeVisible();
+
+  await phone.setSystem({ isOnline: true });
+  await row.getByRole('button', { name: 'Retry' }).tap();
+
+  await expect(page.getByText('On your keyboard · 2 of 5')).toBeVisible({ timeout: 60_000 });
+});
+
+test('dragging reorders the languages, and the order survives a restart', async ({ phone, page }) => {
+  await phone.launch({ path: '/languages' });
+  await downloadLanguage(page, 'af', 'Afrikaans');
+  const touch = new Keyboard(page);
+
+  await touch.drag([
+    await touch.getCenter(page.getByTestId('drag-handle-af')),
+    await touch.getCenter(page.getByTestId('drag-handle-en')),
+  ]);
+  await touch.release();
+  await expect(getActiveHandles(page).first()).toHaveAttribute('data-testid', 'drag-handle-af');
+  await phone.restart('/languages');
+
+  await expect(getActiveHandles(page).first()).toHaveAttribute('data-testid', 'drag-handle-af');
+});
+
+test("a language's options move it without dragging", async ({ phone, page }) => {
+  await phone.launch({ path: '/languages' });
+  await downloadLanguage(page, 'af', 'Afrikaans');
+
+  await page.getByTestId('language-af').getByRole('button').first().tap();
+  await page.getByRole('button', { name: 'Move up' }).tap();
+
+  await expect(getActiveHandles(page).first()).toHaveAttribute('data-testid', 'drag-handle-af');
+});
+
+test('a damaged pack leaves a keyboard that types, and Repair restores suggestions', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await page.waitForFunction(
+    () => window.phone.device.options.disk.listPaths('shared/bundled-packs').length > 0,
+  );
+  await page.evaluate(() => {
+    const { disk } = window.phone.device.options;
+    const [path] = disk.listPaths('shared/bundled-packs');
+    return disk.write(path, disk.read(path).slice(0, 5000));
+  });
+  await phone.restart();
+  const field = await phone.openChat();
+  const keyboard = new Keyboard(page);
+  await keyboard.typeText('Hi');
+  await expect(field).toHaveValue('Hi');
+
+  await keyboard.root.getByRole('button', { name: 'Repair' }).tap();
+  await expect(page.getByTestId('languages-screen')).toBeVisible();
+  await phone.openChat();
+
+  await keyboard.waitForPredictions();
+});

@@ -1,0 +1,111 @@
+import { getDefaultTheme } from '@keyloom/contracts/theme';
+import type { Language } from '@keyloom/engine/languages';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CUSTOM_LAYOUTS_STORE } from '@/features/typing/custom-layouts-store';
+import { KeyboardPreview } from '@/keyboard/keyboard-preview';
+import { ListGroup } from '@/shared/ui/list-group';
+import { ListRow } from '@/shared/ui/list-row';
+import { Sheet } from '@/shared/ui/sheet';
+import { RADIUS } from '@/shared/ui/tokens';
+import { useIsDarkMode } from '@/shared/ui/use-colors';
+import { useConfirm } from '@/shared/ui/use-confirm';
+import { usePersistedState } from '@/storage/stores/store-hooks';
+
+import { LANGUAGES_STORE } from './languages-store';
+import { usePackManager } from './pack-manager-context';
+import { useLanguageActions } from './use-language-actions';
+import { useLanguagePack } from './use-language-pack';
+
+type LanguageOptionsSheetProps = { language: Language; onClose: () => void };
+
+export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheetProps): ReactElement {
+  const { t } = useTranslation('languages');
+  const packManager = usePackManager();
+  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const { enable, disable, moveTo } = useLanguageActions(language);
+  const { isActive, isBundled, wordCount } = useLanguagePack(language.code, undefined);
+  const { activeLanguages } = usePersistedState(LANGUAGES_STORE);
+  const customLayout = usePersistedState(CUSTOM_LAYOUTS_STORE)[language.code];
+  const layoutOptions = useMemo(() => ({ language, customLayout }), [language, customLayout]);
+  const index = activeLanguages.indexOf(language.code);
+
+  function runAndClose(action: () => void): () => void {
+    return () => {
+      action();
+      onClose();
+    };
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('remove.title', { name: language.nativeName }),
+      message: t('remove.message'),
+      confirmLabel: t('remove.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onClose();
+    await packManager.removePack(language.code);
+  }
+
+  const canDisable = isActive && activeLanguages.length > 1;
+  const hasOptions = canDisable || !isActive || !isBundled;
+  return (
+    <Sheet isVisible title={language.nativeName} onClose={onClose}>
+      <KeyboardPreview
+        theme={getDefaultTheme(useIsDarkMode())}
+        layoutOptions={layoutOptions}
+        style={styles.preview}
+      />
+      {hasOptions && (
+        <ListGroup footer={t('options.wordCount', { count: wordCount })}>
+          {!isActive && (
+            <ListRow title={t('options.enable')} icon="plus" trailing={null} onPress={runAndClose(enable)} />
+          )}
+          {index > 0 && (
+            <ListRow
+              title={t('options.moveUp')}
+              icon="arrow-up"
+              trailing={null}
+              onPress={runAndClose(() => moveTo(index - 1))}
+            />
+          )}
+          {isActive && index < activeLanguages.length - 1 && (
+            <ListRow
+              title={t('options.moveDown')}
+              icon="arrow-down"
+              trailing={null}
+              onPress={runAndClose(() => moveTo(index + 1))}
+            />
+          )}
+          {canDisable && (
+            <ListRow
+              title={t('options.disable')}
+              icon="keyboard-off-outline"
+              tint="amber"
+              trailing={null}
+              onPress={runAndClose(disable)}
+            />
+          )}
+          {!isBundled && (
+            <ListRow
+              title={t('options.remove')}
+              icon="trash-can-outline"
+              isDestructive
+              trailing={null}
+              onPress={confirmRemoval}
+            />
+          )}
+        </ListGroup>
+      )}
+      {confirmationSheet}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { borderRadius: RADIUS.medium },
+});

@@ -1,0 +1,28 @@
+import type { Language } from '@keyloom/engine/languages';
+import { useTranslation } from 'react-i18next';
+
+import { useAppServices } from '@/services/services-context';
+import { useShowToast } from '@/shared/ui/toast';
+import { MAX_ACTIVE_LANGUAGES } from '@/storage/models/language-selection';
+import { usePersistedStore } from '@/storage/stores/store-hooks';
+
+import { canEnableAnother, disableLanguage, enableLanguage, moveLanguage } from './language-selection';
+import { LANGUAGES_STORE } from './languages-store';
+
+type LanguageActions = { enable: () => void; disable: () => void; moveTo: (index: number) => void };
+
+export function useLanguageActions({ code }: Language): LanguageActions {
+  const { t } = useTranslation('languages');
+  const showToast = useShowToast();
+  const store = usePersistedStore(LANGUAGES_STORE);
+  const bundledCode = useAppServices().bundledPack.code;
+  return {
+    enable() {
+      if (canEnableAnother(store.getState()))
+        void store.update((state) => enableLanguage(state, code, bundledCode));
+      else showToast({ message: t('limitReached', { limit: MAX_ACTIVE_LANGUAGES }), isError: true });
+    },
+    disable: () => void store.update((state) => disableLanguage(state, code, bundledCode)),
+    moveTo: (index) => void store.update((state) => moveLanguage(state, code, index)),
+  };
+}

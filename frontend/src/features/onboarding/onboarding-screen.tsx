@@ -1,0 +1,75 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { BrandMark } from '@/shared/ui/brand-mark';
+import { Button } from '@/shared/ui/button';
+import { IconButton } from '@/shared/ui/icon-button';
+import { Screen } from '@/shared/ui/screen';
+import { MIN_TOUCH_SIZE, SPACING } from '@/shared/ui/tokens';
+import { usePersistedState, usePersistedStore } from '@/storage/stores/store-hooks';
+
+import { EnableStep } from './enable-step';
+import { LanguagesStep } from './languages-step';
+import { ONBOARDING_STORE } from './onboarding-store';
+import { StepIndicator } from './step-indicator';
+import { SwitchStep } from './switch-step';
+import { useSystemActions } from './use-system-actions';
+import { WelcomeCard } from './welcome-card';
+
+const STEPS = [
+  { name: 'enable', Content: EnableStep },
+  { name: 'switch', Content: SwitchStep },
+  { name: 'languages', Content: LanguagesStep },
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const store = usePersistedStore(ONBOARDING_STORE);
+  const stepIndex = Math.min(usePersistedState(ONBOARDING_STORE).stepIndex, STEPS.length - 1);
+  const { name, Content } = STEPS[stepIndex];
+  const isLastStep = stepIndex === STEPS.length - 1;
+  const isSystemStep = name === 'enable' || name === 'switch';
+  const systemActions = useSystemActions();
+  const systemAction = isSystemStep ? systemActions[name] : undefined;
+
+  const goForward = (): void =>
+    void store.update(() => ({ isComplete: isLastStep, stepIndex: isLastStep ? stepIndex : stepIndex + 1 }));
+
+  const goBack = useCallback((): boolean => {
+    if (stepIndex > 0) void store.update((state) => ({ ...state, stepIndex: stepIndex - 1 }));
+    return stepIndex > 0;
+  }, [store, stepIndex]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', goBack);
+      return () => subscription.remove();
+    }, [goBack]),
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {stepIndex === 0 ? (
+        <BrandMark size={MIN_TOUCH_SIZE} />
+      ) : (
+        <IconButton icon="arrow-left" label={t('common:back')} onPress={goBack} />
+      )}
+      <StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />
+      {systemAction && <Button label={t('later')} variant="text" isCompact onPress={goForward} />}
+    </View>
+  );
+  const mainAction = systemAction ?? { label: t(isLastStep ? 'finish' : 'continue'), onPress: goForward };
+
+  return (
+    <Screen key={name} header={header} footer={<Button {...mainAction} />} testID="onboarding-screen">
+      <Content />
+      {isSystemStep && <WelcomeCard themeIndex={stepIndex} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppServices } from '@/services/services-context';
+import { useKeyboardStatus } from '@/shared/hooks/use-keyboard-status';
+import { TextField } from '@/shared/ui/text-field';
+
+import { StatusRow } from './status-row';
+import { StepHeading } from './step-heading';
+
+export function SwitchStep(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { platform } = useAppServices().device;
+  const isSelected = useKeyboardStatus()?.isSelected ?? false;
+  return (
+    <>
+      <StepHeading title={t('switch.title')} description={t(`switch.${platform}`)} />
+      <StatusRow label={t(isSelected ? 'switch.done' : 'switch.pending')} isDone={isSelected} />
+      <TextField label={t('switch.field')} isLabelHidden placeholder={t('switch.field')} icon="cursor-text" />
+    </>
+  );
+}
