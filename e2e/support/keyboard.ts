@@ -42,6 +42,16 @@ export class Keyboard {
     }
   }
 
+  /** Presses the second key before the first is released. */
+  async rollOver(firstKeyId: string, secondKeyId: string) {
+    const first = { ...(await this.getCenter(this.getKey(firstKeyId))), id: 0 };
+    const second = { ...(await this.getCenter(this.getKey(secondKeyId))), id: 1 };
+    await this.sendTouch('touchStart', [first]);
+    await this.sendTouch('touchStart', [first, second]);
+    await this.sendTouch('touchEnd', [first]);
+    await this.release();
+  }
+
   /** Holds a key until its popup opens, slides to `alternate` and lifts. */
   async longPress(keyId: string, alternate: string) {
     await this.pressAt(await this.getCenter(this.getKey(keyId)));

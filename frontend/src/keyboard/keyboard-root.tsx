@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -16,7 +16,7 @@ type KeyboardRootProps = { services: KeyboardServices };
 
 /** Lives inside the error boundary, so that a restart begins with a new runtime. */
 function RunningKeyboard({ services }: KeyboardRootProps): ReactElement {
-  const runtime = useMemo(() => new KeyboardRuntime(services), [services]);
+  const [runtime] = useState(() => new KeyboardRuntime(services));
   useEffect(() => runtime.start(), [runtime]);
   return (
     <KeyboardRuntimeContext value={runtime}>
@@ -31,7 +31,6 @@ export function KeyboardRoot({ services }: KeyboardRootProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18n}>
-        {' '}
         <CommonServicesContext value={services}>
           <KeyboardErrorBoundary host={services.textInputHost}>
             <RunningKeyboard services={services} />

@@ -18,6 +18,9 @@ const HINT_FONT_SIZE = 10;
 const ICON_SIZE = 23;
 /** The mean advance of a character, in em. */
 const CHARACTER_WIDTH_EM = 0.66;
+/** Arabic and Indic letters, and marks on a dotted circle, are wider and taller than Latin ones of equal size. */
+const LARGE_GLYPH_PATTERN = /^(?=[\u0600-\u0dff◌])[^\p{N}\p{P}]\p{M}*$/u;
+const LARGE_GLYPH_SCALE = 0.9;
 
 type KeyLabelProps = { frame: KeyFrame; appearance: KeyAppearance; shift: ShiftState };
 
@@ -48,6 +51,7 @@ function KeySymbol({ frame, appearance, shift }: KeyLabelProps): ReactElement {
   if (key.action.type === 'shift') return <ShiftIcon shift={shift} color={colors.text} size={iconSize} />;
   if (!label && icon) return <KeyboardIcon name={icon} color={colors.text} size={iconSize} />;
   const fontSize = getFittingFontSize(label, frame, getMaximumFontSize(frame, label) * scale);
+  const isLargeGlyph = LARGE_GLYPH_PATTERN.test(label);
   return (
     <KeyboardText
       style={[
@@ -55,7 +59,9 @@ function KeySymbol({ frame, appearance, shift }: KeyLabelProps): ReactElement {
         {
           color: key.role === 'space' ? colors.hint : colors.text,
           fontFamily: font.fontFamily,
-          fontSize: fontSize * font.sizeScale,
+          fontSize: fontSize * (isLargeGlyph ? LARGE_GLYPH_SCALE : font.sizeScale),
+          // Lowers the glyph clear of the hint.
+          marginTop: isLargeGlyph ? frame.height / 8 : 0,
         },
       ]}
     >

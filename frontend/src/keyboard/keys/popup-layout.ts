@@ -82,7 +82,11 @@ export function computePopupLayout(
   const getRowDistance = (cell: Rectangle) => Math.abs(getCenter(cell).y - firstRowY);
   const getColumnDistance = (cell: Rectangle) => Math.abs(getCenter(cell).x - keyCenterX - 1);
   cells.sort((a, b) => getRowDistance(a) - getRowDistance(b) || getColumnDistance(a) - getColumnDistance(b));
-  return { frame, cells: cells.slice(0, labels.length) };
+  // The other rows read from left to right, which keeps a pair of brackets in order.
+  const otherCells = cells
+    .slice(columnCount, labels.length)
+    .sort((a, b) => getRowDistance(a) - getRowDistance(b) || a.x - b.x);
+  return { frame, cells: [...cells.slice(0, columnCount), ...otherCells] };
 }
 
 export function findNearestCellIndex({ cells }: PopupLayout, point: Point): number {

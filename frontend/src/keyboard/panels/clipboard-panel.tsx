@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
+import { removeExpiredClips } from '@/storage/database/clip-repository';
+
 import { useKeyboardRuntime, useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
+import { KeyboardButton } from '../ui/keyboard-button';
 import { KeyboardIconButton } from '../ui/keyboard-icon-button';
 import { KeyboardText } from '../ui/keyboard-text';
 import { PanelBackspaceButton } from './panel-backspace-button';
@@ -88,8 +91,27 @@ function ClipboardContent(): ReactElement {
 
 export function ClipboardPanel(): ReactElement {
   const { t } = useTranslation('keyboard');
+  const runtime = useKeyboardRuntime();
+  const isEnabled = useKeyboardState((state) => state.preferences.clipboardHistory);
+
+  /** Pinned clips stay for when the history is turned on again. */
+  function turnOff(): void {
+    runtime.updatePreferences({ clipboardHistory: false });
+    void runtime.storage.runDatabaseTask((database) => removeExpiredClips(database, 0));
+  }
+
   return (
-    <PanelFrame title={t('tools.clipboard')} action={<PanelBackspaceButton />}>
+    <PanelFrame
+      title={t('tools.clipboard')}
+      action={
+        isEnabled && (
+          <>
+            <KeyboardButton variant="secondary" label={t('clipboard.turnOff')} onPress={turnOff} />
+            <PanelBackspaceButton />
+          </>
+        )
+      }
+    >
       <ClipboardContent />
     </PanelFrame>
   );

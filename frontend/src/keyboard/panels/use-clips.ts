@@ -19,7 +19,7 @@ export function useClips(): Clips {
 
   useEffect(() => {
     void runtime.storage.runDatabaseTask(async (database) => {
-      await runtime.recordClip();
+      await runtime.clipboardHistory.recordClip();
       setClips(await listClips(database));
     });
   }, [runtime]);

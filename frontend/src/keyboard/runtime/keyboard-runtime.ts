@@ -1,4 +1,4 @@
-import type { Suggestion } from '@keyloom/engine/session';
+import type { Suggestion, TextEdit } from '@keyloom/engine/session';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyboardServices } from '@/services';
@@ -13,7 +13,7 @@ import {
 import { saveVocabularyChanges } from '@/storage/database/vocabulary-repository';
 import { DEFAULT_KEYBOARD_CONFIGURATION } from '@/storage/keyboard-configuration';
 
-import { ClipRecorder } from './clip-recorder';
+import { ClipboardHistory } from './clipboard-history';
 import {
   getActiveLanguages,
   selectLanguage,
@@ -32,8 +32,8 @@ export class KeyboardRuntime {
   /** Drives the session of the host app's focused field. */
   readonly field: SessionDriver;
   readonly storage: StorageSync;
+  readonly clipboardHistory: ClipboardHistory;
   private readonly narrator: Narrator;
-  private readonly clipRecorder: ClipRecorder;
 
   constructor(readonly services: KeyboardServices) {
     const environment = services.textInputHost.getEnvironment();
@@ -45,16 +45,20 @@ export class KeyboardRuntime {
       configuration: DEFAULT_KEYBOARD_CONFIGURATION,
       preferences: DEFAULT_KEYBOARD_PREFERENCES,
       recentEmoji: [],
+      emojiTones: {},
       model: null,
       panel: null,
       toast: null,
       pendingDeletion: null,
+      offeredClip: null,
     }));
     this.storage = new StorageSync(services, this.store);
     this.narrator = new Narrator(services.speech);
-    this.clipRecorder = new ClipRecorder(services.clipboard);
+    this.clipboardHistory = new ClipboardHistory(services, this.store, this.storage, () =>
+      this.allowsHistory(),
+    );
     this.field = new SessionDriver(this.store, {
-      host: services.textInputHost,
+      host: { applyEdit: (edit) => this.applyEdit(edit) },
       onWordCommitted: (word) => void this.narrateWord(word),
       onVocabularyChanged: () => this.saveVocabulary(),
     });
@@ -86,7 +90,7 @@ export class KeyboardRuntime {
   closePanel(): void {
     const { panel } = this.store.getState();
     this.store.setState({ panel: null });
-    if (panel === 'expressions') void this.storage.runDatabaseTask(() => this.storage.loadRecentEmoji());
+    if (panel === 'expressions') void this.storage.runDatabaseTask(() => this.storage.loadEmojiHistory());
   }
 
   showToast(toast: Toast | null): void {
@@ -107,10 +111,10 @@ export class KeyboardRuntime {
 
   selectSuggestion(suggestion: Suggestion): void {
     this.field.dispatch({ type: 'selectSuggestion', suggestion });
-    if (suggestion.kind !== 'emoji' || !this.field.session.getState().policy.allowsHistory) return;
+    if (suggestion.kind !== 'emoji' || !this.allowsHistory()) return;
     void this.storage.runDatabaseTask(async (database) => {
       await addExpression(database, 'recent', { type: 'emoji', value: suggestion.text });
-      await this.storage.loadRecentEmoji();
+      await this.storage.loadEmojiHistory();
     });
   }
 
@@ -138,11 +142,13 @@ export class KeyboardRuntime {
     if (!isOpened) this.showToast({ notice: 'openAppManually' });
   }
 
-  async recordClip(): Promise<void> {
-    const { preferences, environment } = this.store.getState();
-    if (!preferences.clipboardHistory || !environment.hasFullAccess) return;
-    const { allowsHistory } = this.field.session.getState().policy;
-    await this.storage.runDatabaseTask((database) => this.clipRecorder.recordClip(database, allowsHistory));
+  private allowsHistory(): boolean {
+    return this.field.session.getState().policy.allowsHistory;
+  }
+
+  private applyEdit(edit: TextEdit): void {
+    this.services.textInputHost.applyEdit(edit);
+    if (this.store.getState().offeredClip !== null) this.store.setState({ offeredClip: null });
   }
 
   private createDatabase({ hasFullAccess }: HostEnvironment): KeyboardDatabase {
@@ -164,8 +170,7 @@ export class KeyboardRuntime {
         return this.field.reconcile(event.snapshot);
       case 'memoryWarning':
         this.closePanel();
-        this.storage.setMemoryLow(true);
-        return void this.storage.synchronize();
+        return void this.storage.handleMemoryWarning();
     }
   }
 
@@ -183,7 +188,7 @@ export class KeyboardRuntime {
       void database.close().then(() => this.services.changeNotifier.notify());
     }
     if (environment.isVisible) {
-      this.storage.setMemoryLow(false);
+      this.storage.handleShow();
     } else {
       this.closePanel();
       this.showToast(null);
@@ -194,11 +199,9 @@ export class KeyboardRuntime {
 
   private startField({ traits, snapshot, acceptedMimeTypes }: FocusedField): void {
     this.closePanel();
-    this.store.setState({ acceptedMimeTypes });
+    this.store.setState({ acceptedMimeTypes, offeredClip: null });
     this.field.startField(traits, snapshot);
-    // iOS asks the user on every read of the pasteboard, so there only the clipboard panel reads it.
-    const recordsClips = this.services.device.platform === 'android';
-    void this.storage.synchronize().then(() => (recordsClips ? this.recordClip() : undefined));
+    void this.storage.synchronize().then(() => this.clipboardHistory.handleFieldStart());
   }
 
   /** Saves at once: timers do not run while the keyboard is hidden, and its process can be killed at any time. */

@@ -1,5 +1,6 @@
 import { getDefaultTheme, type Theme } from '@keyloom/contracts/theme';
 import { DEFAULT_LANGUAGE_CODE, findLanguage, getLanguage, type Language } from '@keyloom/engine/languages';
+import { toLowerCase } from '@keyloom/engine/text';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { HostEnvironment } from '@/services/text-input-host';
@@ -27,12 +28,16 @@ export type KeyboardState = {
   readonly configuration: KeyboardConfiguration;
   readonly preferences: KeyboardPreferences;
   readonly recentEmoji: readonly string[];
+  /** The variant that the user last picked for each base emoji. */
+  readonly emojiTones: Readonly<Record<string, string>>;
   /** The latest model that was loaded. After a language switch it belongs to the previous language for a moment. */
   readonly model: LanguageModel | null;
   readonly panel: PanelName | null;
   readonly toast: Toast | null;
   /** The text that a drag on backspace will delete, or null when there is no drag. */
   readonly pendingDeletion: string | null;
+  /** A newly copied text that the strip offers until the next edit. */
+  readonly offeredClip: string | null;
 };
 
 export type KeyboardStore = StoreApi<KeyboardState>;
@@ -50,6 +55,11 @@ export function selectLanguage({ configuration, preferences }: KeyboardState): L
 
 export function selectCurrentModel(state: KeyboardState): LanguageModel | null {
   return state.model?.languageCode === selectLanguage(state).code ? state.model : null;
+}
+
+export function isLearnedWord(state: KeyboardState, word: string): boolean {
+  const model = selectCurrentModel(state);
+  return model?.vocabulary.getWord(toLowerCase(word, model.languageCode)) !== undefined;
 }
 
 export function selectTheme({ configuration, environment }: KeyboardState): Theme {

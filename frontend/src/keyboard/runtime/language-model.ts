@@ -7,7 +7,7 @@ import type { KeyboardServices } from '@/services';
 import type { KeyboardDatabase } from '@/storage/database/keyboard-database';
 import { loadVocabulary } from '@/storage/database/vocabulary-repository';
 import type { LanguageSelection } from '@/storage/models/language-selection';
-import { readPackBytes } from '@/storage/pack-files';
+import { readPackBytes, unpackPack } from '@/storage/pack-files';
 
 type InstalledPacks = LanguageSelection['installedPacks'];
 
@@ -31,6 +31,19 @@ export type ModelRequest = {
 function getPackKey(code: string, installedPacks: InstalledPacks): string {
   const installedPack = installedPacks[code];
   return installedPack ? `${installedPack.fileName}@${installedPack.version}` : code;
+}
+
+async function tryOpenPack(
+  code: string,
+  readBytes: () => Promise<Uint8Array | null>,
+): Promise<LanguagePack | null> {
+  try {
+    const bytes = await readBytes();
+    return bytes && openPack(bytes);
+  } catch (error) {
+    console.warn(`The pack of language "${code}" failed to open`, error);
+    return null;
+  }
 }
 
 /** Builds language models. It holds only the packs and the vocabulary of the latest request. */
@@ -101,12 +114,13 @@ export class LanguageModelLoader {
   private async loadPack(code: string, installedPacks: InstalledPacks): Promise<void> {
     const key = getPackKey(code, installedPacks);
     if (this.packs.has(key)) return;
-    try {
-      const bytes = await readPackBytes(this.services, code, installedPacks);
-      if (bytes) this.packs.set(key, openPack(bytes));
-    } catch (error) {
-      console.warn(`The pack of language "${code}" failed to open`, error);
+    const { bundledPack } = this.services;
+    let pack = await tryOpenPack(code, () => readPackBytes(this.services, code, installedPacks));
+    // The copy inside the app replaces a damaged file of the bundled language.
+    if (!pack && code === bundledPack.code) {
+      pack = await tryOpenPack(code, async () => unpackPack(await bundledPack.readCompressedBytes()));
     }
+    if (pack) this.packs.set(key, pack);
   }
 
   /** Without a readable database the pack still predicts, and the next load tries the database again. */

@@ -1,6 +1,6 @@
 import type { KeyboardServices } from '@/services';
 import { applyOperations } from '@/storage/database/data-operations';
-import { listExpressions } from '@/storage/database/expression-repository';
+import { listExpressions, loadEmojiTones } from '@/storage/database/expression-repository';
 import type { KeyboardDatabase } from '@/storage/database/keyboard-database';
 import { loadPreferences } from '@/storage/database/preference-repository';
 import { mergePrivateDatabase } from '@/storage/database/private-merge';
@@ -12,12 +12,16 @@ import { LanguageModelLoader } from './language-model';
 
 /** Keeps the store in step with the configuration file, the database and the packs. */
 export class StorageSync {
-  private readonly queue = new TaskQueue();
+  private readonly settingsQueue = new TaskQueue();
+  /** Separate, so that a change of theme or layout does not wait for a pack to be unpacked. */
+  private readonly modelQueue = new TaskQueue();
   private readonly modelLoader: LanguageModelLoader;
   /** The database and revision that the preferences and the vocabulary were read from. */
   private loaded: { database: KeyboardDatabase; revision: number } | null = null;
   /** Set by a memory warning, and cleared when the keyboard is shown again. */
   private isMemoryLow = false;
+  /** A full disk fails every word's write, but the user hears of it once each time that the keyboard is shown. */
+  private hasReportedDatabaseError = false;
 
   constructor(
     private readonly services: KeyboardServices,
@@ -27,17 +31,23 @@ export class StorageSync {
   }
 
   /** Reads whatever has a new revision, and releases whatever the keyboard's state no longer needs. */
-  synchronize(): Promise<void> {
-    return this.queue.run(async () => {
+  async synchronize(): Promise<void> {
+    await this.settingsQueue.run(async () => {
       await this.synchronizeConfiguration();
       await this.runDatabaseTask(() => this.synchronizeDatabase());
       this.store.setState({ isLoaded: true });
-      await this.runDatabaseTask(() => this.synchronizeModel());
     });
+    await this.modelQueue.run(() => this.runDatabaseTask(() => this.synchronizeModel()));
   }
 
-  setMemoryLow(isMemoryLow: boolean): void {
-    this.isMemoryLow = isMemoryLow;
+  handleShow(): void {
+    this.isMemoryLow = false;
+    this.hasReportedDatabaseError = false;
+  }
+
+  handleMemoryWarning(): Promise<void> {
+    this.isMemoryLow = true;
+    return this.synchronize();
   }
 
   /** Reports a failure of `task`, and leaves the database closed while the keyboard is hidden. */
@@ -51,15 +61,17 @@ export class StorageSync {
     }
   }
 
-  async loadRecentEmoji(): Promise<void> {
-    const recents = await listExpressions(this.store.getState().database, 'recent');
+  async loadEmojiHistory(): Promise<void> {
+    const { database } = this.store.getState();
+    const recents = await listExpressions(database, 'recent');
     const recentEmoji = recents.filter(({ type }) => type === 'emoji').map(({ value }) => value);
-    this.store.setState({ recentEmoji });
+    this.store.setState({ recentEmoji, emojiTones: await loadEmojiTones(database) });
   }
 
   private reportDatabaseError(error: unknown): void {
     console.warn('A keyboard database task failed', error);
-    this.store.setState({ toast: { notice: 'databaseFailed' } });
+    if (!this.hasReportedDatabaseError) this.store.setState({ toast: { notice: 'databaseFailed' } });
+    this.hasReportedDatabaseError = true;
   }
 
   private async synchronizeConfiguration(): Promise<void> {
@@ -84,9 +96,9 @@ export class StorageSync {
     const revision = await database.readRevision();
     if (!isNewDatabase && !hadOperations && revision === this.loaded?.revision) return;
 
-    this.modelLoader.invalidateVocabulary();
+    void this.modelQueue.run(async () => this.modelLoader.invalidateVocabulary());
     await this.loadPreferences();
-    await this.loadRecentEmoji();
+    await this.loadEmojiHistory();
     this.loaded = { database, revision };
   }
 

@@ -24,7 +24,7 @@ function StripPrompt({ text, children }: { text: string; children: ReactNode }):
 export function DamagedPackMessage(): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
-  const language = useKeyboardState(selectLanguage).englishName;
+  const language = useKeyboardState(selectLanguage).nativeName;
   return (
     <StripPrompt text={t('strip.damagedPack', { language })}>
       <KeyboardButton label={t('strip.repair')} onPress={() => void runtime.openApp('languages')} />
@@ -48,6 +48,23 @@ export function ForgetPrompt({ suggestion, onClose }: ForgetPromptProps): ReactE
       <KeyboardButton variant="secondary" label={t('strip.keep')} onPress={onClose} />
       <KeyboardButton label={t('strip.forget')} onPress={forgetSuggestion} />
     </StripPrompt>
+  );
+}
+
+const CLIP_LABEL_LENGTH = 80;
+
+export function ClipOffer({ text }: { text: string }): ReactElement {
+  const runtime = useKeyboardRuntime();
+  return (
+    <View style={[styles.row, styles.centeredRow]}>
+      <KeyboardButton
+        variant="secondary"
+        icon="content-paste"
+        label={text.trim().slice(0, CLIP_LABEL_LENGTH).replace(/\s+/g, ' ')}
+        onPress={() => runtime.insertText(text)}
+        testID="clip-offer"
+      />
+    </View>
   );
 }
 

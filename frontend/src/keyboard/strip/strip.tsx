@@ -3,10 +3,10 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { selectCurrentModel, selectLanguage } from '../runtime/keyboard-state';
+import { isLearnedWord, selectCurrentModel, selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardRuntime, useKeyboardState, useSessionState } from '../runtime/runtime-context';
 import { KeyboardIconButton } from '../ui/keyboard-icon-button';
-import { DamagedPackMessage, DeletionPreview, ForgetPrompt } from './strip-messages';
+import { ClipOffer, DamagedPackMessage, DeletionPreview, ForgetPrompt } from './strip-messages';
 import { SuggestionRow } from './suggestion-row';
 import { Toolbar } from './toolbar';
 
@@ -15,18 +15,28 @@ const BUTTON_WIDTH = 44;
 type StripContentProps = { width: number; isRightToLeft: boolean };
 
 function StripContent({ width, isRightToLeft }: StripContentProps): ReactElement {
-  const { session } = useKeyboardRuntime().field;
+  const { t } = useTranslation('keyboard');
+  const runtime = useKeyboardRuntime();
+  const { session } = runtime.field;
   const strip = useSessionState(session, (state) => state.strip);
   const allowsSuggestions = useSessionState(session, (state) => state.policy.allowsSuggestions);
   const pendingDeletion = useKeyboardState((state) => state.pendingDeletion);
+  const offeredClip = useKeyboardState((state) => state.offeredClip);
   const isPackDamaged = useKeyboardState((state) => selectCurrentModel(state)?.isPackDamaged);
   const [forgetRequest, setForgetRequest] = useState<{ suggestion: Suggestion; strip: SuggestionStrip }>();
+
+  function requestForget(suggestion: Suggestion): void {
+    runtime.playFeedback(null);
+    if (isLearnedWord(runtime.store.getState(), suggestion.text)) setForgetRequest({ suggestion, strip });
+    else runtime.showToast({ text: t('strip.notLearned', { word: suggestion.text }) });
+  }
 
   if (pendingDeletion !== null) return <DeletionPreview text={pendingDeletion} />;
   // Typing changes the strip, which withdraws the question.
   if (forgetRequest?.strip === strip) {
     return <ForgetPrompt suggestion={forgetRequest.suggestion} onClose={() => setForgetRequest(undefined)} />;
   }
+  if (offeredClip !== null) return <ClipOffer text={offeredClip} />;
   if (isPackDamaged && allowsSuggestions) return <DamagedPackMessage />;
   if (strip.words.length + strip.emoji.length === 0) return <Toolbar />;
   return (
@@ -34,7 +44,7 @@ function StripContent({ width, isRightToLeft }: StripContentProps): ReactElement
       strip={strip}
       width={width}
       isRightToLeft={isRightToLeft}
-      onForgetRequest={(suggestion) => setForgetRequest({ suggestion, strip })}
+      onForgetRequest={requestForget}
     />
   );
 }

@@ -3,7 +3,14 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useKeyboardMetrics, useKeyboardRuntime, useKeyboardStyle } from '../runtime/runtime-context';
+import { applyToneToSuggestion } from '@/expressions/emoji/suggested-emoji-tone';
+
+import {
+  useKeyboardMetrics,
+  useKeyboardRuntime,
+  useKeyboardState,
+  useKeyboardStyle,
+} from '../runtime/runtime-context';
 import { KeyboardText } from '../ui/keyboard-text';
 
 const WORD_FONT_SIZE = 17;
@@ -38,7 +45,13 @@ export function SuggestionRow({
   const runtime = useKeyboardRuntime();
   const { strip: colors } = useKeyboardStyle();
   const { scale } = useKeyboardMetrics();
-  const { words, emoji } = strip;
+  const defaultTone = useKeyboardState((state) => state.configuration.settings.skinTone);
+  const variantsByBase = useKeyboardState((state) => state.emojiTones);
+  const { words } = strip;
+  const emoji = strip.emoji.map((suggestion) => ({
+    ...suggestion,
+    text: applyToneToSuggestion(suggestion.text, { defaultTone, variantsByBase }),
+  }));
   const wordsWidth = width - emoji.length * EMOJI_WIDTH * scale;
   const totalWeight = words.reduce((sum, word) => sum + getSlotWeight(word), 0);
 
@@ -54,7 +67,7 @@ export function SuggestionRow({
   }
 
   return (
-    <View style={[styles.row, isRightToLeft && styles.rightToLeftRow]}>
+    <View testID="suggestion-row" style={[styles.row, isRightToLeft && styles.rightToLeftRow]}>
       {words.map((word, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}

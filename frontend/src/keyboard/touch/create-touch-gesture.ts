@@ -25,6 +25,12 @@ export function createTouchGesture<Key extends TouchTarget>(tracker: PointerTrac
     .minDistance(0)
     .onTouchesDown(forEachTouch((pointerId, point) => tracker.pressPointer(pointerId, point)))
     .onTouchesMove(forEachTouch((pointerId, point) => tracker.movePointer(pointerId, point)))
-    .onTouchesUp(forEachTouch((pointerId) => tracker.releasePointer(pointerId)))
+    .onTouchesUp(
+      forEachTouch((pointerId, point) => {
+        // A lift-off can report a position that no move event had.
+        tracker.movePointer(pointerId, point);
+        tracker.releasePointer(pointerId);
+      }),
+    )
     .onTouchesCancelled(() => tracker.cancelAllPointers());
 }

@@ -41,7 +41,7 @@ export function KeyboardButton({
 }
 
 const styles = StyleSheet.create({
-  target: { height: 44, maxHeight: '100%', justifyContent: 'center' },
+  target: { flexShrink: 1, height: 44, maxHeight: '100%', justifyContent: 'center' },
   pill: {
     height: 34,
     flexDirection: 'row',
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 15,
     borderRadius: 17,
   },
-  label: { fontSize: 14, fontWeight: '600' },
+  label: { flexShrink: 1, fontSize: 14, fontWeight: '600' },
 });

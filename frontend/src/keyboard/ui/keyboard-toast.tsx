@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 
 import { selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardRuntime, useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
@@ -9,13 +9,13 @@ import { KeyboardText } from './keyboard-text';
 const BASE_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 45;
 
-/** A message at the top of the keyboard. Touches pass through it, so it never interrupts typing. */
+/** A message at the top of the keyboard. It never covers a key, and a tap dismisses it. */
 export function KeyboardToast(): ReactElement | null {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
   const { panel } = useKeyboardStyle();
   const toast = useKeyboardState((state) => (state.environment.isVisible ? state.toast : null));
-  const language = useKeyboardState(selectLanguage).englishName;
+  const language = useKeyboardState(selectLanguage).nativeName;
   const text = toast && ('text' in toast ? toast.text : t(`notices.${toast.notice}`, { language }));
 
   useEffect(() => {
@@ -29,15 +29,20 @@ export function KeyboardToast(): ReactElement | null {
   if (!text) return null;
   return (
     <View style={styles.layer}>
-      <View testID="keyboard-toast" style={[styles.toast, { backgroundColor: panel.text }]}>
+      <Pressable
+        role="button"
+        onPress={() => runtime.showToast(null)}
+        testID="keyboard-toast"
+        style={[styles.toast, { backgroundColor: panel.text }]}
+      >
         <KeyboardText style={[styles.text, { color: panel.surface }]}>{text}</KeyboardText>
-      </View>
+      </Pressable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 3, left: 8, right: 8, alignItems: 'center', pointerEvents: 'none' },
+  layer: { position: 'absolute', top: 3, left: 8, right: 8, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     minHeight: 38,
     maxWidth: '100%',

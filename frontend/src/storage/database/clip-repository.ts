@@ -4,12 +4,17 @@ export const CLIP_LIFETIME_MS = 60 * 60 * 1000;
 
 export type SavedClip = { text: string; /** Epoch milliseconds. */ copiedAt: number; isPinned: boolean };
 
+/** Deletes the unpinned clips that are older than `lifetimeMs`. */
+export function removeExpiredClips(database: KeyboardDatabase, lifetimeMs = CLIP_LIFETIME_MS): Promise<void> {
+  return database.write((connection) =>
+    connection.run('DELETE FROM clip WHERE NOT is_pinned AND copied_at <= ?', [Date.now() - lifetimeMs]),
+  );
+}
+
 /** Deletes the expired clips, then lists the others: pinned first, then most recent first. */
-export function listClips(database: KeyboardDatabase): Promise<SavedClip[]> {
-  return database.write(async (connection) => {
-    await connection.run('DELETE FROM clip WHERE NOT is_pinned AND copied_at <= ?', [
-      Date.now() - CLIP_LIFETIME_MS,
-    ]);
+export async function listClips(database: KeyboardDatabase): Promise<SavedClip[]> {
+  await removeExpiredClips(database);
+  return database.read(async (connection) => {
     const rows = await connection.getAll<{ text: string; copiedAt: number; isPinned: number }>(
       'SELECT text, copied_at AS copiedAt, is_pinned AS isPinned FROM clip ORDER BY is_pinned DESC, copied_at DESC',
       [],

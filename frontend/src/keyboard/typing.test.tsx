@@ -1,0 +1,219 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as keyCapStyle from './keys/key-cap-style';
+import {
+  getCenter,
+  getSuggestions,
+  pressControl,
+  pressKey,
+  sendTouch,
+  tapKey,
+  typeText,
+} from './test-support/keyboard-touches';
+import { renderKeyboard, settle } from './test-support/render-keyboard';
+
+describe('keys', () => {
+  test('a space corrects the typed word', async () => {
+    const { field } = await renderKeyboard();
+
+    await typeText('teh ');
+
+    expect(field.getValue()).toBe('the ');
+  });
+
+  test('a key press renders no other key', async () => {
+    await renderKeyboard();
+    const getKeyCapStyle = jest.spyOn(keyCapStyle, 'getKeyCapStyle');
+
+    await tapKey('t');
+
+    expect(getKeyCapStyle.mock.calls.map(([frame]) => frame.key.id)).toEqual(['t', 't']);
+    getKeyCapStyle.mockRestore();
+  });
+
+  test('a character reaches the field before the suggestions change', async () => {
+    const { field } = await renderKeyboard();
+    const previousSuggestions = getSuggestions();
+
+    act(() => {
+      sendTouch('onTouchesDown', getCenter('key-p'));
+      sendTouch('onTouchesUp', getCenter('key-p'));
+    });
+    expect([field.getValue(), getSuggestions()]).toEqual(['p', previousSuggestions]);
+
+    await settle();
+    expect(getSuggestions()).toContain('pizza');
+  });
+
+  test('a touch in the gap beside a row types the nearest key', async () => {
+    const { field } = await renderKeyboard();
+    const point = { ...getCenter('key-a'), x: 2 };
+
+    await settle(() => sendTouch('onTouchesDown', point));
+    await settle(() => sendTouch('onTouchesUp', point));
+
+    expect(field.getValue()).toBe('a');
+  });
+
+  test('a second finger gets a symbol even before the symbol layer is drawn', async () => {
+    const { field } = await renderKeyboard();
+    const [layerKey, firstKey] = [getCenter('key-layer-symbols'), getCenter('key-q')];
+
+    await settle(() => {
+      sendTouch('onTouchesDown', layerKey, 0);
+      sendTouch('onTouchesDown', firstKey, 1);
+      sendTouch('onTouchesUp', firstKey, 1);
+      sendTouch('onTouchesUp', layerKey, 0);
+    });
+    await tapKey('q');
+
+    expect(field.getValue()).toBe('1q');
+  });
+
+  test('a long-press and a slide type an accented letter', async () => {
+    const { field } = await renderKeyboard();
+    const finger = await pressKey('e');
+
+    await finger.hold();
+    await finger.moveTo(getCenter('alternate-é'));
+    await finger.release();
+
+    expect(field.getValue()).toBe('é');
+  });
+
+  test('a drag on the space bar moves the cursor', async () => {
+    const { field } = await renderKeyboard();
+    await typeText('cat');
+    const finger = await pressKey('space');
+
+    await finger.moveBy(-30);
+    await finger.release();
+
+    expect(field.readText()).toMatchObject({ textBefore: 'c', textAfter: 'at' });
+  });
+
+  test('a drag on backspace previews words and then deletes them', async () => {
+    const { field } = await renderKeyboard();
+    await typeText('see the cat');
+    const finger = await pressKey('backspace');
+
+    await finger.moveBy(-60);
+    expect(screen.getByTestId('deletion-preview')).toHaveTextContent(/the cat$/);
+
+    await finger.release();
+    expect(field.getValue()).toBe('see ');
+  });
+
+  test('the enter key names and performs the action of the field', async () => {
+    const { field } = await renderKeyboard({ traits: { enterAction: 'send' } });
+
+    await tapKey('enter');
+
+    expect(screen.getByTestId('key-enter')).toHaveAccessibleName('Send');
+    expect(field.performAction).toHaveBeenCalledWith('send');
+  });
+
+  test.each([
+    ['text', true],
+    ['password', false],
+  ] as const)('a %s field shows a key preview: %s', async (fieldType, hasPreview) => {
+    await renderKeyboard({ traits: { fieldType } });
+
+    await pressKey('g');
+
+    expect(screen.queryByTestId('key-preview') !== null).toBe(hasPreview);
+  });
+
+  test('hiding the keyboard stops a repeating backspace', async () => {
+    const { field, host } = await renderKeyboard();
+    await typeText('cat');
+    const finger = await pressKey('backspace');
+
+    await settle(() => host.setFocusedField(null));
+    await settle(() => host.setFocusedField(field));
+    await finger.hold(1000);
+
+    expect(field.getValue()).toBe('cat');
+  });
+});
+
+describe('screen readers', () => {
+  function performAction(name: string, actionName: string) {
+    return settle(() =>
+      fireEvent(screen.getByLabelText(name), 'accessibilityAction', { nativeEvent: { actionName } }),
+    );
+  }
+
+  test('can activate letters, shift and layer keys by name', async () => {
+    const { field } = await renderKeyboard();
+
+    for (const name of ['Shift', 'C', 'a', 't', 'Numbers and symbols', '!'])
+      await performAction(name, 'activate');
+
+    expect(field.getValue()).toBe('Cat!');
+  });
+
+  test('get the alternates of a key as its actions', async () => {
+    const { field } = await renderKeyboard();
+    const actions: { name: string; label?: string }[] = screen.getByLabelText('e').props.accessibilityActions;
+
+    await performAction('e', actions.find(({ label }) => label === 'é')!.name);
+
+    expect(field.getValue()).toBe('é');
+  });
+});
+
+describe('strip', () => {
+  test('a tap on a suggestion completes the word', async () => {
+    const { field } = await renderKeyboard();
+    await typeText('pi');
+
+    await pressControl('pizza');
+
+    expect(field.getValue()).toBe('pizza ');
+  });
+
+  test('a suggested emoji becomes a recent emoji of the fifth row', async () => {
+    await renderKeyboard({ configuration: { settings: { fifthRow: true } } });
+    await typeText('pizza');
+
+    await pressControl('🍕');
+    await (await pressKey('fifth-5')).moveBy(-50);
+
+    expect(screen.getByTestId('key-fifth-emoji-0')).toHaveAccessibleName('🍕');
+  });
+
+  test('a suggested emoji takes the default skin tone', async () => {
+    const { field } = await renderKeyboard({ configuration: { settings: { skinTone: 'medium' } } });
+    await typeText('good ');
+
+    await pressControl('👍🏽');
+
+    expect(field.getValue()).toContain('👍🏽');
+  });
+
+  test('a long-press on a suggestion forgets the word', async () => {
+    const { app } = await renderKeyboard();
+    await typeText('zorb zorb zo');
+
+    await settle(() => fireEvent(screen.getByText('zorb'), 'longPress'));
+    await pressControl('Forget');
+
+    expect([getSuggestions().includes('zorb'), await app.listLearnedWords()]).toEqual([false, []]);
+  });
+
+  test('a long-press on a word that was never learned says so', async () => {
+    await renderKeyboard();
+    await typeText('pi');
+
+    await settle(() => fireEvent(screen.getByText('pizza'), 'longPress'));
+
+    expect(screen.getByTestId('keyboard-toast')).toHaveTextContent(/isn’t one of your learned words/);
+  });
+
+  test('a right-to-left language orders the suggestions from the right', async () => {
+    await renderKeyboard({ configuration: { activeLanguages: ['ar'] } });
+
+    expect(screen.getByTestId('suggestion-row')).toHaveStyle({ flexDirection: 'row-reverse' });
+  });
+});
