@@ -64,8 +64,8 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen key={name} header={header} footer={<Button {...mainAction} />} testID="onboarding-screen">
+      {isSystemStep && <WelcomeCard stepName={name} />}
       <Content />
-      {isSystemStep && <WelcomeCard themeIndex={stepIndex} />}
     </Screen>
   );
 }

@@ -1,21 +1,39 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BUILT_IN_THEMES } from '@/features/themes/built-in-themes';
-import { KeyboardPreview } from '@/keyboard/keyboard-preview';
+import { ThemePreview } from '@/features/themes/theme-preview';
+import { AppText } from '@/shared/ui/app-text';
 import { Card } from '@/shared/ui/card';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 
-/** Shows the keyboard in the built-in theme at `themeIndex`. */
-export function WelcomeCard({ themeIndex }: { themeIndex: number }): ReactElement {
+// In a shorter window the card would push the step's instructions out of view.
+const MIN_WINDOW_HEIGHT = 700;
+const THEME_INDEXES = { enable: 0, switch: 1 };
+
+export function WelcomeCard({ stepName }: { stepName: keyof typeof THEME_INDEXES }): ReactElement | null {
+  const { t } = useTranslation('onboarding');
+  const { height, fontScale } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT * fontScale) return null;
   return (
     <Card variant="hero" style={styles.card}>
-      <KeyboardPreview theme={BUILT_IN_THEMES[themeIndex]} style={styles.preview} />
+      <View>
+        <AppText variant="section" color="highlight" isCentered>
+          {t(`welcome.${stepName}.title`)}
+        </AppText>
+        <AppText variant="small" color="onHeroSecondary" isCentered>
+          {t(`welcome.${stepName}.message`)}
+        </AppText>
+      </View>
+      <View style={styles.preview}>
+        <ThemePreview theme={BUILT_IN_THEMES[THEME_INDEXES[stepName]]} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', padding: SPACING.lg },
-  preview: { borderRadius: RADIUS.medium, maxWidth: 380 },
+  card: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  preview: { borderRadius: RADIUS.medium, maxWidth: 380, overflow: 'hidden', width: '100%' },
 });
