@@ -11,6 +11,7 @@ import {
 } from '../correction';
 import type { LetterGeometry, Point } from '../geometry';
 import { ContextModel, type Lexicon, type WordContext } from '../model';
+import { SwipeDecoder } from '../swipe';
 import { countTouches, countWords, getStoredText, isLearnable, MAX_WORD_LENGTH } from './learning';
 import type {
   CommittedWord,
@@ -36,6 +37,7 @@ function getPoints(characters: readonly TypedCharacter[]): (Point | undefined)[]
 export class PackPredictor implements Predictor {
   private readonly nextWordFinder = new ReadingFinder();
   private tapDecoder: TapDecoder | undefined;
+  private swipeDecoder: SwipeDecoder | undefined;
 
   constructor(private readonly lexicon: Lexicon) {}
 
@@ -79,8 +81,11 @@ export class PackPredictor implements Predictor {
     return this.selectReadings(readings.sort(compareReadings)).map((reading) => this.getReadingText(reading));
   }
 
-  decodeSwipe(_swipedWord: SwipedWord): readonly string[] {
-    return [];
+  decodeSwipe({ context, points, geometry }: SwipedWord): readonly string[] {
+    if (this.swipeDecoder?.geometry !== geometry)
+      this.swipeDecoder = new SwipeDecoder(this.lexicon, geometry);
+    const readings = this.swipeDecoder.decode(new ContextModel(this.lexicon, context), points);
+    return this.selectReadings(readings).map((reading) => this.getReadingText(reading));
   }
 
   getEmoji(word: string): readonly string[] {

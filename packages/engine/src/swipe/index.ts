@@ -1,0 +1,1 @@
+export { SwipeDecoder } from './swipe-decoder';
