@@ -3,7 +3,8 @@ import { COST_STEP, type WordTrie } from '../trie';
 /** A power of two. Hypotheses beyond it are dropped. */
 const CAPACITY = 1024;
 const HISTOGRAM_SIZE = 64;
-export const LOOKAHEAD = { weight: 0.8 };
+/** Below 1, because the context can make a rare word probable. */
+const LOOKAHEAD_WEIGHT = 0.8;
 
 export type BeamSize = {
   /** In nats: a hypothesis whose estimate exceeds the best one's by this much is dropped. */
@@ -30,7 +31,7 @@ export class Beam implements Frontier {
   /** A hypothesis enters the beam only if its estimate is below this limit. */
   estimateLimit = Infinity;
   /** Converts `bestCosts` to the second term of an estimate. */
-  readonly lookaheadScale = LOOKAHEAD.weight * COST_STEP;
+  readonly lookaheadScale = LOOKAHEAD_WEIGHT * COST_STEP;
   /** A direct-mapped index by the low bits of the node. A collision only lets a duplicate in. */
   private readonly indexByHash = new Uint16Array(CAPACITY);
   private readonly histogram = new Uint16Array(HISTOGRAM_SIZE);

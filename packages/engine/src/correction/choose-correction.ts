@@ -1,4 +1,10 @@
-import { isFirstWord, type ContextModel, type Lexicon, type LexiconEntry } from '../model';
+import {
+  getUnknownWordCost,
+  isFirstWord,
+  type ContextModel,
+  type Lexicon,
+  type LexiconEntry,
+} from '../model';
 import { NO_NODE } from '../trie';
 import { getEditDistance } from './edit-distance';
 import { getReadingKey, type Reading } from './reading';
@@ -9,9 +15,6 @@ const MAX_EDIT_DISTANCE = 2;
 const MIN_SCORE_ADVANTAGE = Math.log(2);
 /** A learned word is still a typo if its correction has been typed this many times as often. */
 const TYPO_COUNT_RATIO = 10;
-
-/** The cost of typing a word that the lexicon lacks, before the cost of its letters. */
-const UNKNOWN_WORD_COST = 2.5;
 
 /** In nats: how much better than the typed word a correction must be. */
 const MARGINS = {
@@ -55,7 +58,7 @@ function getCostLimit(model: ContextModel, { entry, casing }: TypedInput, readin
   const isRareSplit = reading.entries.length > 1 && reading.languageCost > MAX_FREQUENT_PAIR_COST;
   const margin =
     (hasDeliberateCapital ? MARGINS.deliberateCapital : 0) + (isRareSplit ? MARGINS.rareSplit : 0);
-  const unknownCost = UNKNOWN_WORD_COST + lexicon.pack.getSpellingCost(entry.key);
+  const unknownCost = getUnknownWordCost(lexicon.pack, entry.key);
   if (!lexicon.isValid(entry) || isFrequentTypo(entry, reading)) return unknownCost - margin;
 
   const typedCost = model.getCost(entry);

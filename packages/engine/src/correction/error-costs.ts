@@ -30,7 +30,7 @@ export const ERROR_COSTS = {
 };
 
 /** Touches scatter around the key centre by a Student's t distribution, whose tails are heavy. */
-export const TOUCH_SCATTER = {
+const TOUCH_SCATTER = {
   /** In key widths. */
   scaleX: 0.3,
   /** In key heights. */

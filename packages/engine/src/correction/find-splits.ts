@@ -9,6 +9,8 @@ import type { Reading } from './reading';
 const MAX_MIS_HIT_COST = 9;
 /** Bounds the work per key. Contractions are short words. */
 const MAX_CONTRACTION_LENGTH = 6;
+const MIN_UNATTESTED_PART_LENGTH = 3;
+const MAX_UNATTESTED_PAIR_COST = 20;
 
 /** The word that is `key` with an apostrophe added, such as "don't" for "dont". */
 function findContraction(trie: WordTrie, key: string): number {
@@ -45,6 +47,12 @@ function createSplit(
   return { entries: [first, second], languageCost, cost, isCorrectionTarget };
 }
 
+/** Almost any input splits into something, such as "until l". */
+function isPlausibleSplit({ entries, languageCost, isCorrectionTarget }: Reading): boolean {
+  const hasLongParts = entries.every(({ key }) => key.length >= MIN_UNATTESTED_PART_LENGTH);
+  return isCorrectionTarget || (hasLongParts && languageCost <= MAX_UNATTESTED_PAIR_COST);
+}
+
 /** The readings of `typedKey` as two words, with the space either omitted or typed as a letter. */
 export function findSplits(
   model: ContextModel,
@@ -66,5 +74,5 @@ export function findSplits(
       if (second) readings.push(createSplit(model, first, second, errorCost));
     }
   }
-  return readings;
+  return readings.filter(isPlausibleSplit);
 }

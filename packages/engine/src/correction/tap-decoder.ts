@@ -10,9 +10,9 @@ import { createReading, ReadingFinder } from './reading-finder';
 import { resolveTouch } from './resolve-touch';
 import { TapSearch } from './tap-search';
 
-export const PACK_BEAM: BeamSize = { width: 13, maxCount: 96 };
+const PACK_BEAM: BeamSize = { width: 13, maxCount: 96 };
 /** Narrower, because the pack's search covers every learned word that the pack lists. */
-export const LEARNED_BEAM: BeamSize = { width: 9, maxCount: 16 };
+const LEARNED_BEAM: BeamSize = { width: 9, maxCount: 16 };
 
 /** In nats. The more letters have been typed, the more likely the word is finished. */
 const COMPLETION_COST_PER_LETTER = 0.2;
@@ -20,12 +20,23 @@ const COMPLETION_COST_PER_LETTER = 0.2;
 const SKIPPED_COMPLETION_COST = 3;
 /** In nats. Input that is no word but lacks only accents or an apostrophe ("im") was typed so on purpose. */
 const RESTORATION_BONUS = 4;
+/** In nats: above two missing accents, and below one letter that was typed in another form. */
+const MAX_RESTORATION_COST = 3.5;
 
 export type TapDecoding = {
   /** Complete words and completions in ascending order of cost. A word may occur more than once. */
   readonly readings: readonly Reading[];
   readonly correction: Reading | null;
 };
+
+/** Whether `reading` only adds accents or optional characters to the typed letters. */
+function isRestoration(reading: Reading, typedKey: string, letterMap: LetterMap): boolean {
+  const key = getReadingKey(reading);
+  const hasOnlyCheapErrors = reading.cost - reading.languageCost < MAX_RESTORATION_COST;
+  return (
+    hasOnlyCheapErrors && key !== typedKey && letterMap.removeMarks(key) === letterMap.removeMarks(typedKey)
+  );
+}
 
 /** Decodes the taps of one word on one layout. */
 export class TapDecoder {
@@ -100,12 +111,9 @@ export class TapDecoder {
     const typedReadings = lexicon.isSuggestible(typedEntry) ? [createReading(model, typedEntry, 0)] : [];
     if (lexicon.isValid(typedEntry)) return [...typedReadings, ...readings].sort(compareReadings);
 
-    const bareKey = letterMap.removeMarks(typedEntry.key);
-    const adjustedReadings = readings.map((reading) => {
-      const key = getReadingKey(reading);
-      const isRestoration = key !== typedEntry.key && letterMap.removeMarks(key) === bareKey;
-      return isRestoration ? addCost(reading, -RESTORATION_BONUS) : reading;
-    });
+    const adjustedReadings = readings.map((reading) =>
+      isRestoration(reading, typedEntry.key, letterMap) ? addCost(reading, -RESTORATION_BONUS) : reading,
+    );
     const splits = findSplits(model, typedEntry.key, keystrokes, letterMap);
     return [...typedReadings, ...adjustedReadings, ...splits].sort(compareReadings);
   }

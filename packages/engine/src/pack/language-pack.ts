@@ -1,6 +1,14 @@
 import { capitalize, toLowerCase } from '../text';
-import { findWordNode, indexAlphabet, NO_NODE, type WordTrie } from '../trie';
-import { getLetterTrigrams, sumLetterCosts } from './letter-model';
+import {
+  COST_STEP,
+  dequantizeProbability,
+  NO_COST,
+  findWordNode,
+  indexAlphabet,
+  NO_NODE,
+  type WordTrie,
+} from '../trie';
+import { getLetterTrigrams } from './letter-model';
 import { NgramTable } from './ngram-table';
 import type { PackSource, SpellingRules } from './pack-content';
 import { WORD_FLAGS, type PackMetadata, type PackSections } from './pack-format';
@@ -9,11 +17,28 @@ import { decodeText, StringTable } from './string-table';
 
 export const EMOJI_SEPARATOR = ' ';
 
+const RATE_SAMPLE_COUNT = 2000;
+const MAX_UNKNOWN_WORD_RATE = 0.12;
+
 export type EmojiKeyword = { readonly keyword: string; readonly emoji: readonly string[] };
 
 /** The form under which packs and the learned vocabulary store a word: lower case, NFC, U+0027 apostrophes. */
 export function toWordKey(text: string, language: string): string {
   return toLowerCase(text, language).normalize('NFC').replace(/’/g, "'");
+}
+
+/**
+ * Under Zipf's law, the mass beyond a word list is proportional to its length times its median probability.
+ * That gives about 1.5% for English and 5 to 10% for inflected languages.
+ */
+function estimateUnknownWordRate(wordCosts: Uint8Array, wordCount: number): number {
+  const stride = Math.ceil(wordCosts.length / RATE_SAMPLE_COUNT);
+  const samples: number[] = [];
+  for (let node = 0; node < wordCosts.length; node += stride) {
+    if (wordCosts[node] !== NO_COST) samples.push(wordCosts[node]);
+  }
+  const medianCost = Uint8Array.from(samples).sort()[samples.length >> 1] ?? 0;
+  return Math.min(MAX_UNKNOWN_WORD_RATE, wordCount * dequantizeProbability(medianCost));
 }
 
 /** A language pack, read in place: it retains only its bytes. */
@@ -22,6 +47,8 @@ export class LanguagePack {
   readonly version: number;
   readonly attribution: readonly PackSource[];
   readonly wordCount: number;
+  /** The estimated share of running text that the pack does not list. */
+  readonly unknownWordRate: number;
   readonly spelling: SpellingRules;
   readonly trie: WordTrie;
   readonly ngrams: NgramTable;
@@ -36,6 +63,7 @@ export class LanguagePack {
     this.version = metadata.version;
     this.attribution = metadata.attribution;
     this.wordCount = metadata.wordCount;
+    this.unknownWordRate = estimateUnknownWordRate(wordCosts, metadata.wordCount);
     this.spelling = metadata.spelling;
     this.trie = { alphabet, symbolByLetter: indexAlphabet(alphabet), nodes, wordCosts, bestCosts };
     this.ngrams = new NgramTable(sections);
@@ -58,9 +86,12 @@ export class LanguagePack {
     return this.hasFlag(node, WORD_FLAGS.irregularCasing) ? (this.casings.getValue(key) ?? key) : key;
   }
 
-  /** The cost of `key` under the language's letter trigrams: low for strings that look like words. */
-  getSpellingCost(key: string): number {
-    return sumLetterCosts(getLetterTrigrams(key, this.trie.symbolByLetter), this.sections.letterCosts);
+  /** The cost of each letter of `key`, then of its end, under the language's letter trigrams. */
+  getLetterCosts(key: string): number[] {
+    const { letterCosts } = this.sections;
+    return getLetterTrigrams(key, this.trie.symbolByLetter).map(
+      (trigram) => letterCosts[trigram] * COST_STEP,
+    );
   }
 
   /** The emoji of a keyword in any casing, best first. */

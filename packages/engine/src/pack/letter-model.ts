@@ -1,4 +1,4 @@
-import { BOUNDARY_SYMBOL, COST_STEP } from '../trie';
+import { BOUNDARY_SYMBOL } from '../trie';
 
 /** Symbols are ordered by frequency. The last class holds all rarer letters and unknown characters. */
 export const LETTER_CLASS_COUNT = 32;
@@ -15,8 +15,4 @@ export function getLetterTrigrams(key: string, symbolByLetter: ReadonlyMap<strin
     history = trigram % LETTER_CLASS_COUNT ** 2;
   }
   return trigrams;
-}
-
-export function sumLetterCosts(trigrams: readonly number[], letterCosts: Uint8Array): number {
-  return trigrams.reduce((sum, trigram) => sum + letterCosts[trigram], 0) * COST_STEP;
 }

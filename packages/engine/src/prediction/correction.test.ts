@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { getEditDistance } from '../correction/edit-distance';
+import { createTestPack, createWords } from '../pack/test-support/create-test-pack';
 import { LearnedVocabulary } from '../vocabulary';
 import { createPredictor } from '.';
 import { ENGLISH_PACK, GERMAN_PACK, PASHTO_PACK, TURKISH_PACK } from './test-support/small-packs';
@@ -43,6 +44,22 @@ describe('auto-correction', () => {
   ])('leaves %s', (_kind, typed) => {
     expect(typist.predictWord(typed).correction).toBeNull();
   });
+
+  test.each([
+    ['corrects', 'few', 1e-6, 'talossa'],
+    ['leaves', 'many', 0.05, null],
+  ])(
+    '%s a new form of a listed stem in a language with %s unlisted words',
+    (_action, _count, probability, expected) => {
+      const rareWords = createWords({ sana: probability, vesi: probability, kuusi: probability });
+      const pack = createTestPack({
+        language: 'fi',
+        words: [...createWords({ talossa: 0.001 }), ...rareWords],
+      });
+
+      expect(new TestTypist(pack).predictWord('talossan').correction).toBe(expected);
+    },
+  );
 
   test('follows the side of the key that was touched', () => {
     const corrections = [-0.45, 0.45].map(
