@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { InjectOptions } from 'fastify';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { getSignInCode, requestCode, submitSupportRequest, verifyCode } from './test-support/requests';
 import { createTestBackend, type TestBackend } from './test-support/test-backend';
@@ -134,4 +134,16 @@ describe('logs', () => {
     expect(getLog()).toContain('request failed');
     expect(getLog() + response.body).not.toContain('zorblax');
   });
+});
+
+test('GET /health gives a 503 when the database never responds', async () => {
+  const { app, dependencies } = createTestBackend();
+  await app.ready();
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  dependencies.repositories.checkConnection = () => new Promise(() => void vi.runOnlyPendingTimersAsync());
+
+  const response = await app.inject('/health');
+
+  expect([response.statusCode, response.json().code]).toEqual([503, 'request_timeout']);
 });

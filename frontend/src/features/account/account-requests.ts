@@ -1,17 +1,19 @@
 import { type AccountUpdate, userSchema } from '@keyloom/contracts/account';
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useBackendConnection } from '@/api/api-hooks';
 import { removeUserRequests } from '@/features/help/support-store';
 import { useStoreRegistry } from '@/storage/stores/store-hooks';
 
+const ACCOUNT_PATH = '/account';
+
 /** Updates the stored user, whose name or moderator role may have changed elsewhere. */
 export function useAccountRefresh(): void {
   const { api, sessions } = useBackendConnection();
   useQuery({
-    queryKey: ['/account'],
+    queryKey: [ACCOUNT_PATH],
     queryFn: async ({ signal }) => {
-      const user = await api.requestJson({ path: '/account', schema: userSchema, signal });
+      const user = await api.requestJson({ path: ACCOUNT_PATH, schema: userSchema, signal });
       await sessions.updateUser(user);
       return user;
     },
@@ -20,11 +22,14 @@ export function useAccountRefresh(): void {
 
 export function useUpdateAccount(): UseMutationResult<void, Error, AccountUpdate> {
   const { api, sessions } = useBackendConnection();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (body: AccountUpdate) =>
-      sessions.updateUser(
-        await api.requestJson({ method: 'PATCH', path: '/account', body, schema: userSchema }),
-      ),
+    mutationFn: async (body: AccountUpdate) => {
+      const user = await api.requestJson({ method: 'PATCH', path: ACCOUNT_PATH, body, schema: userSchema });
+      // A refresh in progress could respond with the previous name.
+      await queryClient.cancelQueries({ queryKey: [ACCOUNT_PATH] });
+      await sessions.updateUser(user);
+    },
   });
 }
 
@@ -44,7 +49,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, string> {
   const stores = useStoreRegistry();
   return useMutation({
     mutationFn: async (userId: string) => {
-      await api.sendRequest({ method: 'DELETE', path: '/account' });
+      await api.sendRequest({ method: 'DELETE', path: ACCOUNT_PATH });
       await sessions.removeSession(sessions.getSession()?.token);
       await queue.dropUserItems(userId);
       await removeUserRequests(stores, userId);

@@ -9,9 +9,9 @@ import { useAppServices } from '@/services/services-context';
 import { Button } from '@/shared/ui/button';
 import { useShowToast } from '@/shared/ui/toast';
 
-import { AccountHero } from './account-hero';
 import { CodeField } from './code-field';
 import { extractCode } from './extract-code';
+import { SignInIntroduction } from './sign-in-introduction';
 import { useFieldErrorMessage, useRequestCode, useVerifyCode } from './sign-in-requests';
 import { useCountdown } from './use-countdown';
 
@@ -65,7 +65,7 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
 
   return (
     <>
-      <AccountHero
+      <SignInIntroduction
         icon="email-fast-outline"
         title={t('signIn.codeTitle')}
         message={t('signIn.codeMessage', { email, count: SIGN_IN_CODE_LIFETIME_MINUTES })}

@@ -9,7 +9,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { TextField } from '@/shared/ui/text-field';
 
-import { AccountHero } from './account-hero';
+import { SignInIntroduction } from './sign-in-introduction';
 import { useFieldErrorMessage, useRequestCode } from './sign-in-requests';
 
 type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
@@ -30,7 +30,11 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
 
   return (
     <>
-      <AccountHero icon="key-variant" title={t('signIn.emailTitle')} message={t('signIn.emailMessage')} />
+      <SignInIntroduction
+        icon="key-variant"
+        title={t('signIn.emailTitle')}
+        message={t('signIn.emailMessage')}
+      />
       <TextField
         label={t('signIn.emailLabel')}
         placeholder={t('signIn.emailPlaceholder')}

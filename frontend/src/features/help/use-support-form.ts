@@ -72,5 +72,12 @@ export function useSupportForm(diagnostics: Diagnostics | undefined): SupportFor
     if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('SupportRequests'));
   }
 
-  return { control, isSubmitting: formState.isSubmitting, submitForm: () => handleSubmit(submitDraft)() };
+  // The invalid field may be scrolled out of view.
+  const reportInvalidForm = () => showToast({ message: t('form.incomplete'), isError: true });
+
+  return {
+    control,
+    isSubmitting: formState.isSubmitting,
+    submitForm: () => handleSubmit(submitDraft, reportInvalidForm)(),
+  };
 }
