@@ -26,7 +26,7 @@ export const ERROR_COSTS = {
   /** Added to a split into two words that neither the pack nor the user has paired. */
   unattestedPair: 2.5,
   /** Added to the touch cost of a letter that was typed instead of the space bar. */
-  misHitSpace: 1.5,
+  misHitSpace: 3,
 };
 
 /** Touches scatter around the key centre by a Student's t distribution, whose tails are heavy. */

@@ -53,10 +53,10 @@ export class ReadingFinder {
     this.selectPrefixes(lexicon.vocabulary.trie, typedKey, learnedFrontier);
     this.collectFrequentWords(lexicon.vocabulary.trie, this.learnedFinalists);
 
-    const successorReadings = (learnedSuccessors?.frequentBigrams ?? [])
-      .filter(({ next }) => next.startsWith(typedKey))
+    const successorReadings = (learnedSuccessors?.frequentKeys ?? [])
+      .filter((key) => key.startsWith(typedKey))
       .slice(0, this.learnedFinalists.nodes.length)
-      .map(({ next }) => createReading(model, lexicon.getEntry(next), 0));
+      .map((key) => createReading(model, lexicon.getEntry(key), 0));
     return [...this.readFinalists(model), ...successorReadings];
   }
 

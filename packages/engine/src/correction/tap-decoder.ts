@@ -8,6 +8,7 @@ import { LetterMap } from './letter-map';
 import { addCost, compareReadings, getReadingKey, type Reading } from './reading';
 import { createReading, ReadingFinder } from './reading-finder';
 import { resolveTouch } from './resolve-touch';
+import { weighRestorations } from './restorations';
 import { TapSearch } from './tap-search';
 
 const PACK_BEAM: BeamSize = { width: 13, maxCount: 96 };
@@ -18,25 +19,12 @@ const LEARNED_BEAM: BeamSize = { width: 9, maxCount: 16 };
 const COMPLETION_COST_PER_LETTER = 0.2;
 /** In nats. A word that was offered and not taken stays in front only if it is far more probable than the rest. */
 const SKIPPED_COMPLETION_COST = 3;
-/** In nats. Input that is no word but lacks only accents or an apostrophe ("im") was typed so on purpose. */
-const RESTORATION_BONUS = 4;
-/** In nats: above two missing accents, and below one letter that was typed in another form. */
-const MAX_RESTORATION_COST = 3.5;
 
 export type TapDecoding = {
   /** Complete words and completions in ascending order of cost. A word may occur more than once. */
   readonly readings: readonly Reading[];
   readonly correction: Reading | null;
 };
-
-/** Whether `reading` only adds accents or optional characters to the typed letters. */
-function isRestoration(reading: Reading, typedKey: string, letterMap: LetterMap): boolean {
-  const key = getReadingKey(reading);
-  const hasOnlyCheapErrors = reading.cost - reading.languageCost < MAX_RESTORATION_COST;
-  return (
-    hasOnlyCheapErrors && key !== typedKey && letterMap.removeMarks(key) === letterMap.removeMarks(typedKey)
-  );
-}
 
 /** Decodes the taps of one word on one layout. */
 export class TapDecoder {
@@ -109,13 +97,11 @@ export class TapDecoder {
   ): Reading[] {
     const { lexicon, letterMap } = this;
     const typedReadings = lexicon.isSuggestible(typedEntry) ? [createReading(model, typedEntry, 0)] : [];
-    if (lexicon.isValid(typedEntry)) return [...typedReadings, ...readings].sort(compareReadings);
-
-    const adjustedReadings = readings.map((reading) =>
-      isRestoration(reading, typedEntry.key, letterMap) ? addCost(reading, -RESTORATION_BONUS) : reading,
-    );
-    const splits = findSplits(model, typedEntry.key, keystrokes, letterMap);
-    return [...typedReadings, ...adjustedReadings, ...splits].sort(compareReadings);
+    const splits = lexicon.isValid(typedEntry)
+      ? []
+      : findSplits(model, typedEntry.key, keystrokes, letterMap);
+    const weighedReadings = weighRestorations(lexicon, letterMap, typedEntry, readings);
+    return [...typedReadings, ...weighedReadings, ...splits].sort(compareReadings);
   }
 
   private searchLearnedWords(keystrokes: readonly Keystroke[]): Frontier {

@@ -26,24 +26,18 @@ export class ContextModel {
   readonly bigramContext: number;
   readonly trigramContext: number;
   readonly learnedSuccessors: LearnedSuccessors | undefined;
-  private readonly previousKey: string | undefined;
 
   constructor(
     readonly lexicon: Lexicon,
     readonly context: WordContext,
   ) {
     const { pack, vocabulary } = lexicon;
-    this.previousKey = getPreviousKey(lexicon, context, 1);
-    const newerId = getWordId(pack, this.previousKey);
+    const previousKey = getPreviousKey(lexicon, context, 1);
+    const newerId = getWordId(pack, previousKey);
     const olderId = getWordId(pack, getPreviousKey(lexicon, context, 2));
     this.bigramContext = pack.ngrams.findContext(NO_WORD_ID, newerId);
     this.trigramContext = olderId === NO_WORD_ID ? NO_CONTEXT : pack.ngrams.findContext(olderId, newerId);
-    this.learnedSuccessors =
-      this.previousKey === undefined ? undefined : vocabulary.getSuccessors(this.previousKey);
-  }
-
-  get learnedCostOffset(): number {
-    return getLearnedCostOffset(this.lexicon.vocabulary);
+    this.learnedSuccessors = previousKey === undefined ? undefined : vocabulary.getSuccessors(previousKey);
   }
 
   /** The negative logarithm of the word's score. Infinity for a word that is neither listed nor learned. */
@@ -73,7 +67,7 @@ export class ContextModel {
   }
 
   private getLearnedBigramCount(key: string): number {
-    return this.previousKey === undefined ? 0 : this.lexicon.vocabulary.getBigramCount(this.previousKey, key);
+    return this.learnedSuccessors?.getCount(key) ?? 0;
   }
 
   private getPackUnigram(node: number): number {

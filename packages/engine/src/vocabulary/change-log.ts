@@ -1,4 +1,3 @@
-import { getBigramKey } from './learned-bigrams';
 import { addTouchOffsetRows } from './touch-offsets';
 import type { LearnedBigramRow, LearnedWordRow, TouchOffsetRow, VocabularyChanges } from './vocabulary-rows';
 
@@ -22,7 +21,7 @@ export class ChangeLog {
   }
 
   addBigram({ prev, next, count: increment }: LearnedBigramRow): void {
-    const key = getBigramKey(prev, next);
+    const key = `${prev} ${next}`;
     const count = increment + (this.bigrams.get(key)?.count ?? 0);
     if (count === 0) this.bigrams.delete(key);
     else this.bigrams.set(key, { prev, next, count });

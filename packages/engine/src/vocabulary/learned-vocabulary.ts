@@ -42,7 +42,7 @@ export class LearnedVocabulary {
   private readonly words = new Map<string, WordRecord>();
   private readonly recentKeys: string[] = [];
   private readonly learnedTrie: LearnedTrie;
-  private readonly bigrams = new LearnedBigrams();
+  private readonly bigrams: LearnedBigrams;
   private readonly touchOffsets = new TouchOffsets();
   private changeLog = new ChangeLog();
 
@@ -51,7 +51,7 @@ export class LearnedVocabulary {
     rows: VocabularyRows = NO_ROWS,
   ) {
     for (const row of rows.words) this.loadWord(row);
-    for (const { prev, next, count } of rows.bigrams) this.bigrams.addCount(prev, next, count);
+    this.bigrams = new LearnedBigrams(rows.bigrams);
     for (const row of rows.touchOffsets) this.touchOffsets.addSamples(row);
     for (const { word } of selectRecentRows(rows.words)) {
       const key = toWordKey(word, language);
@@ -71,10 +71,6 @@ export class LearnedVocabulary {
 
   getWord(key: string): LearnedWord | undefined {
     return this.words.get(key);
-  }
-
-  getBigramCount(prev: string, next: string): number {
-    return this.bigrams.getCount(prev, next);
   }
 
   getSuccessors(prev: string): LearnedSuccessors | undefined {
