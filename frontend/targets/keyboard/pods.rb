@@ -7,7 +7,6 @@ app_only_modules = %w[
   expo-document-picker
   expo-haptics
   expo-image
-  expo-image-loader
   expo-image-manipulator
   expo-image-picker
   expo-keep-awake
@@ -15,7 +14,6 @@ app_only_modules = %w[
   expo-secure-store
   expo-sharing
   expo-splash-screen
-  expo-status-bar
   expo-system-ui
   personal-text
 ]

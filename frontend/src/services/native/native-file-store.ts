@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { strToU8 } from 'fflate';
 
 import { systemModule } from '../../../modules/input-method/src/system-module';
 import type { FileStore } from '../file-store';
@@ -24,7 +25,7 @@ export function createFileStore(rootUri: string): FileStore {
       return file.exists ? file.text() : null;
     },
     async write(name, content) {
-      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      const bytes = typeof content === 'string' ? strToU8(content) : content;
       await systemModule.writeFile(getFile(name).uri, bytes);
     },
     exists: async (name) => getFile(name).exists,
