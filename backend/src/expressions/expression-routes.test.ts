@@ -36,7 +36,8 @@ describe('GET /stickers-gifs', () => {
       mimeType: 'image/gif',
       width: 360,
       height: 360,
-      altText: '“On my way” with automobile',
+      title: 'On my way',
+      altText: '“On my way”: automobile',
     });
   });
 

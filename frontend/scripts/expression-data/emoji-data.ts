@@ -49,9 +49,11 @@ const CHAT_KEYWORDS: Record<string, string> = {
   '😮': 'wow',
   '😴': 'sleep tired goodnight',
   '🙌': 'yay',
+  '👎': 'no nope',
+  '❌': 'no wrong',
 };
 
-const WEIGHTS = { chatKeyword: 15, singleWordName: 12, shortcode: 11, tag: 7, popularityBonus: 2 };
+const WEIGHTS = { chatKeyword: 15, singleWordName: 12, shortcode: 11, tag: 7, popularityBonus: 4 };
 
 const EMOJI_BY_CATEGORY = Object.entries(GROUPS).map(([id, group]) => ({
   id: id as EmojiCategoryId,

@@ -3,17 +3,9 @@ import type { CatalogueItem, CatalogueItemType } from '@keyloom/contracts/expres
 import type { AvatarGif } from '@/storage/models/avatar-gif';
 
 import type { ArtKind } from './art/art-data';
+import type { EmojiExpression } from './emoji/emoji-data';
 
-export type EmojiExpression = {
-  type: 'emoji';
-  label: string;
-  /** What is inserted, with its skin tone. */
-  text: string;
-  baseText: string;
-  /** How many people take a skin tone that the device can draw. */
-  personCount: 0 | 1 | 2;
-  pairVariants?: readonly string[];
-};
+export type { EmojiExpression };
 
 export type ArtExpression = {
   type: 'art';
@@ -50,7 +42,8 @@ export function createAvatarExpression(gif: AvatarGif): AvatarExpression {
   return { type: 'avatar', label: gif.description, gif };
 }
 
-/** The label as a heading. */
-export function getExpressionName({ label }: Expression): string {
-  return label.charAt(0).toUpperCase() + label.slice(1);
+/** A short name for headings. */
+export function getExpressionName(expression: Expression): string {
+  const name = 'item' in expression ? expression.item.title : expression.label;
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }

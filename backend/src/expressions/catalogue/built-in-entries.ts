@@ -31,7 +31,8 @@ function createEntry(design: Design, tags = '', topic = ''): CatalogueEntry {
     emoji: [artwork.emoji],
     item: createCatalogueItem(type, {
       id: [type, ...splitTerms(caption ?? ''), artworkName].join('-'),
-      altText: caption ? `“${caption}” with ${artwork.label}` : artwork.label,
+      title: caption ?? artwork.label,
+      altText: caption ? `“${caption}”: ${artwork.label}` : artwork.label,
       width: size,
       height: size,
     }),
@@ -49,7 +50,7 @@ function createEntry(design: Design, tags = '', topic = ''): CatalogueEntry {
 function createGifEntries(): CatalogueEntry[] {
   return REACTION_GROUPS.flatMap((group) =>
     group.reactions.map(([caption, artworks, motion, effect, tags], rank) => ({
-      rank,
+      rank: group.isSeasonal ? Number.MAX_SAFE_INTEGER : rank,
       entry: createEntry(
         { type: 'gif', caption, artworks: artworks.split(' '), motion, effect },
         tags,

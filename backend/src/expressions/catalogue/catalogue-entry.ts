@@ -33,7 +33,7 @@ export function weighTitle(title: string, maximumWeight = 15): WeightedText {
 
 export function createCatalogueItem(
   type: CatalogueItemType,
-  properties: Pick<CatalogueItem, 'id' | 'altText' | 'width' | 'height'>,
+  properties: Pick<CatalogueItem, 'id' | 'title' | 'altText' | 'width' | 'height'>,
 ): CatalogueItem {
   const { full, preview } = MEDIA_FORMATS[type];
   return {

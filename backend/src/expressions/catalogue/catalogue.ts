@@ -18,7 +18,7 @@ const EMOJI_PATTERN = /\p{Extended_Pictographic}/u;
 
 function createImportedEntry({ id, title, tags, width, height }: ImportedGif): CatalogueEntry {
   return {
-    item: createCatalogueItem('gif', { id, altText: title, width, height }),
+    item: createCatalogueItem('gif', { id, title, altText: title, width, height }),
     searchTexts: [weighTitle(title), { text: tags.join(' '), weight: TEXT_WEIGHTS.tags }],
     emoji: tags.filter((tag) => EMOJI_PATTERN.test(tag)),
   };

@@ -49,7 +49,7 @@ export async function renderGif(design: GifDesign, variant: MediaVariant): Promi
   const sprite = effect.artwork
     ? await loadArtwork(effect.artwork, Math.round(size * effect.size))
     : undefined;
-  const seed = createHash('sha256').update(`${design.caption}${design.artworks[0]}`).digest().readUInt32BE();
+  const seed = createHash('sha256').update(design.caption).digest().readUInt32BE();
   const palette = choosePalette(design.effect, getDominantColor(artworks[artworks.length - 1]), seed);
   const caption = renderCaption(design.caption, {
     width: Math.round(size * (1 - CAPTION_MARGIN)),

@@ -47,24 +47,18 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
             aria-selected={isSelected}
             onPress={() => onSelect(id)}
             onLayout={(event) => void (offsetsRef.current[id] = event.nativeEvent.layout.x)}
-            style={styles.target}
+            style={({ pressed }) => [
+              styles.target,
+              !icon && styles.textTarget,
+              pressed && { backgroundColor: colors.pressedSurface },
+            ]}
           >
-            {({ pressed }) => (
-              <View
-                style={[
-                  styles.pill,
-                  !icon && styles.textPill,
-                  isSelected && { backgroundColor: colors.surface },
-                  pressed && { backgroundColor: colors.pressedSurface },
-                ]}
-              >
-                {icon ? (
-                  <KeyboardIcon name={icon} color={color} size={20} />
-                ) : (
-                  <Label color={color}>{title}</Label>
-                )}
-              </View>
+            {icon ? (
+              <KeyboardIcon name={icon} color={color} size={21} />
+            ) : (
+              <Label color={color}>{title}</Label>
             )}
+            {isSelected && <View style={[styles.indicator, { backgroundColor: color }]} />}
           </Pressable>
         );
       })}
@@ -75,7 +69,7 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
 const styles = StyleSheet.create({
   bar: { alignSelf: 'stretch', direction: 'ltr', flex: 1 },
   content: { flexGrow: 1 },
-  target: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', maxWidth: 200, minWidth: 38 },
-  pill: { alignItems: 'center', borderRadius: 16, height: 32, justifyContent: 'center', minWidth: 32 },
-  textPill: { paddingHorizontal: 12 },
+  target: { alignItems: 'center', borderRadius: 12, flexGrow: 1, justifyContent: 'center', minWidth: 36 },
+  textTarget: { flexGrow: 0, paddingHorizontal: 11 },
+  indicator: { borderRadius: 2, bottom: 3, height: 3, position: 'absolute', width: 20 },
 });

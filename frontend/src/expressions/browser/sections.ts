@@ -73,13 +73,20 @@ export function createDeviceSections(
     const { categories } = content.getArt();
     return categories.map(({ id, pieces }) => ({ id, title: t(`artCategories.${id}`), expressions: pieces }));
   }
-  return [{ id: 'avatar', title: t('types.avatar'), expressions: avatarGifs.map(createAvatarExpression) }];
+  return [
+    {
+      id: 'avatar',
+      title: t('types.avatar'),
+      hidesTitleWhenAlone: true,
+      expressions: avatarGifs.map(createAvatarExpression),
+    },
+  ];
 }
 
 export function createFavoriteSections(t: Translate, { favorites }: Lists): GridSection[] {
   return EXPRESSION_TABS.map((tab) => ({
     id: tab,
-    title: t(`types.${tab}`),
+    title: t(`favorites.types.${tab}`),
     expressions: favorites.filter(({ type }) => type === tab),
   }));
 }
@@ -98,6 +105,7 @@ export function createCatalogueSection(
   return {
     id: type,
     title: t('topics.featured'),
+    hidesTitleWhenAlone: true,
     expressions: matches[type],
     placeholderKind: isLoading ? type : undefined,
     notice: createNotice(t, catalogue.nextPageStatus, catalogue.loadNextPage),

@@ -7,15 +7,15 @@ import {
   type KeywordIndex,
 } from '@keyloom/contracts/keyword-search';
 
-import type { EmojiExpression } from '../expression';
-import type { EmojiCategoryId, EmojiData, EmojiRecord } from './emoji-data';
+import type { EmojiCategoryId, EmojiData, EmojiExpression, EmojiRecord } from './emoji-data';
 import { removeToneModifiers } from './tone-modifiers';
 
 function createEmoji(record: EmojiRecord, systemVersion: number): EmojiExpression | undefined {
-  const [text, label, version, toneVersion = Infinity, pairVariants] = record;
+  const [text, label, version, toneVersion, pairVariants] = record;
   if (version > systemVersion) return undefined;
-  const personCount = toneVersion > systemVersion ? 0 : pairVariants ? 2 : 1;
-  return { type: 'emoji', label, text, baseText: text, personCount, pairVariants };
+  const emoji: EmojiExpression = { type: 'emoji', label, text, baseText: text, personCount: 0 };
+  if (toneVersion === undefined || toneVersion > systemVersion) return emoji;
+  return { ...emoji, personCount: pairVariants ? 2 : 1, pairVariants };
 }
 
 /** The emoji up to Emoji version `systemVersion`, without skin tones. The constructor loads the data. */

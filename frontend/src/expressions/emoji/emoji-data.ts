@@ -15,3 +15,14 @@ export type EmojiRecord = [
 
 /** The format of emoji.generated.json. */
 export type EmojiData = { id: EmojiCategoryId; records: EmojiRecord[] }[];
+
+export type EmojiExpression = {
+  type: 'emoji';
+  label: string;
+  /** What is inserted, with its skin tone. */
+  text: string;
+  baseText: string;
+  /** How many people take a skin tone that the device can draw. */
+  personCount: 0 | 1 | 2;
+  pairVariants?: readonly string[];
+};

@@ -90,7 +90,7 @@ export function PairTonePicker({ emoji, onSelect }: PairTonePickerProps): ReactE
           </View>
         ))}
       </View>
-      <View style={[styles.results, { backgroundColor: colors.pressedSurface }]}>
+      <View style={[styles.results, { borderColor: colors.secondaryText }]}>
         {results.map(({ result, label }) => (
           <Pressable
             key={label}
@@ -112,10 +112,11 @@ const styles = StyleSheet.create({
   option: {
     alignItems: 'center',
     borderRadius: 12,
-    height: TONE_OPTION_SIZE,
+    height: TONE_OPTION_SIZE - 2,
+    margin: 1,
     justifyContent: 'center',
-    width: TONE_OPTION_SIZE,
+    width: TONE_OPTION_SIZE - 2,
   },
   emoji: { fontSize: 27, includeFontPadding: false, lineHeight: 34 },
-  results: { borderRadius: 12 },
+  results: { borderRadius: 14, borderWidth: 1, margin: -1 },
 });

@@ -51,13 +51,13 @@ function ImagePreview({ uri, expression, width, height }: PreviewProps<ImageExpr
   const isSticker = expression.type === 'sticker';
   const backgroundColor = isSticker && status === 'loaded' ? 'transparent' : colors.surface;
   return (
-    <View style={[styles.imageFrame, { width, height, backgroundColor }]}>
+    <View testID={`image-${status}`} style={[styles.imageFrame, { width, height, backgroundColor }]}>
       {status === 'failed' ? (
         <KeyboardIcon name="image-off-outline" color={colors.secondaryText} />
       ) : (
         <Image
           source={{ uri }}
-          resizeMode={isSticker ? 'contain' : 'cover'}
+          resizeMode="contain"
           style={{ width, height }}
           onLoad={() => setStatus('loaded')}
           onError={() => setStatus('failed')}

@@ -7,6 +7,7 @@ export type CellKind = 'emoji' | 'symbol' | 'face' | 'picture' | 'gif' | 'sticke
 export type GridSection = {
   id: string;
   title: string;
+  hidesTitleWhenAlone?: boolean;
   /** Stands for the title in the category bar. */
   icon?: KeyboardIconName;
   expressions: readonly Expression[];
@@ -29,8 +30,14 @@ export type GridRow = { key: string; sectionId: string; top: number; height: num
 
 export type GridSize = { width: number; height: number };
 
+type CellSize = { columnCount: number; width: number; height: number };
+
 const MINIMUM_TOUCH_SIZE = 44;
 const HEADER_HEIGHT = 26;
+/** In a shorter grid, sections with `showAll` shrink so that several are in view. */
+const SHORT_GRID_HEIGHT = 320;
+const SHORT_ACTION_HEADER_HEIGHT = 32;
+const SHORT_SQUARE_SIZE = 84;
 
 /** `height` is fixed where given. Other cells are square, and shrink so that a whole row fits in the grid. */
 const CELL_METRICS: Record<CellKind, { minimumWidth: number; height?: number }> = {
@@ -47,18 +54,14 @@ export function getCellKind(expression: Expression): CellKind {
   return expression.type === 'avatar' ? 'gif' : expression.type;
 }
 
-function measureCells(
-  kind: CellKind,
-  size: GridSize,
-): { columnCount: number; width: number; height: number } {
+function measureCells(kind: CellKind, gridWidth: number, maximumSquareSize: number): CellSize {
   const { minimumWidth, height } = CELL_METRICS[kind];
-  const maximumSquareSize = Math.max(MINIMUM_TOUCH_SIZE, size.height - HEADER_HEIGHT);
   const columnCount = Math.max(
     1,
-    Math.floor(size.width / minimumWidth),
-    height ? 0 : Math.ceil(size.width / maximumSquareSize),
+    Math.floor(gridWidth / minimumWidth),
+    height ? 0 : Math.ceil(gridWidth / maximumSquareSize),
   );
-  const width = size.width / columnCount;
+  const width = gridWidth / columnCount;
   return { columnCount, width, height: height ?? Math.round(width) };
 }
 
@@ -75,7 +78,11 @@ function groupByCellKind(expressions: readonly Expression[]): Map<CellKind, Expr
 
 /** Returns the section's rows with `top` unset. */
 function createSectionRows(section: GridSection, size: GridSize, hasHeader: boolean): GridRow[] {
-  const { id: sectionId, maximumRowCount = Infinity, placeholderKind, notice } = section;
+  const { id: sectionId, placeholderKind, notice } = section;
+  const isCondensed = section.showAll !== undefined && size.height < SHORT_GRID_HEIGHT;
+  const maximumRowCount = isCondensed ? 1 : (section.maximumRowCount ?? Infinity);
+  const fittingSquareSize = Math.max(MINIMUM_TOUCH_SIZE, size.height - HEADER_HEIGHT);
+  const squareSize = isCondensed ? Math.min(SHORT_SQUARE_SIZE, fittingSquareSize) : fittingSquareSize;
   const rows: GridRow[] = [];
   const createFrame = (name: string | number, height: number) => ({
     key: `${sectionId}-${name}`,
@@ -85,7 +92,7 @@ function createSectionRows(section: GridSection, size: GridSize, hasHeader: bool
   });
   let isCut = false;
   for (const [kind, expressions] of groupByCellKind(section.expressions)) {
-    const { columnCount, width, height } = measureCells(kind, size);
+    const { columnCount, width, height } = measureCells(kind, size.width, squareSize);
     const shownCount = Math.min(expressions.length, maximumRowCount * columnCount);
     isCut ||= shownCount < expressions.length;
     for (let index = 0; index < shownCount; index += columnCount) {
@@ -99,7 +106,7 @@ function createSectionRows(section: GridSection, size: GridSize, hasHeader: bool
     }
   }
   if (placeholderKind) {
-    const { columnCount, width, height } = measureCells(placeholderKind, size);
+    const { columnCount, width, height } = measureCells(placeholderKind, size.width, squareSize);
     const rowCount = rows.length > 0 ? 1 : Math.min(maximumRowCount, Math.ceil(size.height / height));
     for (let index = 0; index < rowCount; index += 1) {
       rows.push({
@@ -114,14 +121,16 @@ function createSectionRows(section: GridSection, size: GridSize, hasHeader: bool
   if (!hasHeader) return rows;
 
   const action = isCut ? section.showAll : undefined;
-  const headerFrame = createFrame('header', action ? MINIMUM_TOUCH_SIZE : HEADER_HEIGHT);
+  // The height does not depend on `action`, so rows stay in position when placeholders become results.
+  const actionHeaderHeight = isCondensed ? SHORT_ACTION_HEADER_HEIGHT : MINIMUM_TOUCH_SIZE;
+  const headerFrame = createFrame('header', section.showAll ? actionHeaderHeight : HEADER_HEIGHT);
   return [{ ...headerFrame, type: 'header', title: section.title, action }, ...rows];
 }
 
-/** Flows the sections into rows of as many columns as `size.width` holds. A lone section gets no header. */
+/** Flows the sections into rows of as many columns as `size.width` holds. */
 export function layOutGrid(sections: readonly GridSection[], size: GridSize): GridRow[] {
   const rows = sections.flatMap((section) =>
-    createSectionRows(section, size, sections.length > 1 || section.showAll !== undefined),
+    createSectionRows(section, size, sections.length > 1 || !section.hidesTitleWhenAlone),
   );
   for (let index = 1; index < rows.length; index += 1) {
     rows[index].top = rows[index - 1].top + rows[index - 1].height;

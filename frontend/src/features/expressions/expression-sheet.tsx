@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isOfflineError } from '@/api/api-error';
 import { applyTone, getTones } from '@/expressions/emoji/skin-tones';
@@ -26,6 +26,8 @@ import { useShowToast } from '@/shared/ui/toast';
 import { SPACING } from '@/shared/ui/tokens';
 
 const PREVIEW_WIDTH = 220;
+/** Of the window's height, so that the buttons stay in view in landscape. */
+const MAXIMUM_PREVIEW_SHARE = 0.42;
 const PREVIEW_HEIGHTS: Record<CellKind, number> = {
   emoji: 120,
   symbol: 120,
@@ -48,6 +50,8 @@ export function ExpressionSheet({ initialExpression, library, onClose }: Express
   const showToast = useShowToast();
   const [expression, setExpression] = useState(initialExpression);
   const isFavorite = library.isFavorite(expression);
+  const maximumHeight = useWindowDimensions().height * MAXIMUM_PREVIEW_SHARE;
+  const height = Math.min(PREVIEW_HEIGHTS[getCellKind(expression)], maximumHeight);
 
   async function copyExpression(): Promise<void> {
     if (isTextExpression(expression)) {
@@ -81,11 +85,11 @@ export function ExpressionSheet({ initialExpression, library, onClose }: Express
   return (
     <Sheet isVisible title={getExpressionName(expression)} onClose={onClose}>
       <Card style={styles.preview}>
-        <View aria-hidden style={[styles.artwork, { height: PREVIEW_HEIGHTS[getCellKind(expression)] }]}>
+        <View aria-hidden style={[styles.artwork, { height }]}>
           <ExpressionPreview
             expression={expression}
-            width={PREVIEW_WIDTH}
-            height={PREVIEW_HEIGHTS[getCellKind(expression)]}
+            width={isTextExpression(expression) ? PREVIEW_WIDTH : height}
+            height={height}
             isFullSize
           />
         </View>

@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExpressionBrowser } from '@/expressions/browser/expression-browser';
 import { EXPRESSION_TABS, useTabSelection, type ExpressionTab } from '@/expressions/browser/tabs';
@@ -10,13 +10,13 @@ import type { Expression } from '@/expressions/expression';
 import { useExpressionLibrary } from '@/expressions/library/use-expression-library';
 import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
 import { SETTINGS_STORE } from '@/features/typing/settings-store';
-import { Chip } from '@/shared/ui/chip';
 import { IconButton } from '@/shared/ui/icon-button';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { SearchField } from '@/shared/ui/search-field';
+import { SegmentedControl } from '@/shared/ui/segmented-control';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/ui/tokens';
 import { useKeyboardDatabase } from '@/storage/database/database-context';
 import { usePersistedState, useStoreRegistry } from '@/storage/stores/store-hooks';
@@ -28,7 +28,6 @@ import { useSearchLanguage } from './use-search-language';
 
 type ScreenTab = ExpressionTab | 'favorites';
 
-const SCREEN_TABS: readonly ScreenTab[] = [...EXPRESSION_TABS, 'favorites'];
 /** In a shorter window, the search field and the tabs share a row and the animated message is a header button. */
 const TALL_WINDOW_MINIMUM_HEIGHT = 640;
 
@@ -57,7 +56,7 @@ export function ExpressionsScreen(): ReactElement {
     onOpenAvatarStudio: () => linkTo('/avatar'),
   });
 
-  const isTall = window.height >= TALL_WINDOW_MINIMUM_HEIGHT;
+  const isTall = window.height / window.fontScale >= TALL_WINDOW_MINIMUM_HEIGHT;
   const isSingleRow = !isTall && window.width > window.height;
   const openAnimatedMessage = () => linkTo('/animated-message');
   const headerActions = (
@@ -87,29 +86,26 @@ export function ExpressionsScreen(): ReactElement {
             />
           </ListGroup>
         )}
-        <View style={styles.browser}>
+        <View style={styles.fill}>
           <View style={[styles.filters, isSingleRow && styles.filterRow]}>
-            <View style={isSingleRow && styles.browser}>
-              <SearchField label={t('search.placeholder')} value={query} onChangeText={setQuery} />
+            <View style={[styles.filterRow, isSingleRow && styles.fill]}>
+              <View style={styles.fill}>
+                <SearchField label={t('search.placeholder')} value={query} onChangeText={setQuery} />
+              </View>
+              <IconButton
+                icon={view === 'favorites' ? 'star' : 'star-outline'}
+                color={view === 'favorites' ? 'primary' : 'text'}
+                label={t('tabs.favorites')}
+                onPress={() => selectTab('favorites')}
+              />
             </View>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled"
-              role="radiogroup"
-              aria-label={t('title')}
-              style={styles.tabs}
-              contentContainerStyle={styles.tabContent}
-            >
-              {SCREEN_TABS.map((id) => (
-                <Chip
-                  key={id}
-                  label={t(`tabs.${id}`)}
-                  isSelected={id === view}
-                  onPress={() => selectTab(id)}
-                />
-              ))}
-            </ScrollView>
+            <View style={isSingleRow && styles.fill}>
+              <SegmentedControl
+                options={EXPRESSION_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+                value={view}
+                onChange={(value) => value !== 'results' && selectTab(value)}
+              />
+            </View>
           </View>
           {library.isLoaded && (
             <ExpressionBrowser
@@ -136,9 +132,7 @@ export function ExpressionsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  browser: { flex: 1 },
-  filters: { gap: SPACING.xs },
-  filterRow: { alignItems: 'center', flexDirection: 'row' },
-  tabs: { flexGrow: 0 },
-  tabContent: { gap: SPACING.xs },
+  fill: { flex: 1 },
+  filters: { gap: SPACING.sm, paddingBottom: SPACING.xxs },
+  filterRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
 });

@@ -25,7 +25,7 @@ const SAMPLE_EMOJI: EmojiExpression = {
   personCount: 1,
 };
 
-type OptionsSheetProps = { onRecentsCleared: () => void; onClose: () => void };
+type OptionsSheetProps = { onRecentsCleared: () => Promise<void>; onClose: () => void };
 
 export function OptionsSheet({ onRecentsCleared, onClose }: OptionsSheetProps): ReactElement {
   const { t } = useTranslation('expressions');
@@ -47,7 +47,7 @@ export function OptionsSheet({ onRecentsCleared, onClose }: OptionsSheetProps): 
     onClose();
     try {
       await requestOperation(stores, database, 'clearRecents');
-      onRecentsCleared();
+      await onRecentsCleared();
       showToast({ message: t('options.cleared') });
     } catch {
       stores.reportProblem('saveFailed');

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 48,
   },
-  tabs: { alignSelf: 'stretch', flexDirection: 'row', justifyContent: 'center' },
+  tabs: { alignSelf: 'stretch', marginHorizontal: 4, flexDirection: 'row', justifyContent: 'center' },
   stretched: { flex: 1 },
   tab: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', maxWidth: 110, minWidth: 42 },
   pill: {

@@ -90,7 +90,7 @@ export function ResultRow(props: ResultRowProps): ReactElement {
           />
         ))}
         {isCataloguePending && (
-          <View style={styles.status}>
+          <View style={[styles.status, types.length === 0 && styles.loneStatus]}>
             {catalogue.status === 'loading' ? (
               <ActivityIndicator aria-label={t('common:loading')} color={panel.secondaryText} />
             ) : (
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
   firstGroup: { flexGrow: 1.3 },
   groupContent: { alignItems: 'center' },
   hint: { flex: 1, fontSize: 13, textAlign: 'center' },
-  status: { alignItems: 'center', flex: 1.2, flexDirection: 'row', gap: 6, justifyContent: 'center' },
-  statusText: { flexShrink: 1, fontSize: 12 },
+  status: { alignItems: 'center', flexDirection: 'row', gap: 5, justifyContent: 'center', paddingLeft: 10 },
+  loneStatus: { flex: 1 },
+  statusText: { fontSize: 12, maxWidth: 64 },
 });

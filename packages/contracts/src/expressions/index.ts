@@ -16,6 +16,8 @@ export const catalogueItemSchema = z.object({
   mimeType: z.enum(['image/gif', 'image/png']),
   width: z.number().int().positive(),
   height: z.number().int().positive(),
+  /** The caption, or the name of what the picture shows. */
+  title: z.string(),
   altText: z.string(),
 });
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;

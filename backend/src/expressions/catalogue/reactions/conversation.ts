@@ -36,7 +36,7 @@ export const CONVERSATION_REACTIONS: readonly ReactionGroup[] = [
       ['Good evening', 'owl', 'nod', 'sleep', 'hello night'],
       ['Welcome home', 'house-with-garden', 'jelly', 'balloons', 'back'],
       ['Long time no see', 'older-person', 'nod', 'sparkles', 'hello miss'],
-      ['Greetings, human', 'alien', 'float', 'stars', 'hi hello'],
+      ['Hello, earthling', 'alien', 'float', 'stars', 'hi hello'],
       ['Good afternoon', 'sun-behind-small-cloud', 'float', 'sparkles', 'hello'],
     ],
   },
@@ -114,7 +114,7 @@ export const CONVERSATION_REACTIONS: readonly ReactionGroup[] = [
     reactions: [
       ['Nope', 'neutral-face expressionless-face', 'shake', 'lightning', 'nah never'],
       ['No!', 'person-gesturing-no', 'shake', 'anger', 'stop never'],
-      ['No thanks', 'thumbs-down', 'nod', 'rain', 'nah dislike pass'],
+      ['Hard no', 'thumbs-down', 'nod', 'rain', 'nah dislike pass'],
       ['Stop!', 'raised-hand', 'zoom', 'lightning', 'enough halt'],
       ['Not today', 'cat-face pouting-cat', 'shake', 'anger', 'nope nah'],
       ['Nooo!', 'anguished-face loudly-crying-face', 'zoom', 'tears', 'why'],
@@ -143,7 +143,7 @@ export const CONVERSATION_REACTIONS: readonly ReactionGroup[] = [
   {
     tags: 'plans',
     reactions: [
-      ['On my way', 'automobile', 'dash', 'speed', 'omw coming driving'],
+      ['On my way', 'automobile', 'dash', 'speed', 'omw coming driving car'],
       ['Call me', 'telephone', 'tremble', 'notes', 'phone ring'],
       ['Be right back', 'person-walking', 'dash', 'speed', 'brb'],
       ['Running late', 'alarm-clock', 'tremble', 'tears', 'hurry time'],

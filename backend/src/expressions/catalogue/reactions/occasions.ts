@@ -25,6 +25,7 @@ export const OCCASION_REACTIONS: readonly ReactionGroup[] = [
   },
   {
     tags: 'holiday',
+    isSeasonal: true,
     reactions: [
       ['Merry Christmas', 'christmas-tree', 'jelly', 'snow', 'xmas'],
       ['Ho ho ho', 'santa-claus', 'bounce', 'snow', 'christmas xmas'],

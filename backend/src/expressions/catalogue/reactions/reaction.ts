@@ -16,5 +16,7 @@ export type Reaction = readonly [
 /** Reactions that all match the words of `tags`, most widely used first. */
 export interface ReactionGroup {
   tags: string;
+  /** Seasonal reactions are found by search, but featured last. */
+  isSeasonal?: boolean;
   reactions: readonly Reaction[];
 }
