@@ -5,17 +5,15 @@ const FIRST_LAUNCH = {
   system: { isKeyboardEnabled: false, isKeyboardSelected: false },
 };
 
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
-
 test("each system step's tick follows the phone's settings", async ({ phone, page }) => {
   await phone.launch(FIRST_LAUNCH);
-  await tapButton(page, 'Open Settings');
+  await phone.tapButton('Open Settings');
   expect(await phone.getCalls('openKeyboardSettings')).toHaveLength(1);
   await phone.setSystem({ isKeyboardEnabled: true });
   await expect(page.getByText('Keyloom is on')).toBeVisible();
 
-  await tapButton(page, 'Continue');
-  await tapButton(page, 'Choose keyboard');
+  await phone.tapButton('Continue');
+  await phone.tapButton('Choose keyboard');
   expect(await phone.getCalls('showKeyboardPicker')).toHaveLength(1);
   await phone.setSystem({ isKeyboardSelected: true });
 
@@ -24,7 +22,7 @@ test("each system step's tick follows the phone's settings", async ({ phone, pag
 
 test('onboarding resumes where it stopped', async ({ phone, page }) => {
   await phone.launch(FIRST_LAUNCH);
-  await tapButton(page, 'Later');
+  await phone.tapButton('Later');
   await expect(page.getByRole('heading', { name: 'Switch to Keyloom' })).toBeVisible();
 
   await phone.restart();
@@ -37,12 +35,14 @@ test("onboarding suggests the phone's languages, finishes offline and leads to H
   page,
 }) => {
   await phone.launch({ ...FIRST_LAUNCH, system: { isOnline: false, locales: ['en-GB', 'cy-GB'] } });
-  await tapButton(page, 'Continue');
-  await tapButton(page, 'Continue');
+  await phone.tapButton('Continue');
+  await phone.tapButton('Continue');
   await expect(page.getByRole('heading', { name: "Your phone's languages" })).toBeVisible();
   await expect(page.getByTestId(/^language-/).nth(1)).toContainText('Cymraeg');
 
-  await tapButton(page, 'Start typing');
+  await phone.tapButton('Continue');
+  await phone.tapButton('Skip');
 
+  expect(await phone.getCalls('requestPermission')).toEqual([]);
   await expect(page.getByTestId('home-screen')).toBeVisible();
 });

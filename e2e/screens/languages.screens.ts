@@ -18,6 +18,10 @@ test('Onboarding on Android', async ({ phone, page }) => {
   await continueButton.tap();
   await expect(page.getByTestId('language-en')).toBeVisible();
   await phone.capture('onboarding-languages');
+
+  await continueButton.tap();
+  await expect(page.getByText(phone.t('privacy:sources.note'))).toBeVisible();
+  await phone.capture('onboarding-vocabulary');
 });
 
 test('Setup on iOS', async ({ phone, page }) => {

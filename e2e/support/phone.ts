@@ -67,6 +67,10 @@ export class Phone {
     return this.page.evaluate((callName) => window.phone.device.getCalls(callName), name);
   }
 
+  tapButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true }).tap();
+  }
+
   /** Brings the demo chat to the front, focuses one of its fields and returns it. */
   async openChat(fieldName: ChatFieldName = 'Message') {
     await this.setSystem({ foregroundApp: 'chat' });

@@ -9,6 +9,7 @@
       html {
         height: 100%;
         overflow: clip;
+        overscroll-behavior: none;
         -webkit-tap-highlight-color: transparent;
       }
       /* The body is the foreground app's window. Its transform keeps modals inside it, above the keyboard. */

@@ -16,6 +16,13 @@ import type { Speech } from './speech';
 import type { SqlDatabase } from './sql-database';
 import type { TextInputHost } from './text-input-host';
 
+type BodyChunk = { done: false; value: Uint8Array } | { done: true };
+
+/** React Native's own `Response` type has no `body`. */
+export type StreamingResponse = Response & {
+  readonly body: { getReader(): { read(): Promise<BodyChunk> } } | null;
+};
+
 /** The capabilities that both processes have. */
 export interface CommonServices {
   device: DeviceInfo;
@@ -29,8 +36,8 @@ export interface CommonServices {
   speech: Speech;
   clipboard: Clipboard;
   network: NetworkStatus;
-  /** The only way to the network. Response bodies can be streamed. */
-  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  /** The only way to the network. */
+  fetch: (url: string, init?: RequestInit) => Promise<StreamingResponse>;
   /** The backend's address, without a trailing slash. */
   apiBaseUrl: string;
 }

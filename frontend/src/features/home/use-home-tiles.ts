@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
 import { LANGUAGES_STORE } from '@/features/languages/languages-store';
+import { useWordCount } from '@/features/privacy/use-word-count';
 import { SAVED_TEXTS_STORE } from '@/features/shortcuts/saved-texts-store';
 import { THEME_STORE } from '@/features/themes/theme-store';
 import { SETTINGS_STORE } from '@/features/typing/settings-store';
-import { useDatabaseQuery } from '@/shared/hooks/use-database-query';
-import { countWords } from '@/storage/database/word-list-repository';
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
 import type { HomeTileProps } from './home-tile';
@@ -21,7 +20,7 @@ export function useHomeTiles(): HomeTileProps[] {
   const themeCount = usePersistedState(THEME_STORE).themes.length;
   const shortcutCount = usePersistedState(SAVED_TEXTS_STORE).shortcuts.length;
   const gifCount = usePersistedState(AVATAR_GIFS_STORE).length;
-  const wordCount = useDatabaseQuery(['vocabulary', 'count'], countWords).data ?? 0;
+  const wordCount = useWordCount() ?? 0;
 
   return [
     {

@@ -16,12 +16,14 @@ import { ONBOARDING_STORE } from './onboarding-store';
 import { StepIndicator } from './step-indicator';
 import { SwitchStep } from './switch-step';
 import { useSystemActions } from './use-system-actions';
+import { VocabularyStep } from './vocabulary-step';
 import { WelcomeCard } from './welcome-card';
 
 const STEPS = [
   { name: 'enable', Content: EnableStep },
   { name: 'switch', Content: SwitchStep },
   { name: 'languages', Content: LanguagesStep },
+  { name: 'vocabulary', Content: VocabularyStep },
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
@@ -57,7 +59,9 @@ export function OnboardingScreen(): ReactElement {
         <IconButton icon="arrow-left" label={t('common:back')} onPress={goBack} />
       )}
       <StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />
-      {systemAction && <Button label={t('later')} variant="text" isCompact onPress={goForward} />}
+      {(systemAction || isLastStep) && (
+        <Button label={t(isLastStep ? 'skip' : 'later')} variant="text" isCompact onPress={goForward} />
+      )}
     </View>
   );
   const mainAction = systemAction ?? { label: t(isLastStep ? 'finish' : 'continue'), onPress: goForward };

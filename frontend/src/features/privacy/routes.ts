@@ -1,1 +1,7 @@
-export const privacyScreens = {};
+import { LearnedWordsScreen } from './learned-words-screen';
+import { PrivacyScreen } from './privacy-screen';
+
+export const privacyScreens = {
+  Privacy: { screen: PrivacyScreen, linking: 'privacy' },
+  LearnedWords: { screen: LearnedWordsScreen, linking: 'privacy/words' },
+};

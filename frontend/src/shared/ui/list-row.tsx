@@ -19,6 +19,8 @@ export type ListRowProps = {
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
+  /** Truncates the title and the subtitle, for texts that users wrote. */
+  maxLineCount?: number;
   testID?: string;
 };
 
@@ -31,6 +33,7 @@ export function ListRow({
   trailing,
   onPress,
   isDestructive = false,
+  maxLineCount,
   testID,
 }: ListRowProps): ReactElement {
   const colors = useColors();
@@ -40,11 +43,11 @@ export function ListRow({
       <Container style={styles.content} onPress={onPress}>
         {leading ?? (icon && <TintedIcon name={icon} tint={isDestructive ? 'pink' : tint} />)}
         <View style={styles.texts}>
-          <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
+          <AppText variant="label" color={isDestructive ? 'danger' : 'text'} numberOfLines={maxLineCount}>
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="small" color="secondaryText">
+            <AppText variant="small" color="secondaryText" numberOfLines={maxLineCount}>
               {subtitle}
             </AppText>
           )}

@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listWords } from '@/storage/database/word-list-repository';
+import { renderScreen } from '@/test-support/render-screen';
+import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
+
+import { PrivacyScreen } from './privacy-screen';
+
+async function openScreen(state = {}) {
+  const device = await createTestDevice({ state: { contactNames: ['Zarmina Khattak'], ...state } });
+  const { database } = await renderScreen(PrivacyScreen, createTestAppServices(device));
+  await screen.findByText('0 learned words');
+  return { device, readWords: () => listWords(database, { search: '', limit: 10 }) };
+}
+
+const pressSwitch = (name) => fireEvent.press(screen.getByRole('switch', { name }));
+
+test('no permission is requested until a toggle is turned on', async () => {
+  const { device } = await openScreen();
+
+  expect(device.getCalls('requestPermission')).toEqual([]);
+});
+
+test('turning contacts on learns their names', async () => {
+  const { readWords } = await openScreen();
+
+  pressSwitch('Contacts');
+
+  await screen.findByRole('button', { name: 'Read again' });
+  await screen.findAllByText('2 learned words');
+  expect(await readWords()).toMatchObject([{ word: 'Khattak', sources: ['contacts'] }, { word: 'Zarmina' }]);
+});
+
+test('turning contacts off deletes their names', async () => {
+  const { readWords } = await openScreen();
+  pressSwitch('Contacts');
+  await screen.findAllByText('2 learned words');
+
+  pressSwitch('Contacts');
+
+  await screen.findByText('0 learned words');
+  expect(await readWords()).toEqual([]);
+});
+
+test('reading again replaces the names instead of counting them twice', async () => {
+  const { device, readWords } = await openScreen();
+  pressSwitch('Contacts');
+  await screen.findAllByText('2 learned words');
+  device.state.setState({ contactNames: ['Zarmina'] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Read again' }));
+
+  await screen.findAllByText('1 learned word');
+  expect(await readWords()).toMatchObject([{ word: 'Zarmina', count: 1 }]);
+});
+
+test('on iOS the SMS toggle is disabled and says why', async () => {
+  await openScreen({ platform: 'ios' });
+
+  expect(screen.getByRole('switch', { name: 'SMS' })).toBeDisabled();
+  expect(screen.getByText("iPhone and iPad don't let apps read messages")).toBeOnTheScreen();
+});

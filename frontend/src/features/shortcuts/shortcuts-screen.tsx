@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/shared/ui/button';
+import { EmptyState } from '@/shared/ui/empty-state';
+import { ListCell } from '@/shared/ui/list-cell';
+import { ListRow } from '@/shared/ui/list-row';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/screen-header';
+import { SegmentedControl } from '@/shared/ui/segmented-control';
+import { SPACING } from '@/shared/ui/tokens';
+import { usePersistedState } from '@/storage/stores/store-hooks';
+
+import { CustomKeysPreview } from './custom-keys-preview';
+import { FifthRowNotice } from './fifth-row-notice';
+import type { SavedTextKind } from './saved-text-edits';
+import { SAVED_TEXTS_STORE } from './saved-texts-store';
+
+const KINDS = {
+  shortcuts: { editor: 'ShortcutEditor', icon: 'flash-outline', tint: 'amber' },
+  snippets: { editor: 'SnippetEditor', icon: 'text-box-outline', tint: 'teal' },
+  customKeys: { editor: 'CustomKeyEditor', icon: 'keyboard-variant', tint: 'violet' },
+} as const;
+
+type Row = { id: number; title: string; subtitle?: string };
+
+export function ShortcutsScreen(): ReactElement {
+  const { t } = useTranslation('shortcuts');
+  const navigation = useNavigation();
+  const { shortcuts, snippets, customKeys } = usePersistedState(SAVED_TEXTS_STORE);
+  const [kind, setKind] = useState<SavedTextKind>('shortcuts');
+  const { editor, icon, tint } = KINDS[kind];
+
+  const rowsByKind: Record<SavedTextKind, Row[]> = {
+    shortcuts: shortcuts.map(({ id, trigger, expansion }) => ({ id, title: trigger, subtitle: expansion })),
+    snippets: snippets.map(({ id, text }) => ({ id, title: text })),
+    customKeys: customKeys.map(({ id, label, output, keyId }) => ({
+      id,
+      title: label,
+      subtitle: `${keyId ? t('customKeys.holdKey', { key: keyId }) : t('customKeys.slots.fifthRow')} · ${output}`,
+    })),
+  };
+  const rows = rowsByKind[kind];
+
+  const header = (
+    <>
+      <StackHeader title={t('title')} />
+      <SegmentedControl
+        options={(Object.keys(KINDS) as SavedTextKind[]).map((value) => ({
+          value,
+          label: t(`${value}.tab`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
+    </>
+  );
+  const preview = kind === 'customKeys' && rows.length > 0 && (
+    <View style={styles.preview}>
+      <CustomKeysPreview customKeys={customKeys} />
+      {customKeys.some(({ slot }) => slot === 'fifthRow') && <FifthRowNotice />}
+    </View>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={<Button label={t(`${kind}.add`)} icon="plus" onPress={() => navigation.navigate(editor, {})} />}
+    >
+      <FlatList
+        key={kind}
+        data={rows}
+        keyExtractor={({ id }) => String(id)}
+        ListHeaderComponent={preview || null}
+        ListEmptyComponent={
+          <EmptyState
+            icon={icon}
+            tint={tint}
+            title={t(`${kind}.emptyTitle`)}
+            message={t(`${kind}.emptyMessage`)}
+          />
+        }
+        contentContainerStyle={rows.length === 0 && styles.emptyList}
+        renderItem={({ item: { id, title, subtitle }, index }) => (
+          <ListCell index={index} itemCount={rows.length}>
+            <ListRow
+              title={title}
+              subtitle={subtitle}
+              icon={icon}
+              tint={tint}
+              maxLineCount={2}
+              onPress={() => navigation.navigate(editor, { id })}
+            />
+          </ListCell>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: SPACING.sm, marginBottom: SPACING.md },
+  emptyList: { flexGrow: 1, justifyContent: 'center' },
+});
