@@ -26,11 +26,14 @@ const MARGINS = {
 };
 const MAX_FREQUENT_PAIR_COST = 12;
 
+const JOINER_PATTERN = /[^\p{L}\p{M}]/gu;
+const DIGIT_PATTERN = /\p{N}/u;
+
 export type TypedInput = { readonly text: string; readonly entry: LexiconEntry; readonly casing: Casing };
 
 /** Whether every part between apostrophes and hyphens is a word, as in "left-over". */
 function isCompound(lexicon: Lexicon, key: string): boolean {
-  const parts = key.split(/[^\p{L}\p{M}]/u);
+  const parts = key.replace(JOINER_PATTERN, ' ').split(' ');
   return parts.length > 1 && parts.every((part) => lexicon.isValid(lexicon.getEntry(part)));
 }
 
@@ -39,7 +42,7 @@ function isProtected(lexicon: Lexicon, { text, entry, casing }: TypedInput): boo
     entry.learnedWord?.isAccepted === true ||
     casing === 'mixed' ||
     lexicon.isOffensive(entry) ||
-    /\p{N}/u.test(text) ||
+    DIGIT_PATTERN.test(text) ||
     lexicon.isSecondaryWord(text) ||
     (entry.node === NO_NODE && isCompound(lexicon, entry.key))
   );

@@ -1,3 +1,4 @@
 export type { WordContext } from '../model';
 export { createPredictor, type PredictorOptions } from './create-predictor';
+export { isLearnableWord, MAX_WORD_LENGTH } from './learning';
 export type * from './predictor-types';

@@ -8,8 +8,10 @@ export const MAX_WORD_LENGTH = 48;
 /** In key sizes. A touch farther from the committed letter's key was a spelling error, not an offset. */
 const MAX_SAMPLE_DISTANCE = 0.9;
 
-export function isLearnable(text: string): boolean {
-  return text.length <= MAX_WORD_LENGTH && /\p{L}/u.test(text);
+const LETTER_PATTERN = /\p{L}/u;
+
+export function isLearnableWord(text: string): boolean {
+  return text.length <= MAX_WORD_LENGTH && LETTER_PATTERN.test(text);
 }
 
 /** The casing under which a word is stored. Capitals that come from its position or from caps lock are dropped. */
@@ -34,7 +36,7 @@ function countWord(
   if (increment > 0) vocabulary.addUse(storedText, timeMs);
   else vocabulary.removeUse(storedText);
   const previousKey = getPreviousKey(lexicon, context, 1);
-  if (previousKey !== undefined && isLearnable(previousKey)) {
+  if (previousKey !== undefined && isLearnableWord(previousKey)) {
     vocabulary.addBigramCount(previousKey, lexicon.toKey(text), increment);
   }
 }
@@ -43,7 +45,7 @@ function countWord(
 export function countWords(lexicon: Lexicon, committedWord: CommittedWord, increment: 1 | -1): void {
   let { context } = committedWord;
   for (const text of committedWord.word.split(' ')) {
-    if (isLearnable(text)) countWord(lexicon, context, text, committedWord.timeMs, increment);
+    if (isLearnableWord(text)) countWord(lexicon, context, text, committedWord.timeMs, increment);
     context = appendWord(context, text);
   }
 }

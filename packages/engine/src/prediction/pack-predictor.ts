@@ -12,7 +12,7 @@ import {
 import type { LetterGeometry, Point } from '../geometry';
 import { ContextModel, type Lexicon, type WordContext } from '../model';
 import { SwipeDecoder } from '../swipe';
-import { countTouches, countWords, getStoredText, isLearnable, MAX_WORD_LENGTH } from './learning';
+import { countTouches, countWords, getStoredText, isLearnableWord, MAX_WORD_LENGTH } from './learning';
 import type {
   CommittedWord,
   Predictor,
@@ -101,7 +101,7 @@ export class PackPredictor implements Predictor {
   }
 
   acceptWord(word: string, timeMs: number): void {
-    if (isLearnable(word))
+    if (isLearnableWord(word))
       this.lexicon.vocabulary.acceptWord(getStoredText(this.lexicon, word, false), timeMs);
   }
 

@@ -1,13 +1,10 @@
-import type { CommittedWord } from '../prediction';
+import { isLearnableWord, type CommittedWord } from '../prediction';
 import { foldCase } from '../text';
 import { getWordContext } from './cursor-context';
 import type { Editor } from './editor';
 import { splitElision, toPredictorWords } from './elision';
-import { MAX_WORD_LENGTH } from './word-prediction';
 
 type FinishedWord = Pick<CommittedWord, 'word' | 'timeMs' | 'taps'> & { readonly textBefore: string };
-
-const LETTER_PATTERN = /\p{L}/u;
 
 function notifyVocabularyChanged(editor: Editor): void {
   editor.cachedPrediction = null;
@@ -15,7 +12,7 @@ function notifyVocabularyChanged(editor: Editor): void {
 }
 
 function isLearnable(editor: Editor, word: string): boolean {
-  return editor.policy.allowsLearning && word.length <= MAX_WORD_LENGTH && LETTER_PATTERN.test(word);
+  return editor.policy.allowsLearning && isLearnableWord(word);
 }
 
 export function announceWord(editor: Editor, word: string): void {

@@ -45,7 +45,9 @@ export function trimClosingMarks(text: string): string {
 
 /** The text after the last whitespace. */
 export function getLastToken(text: string): string {
-  return text.split(/\s/).pop() ?? '';
+  let start = text.length;
+  while (start > 0 && text[start - 1].trim() !== '') start -= 1;
+  return text.slice(start);
 }
 
 /** Whether a word that is inserted after `text` needs no space before it. */

@@ -1,12 +1,9 @@
-import type { TypedCharacter, WordContext, WordPrediction } from '../prediction';
+import { MAX_WORD_LENGTH, type TypedCharacter, type WordContext, type WordPrediction } from '../prediction';
 import { foldCase, isWordJoiner } from '../text';
 import { appendToContext, getWordContext, normalizeText } from './cursor-context';
 import type { Editor } from './editor';
 import { isElision, joinElisions, splitElision } from './elision';
 import { findShortcut } from './shortcuts';
-
-/** Longer input is not a word, and the search for it would be slow. */
-export const MAX_WORD_LENGTH = 48;
 
 /** Text such as "22nd" or "macOS", whose form is deliberate. */
 const DELIBERATE_FORM_PATTERN = /^\d|\p{Ll}\p{Lu}/u;

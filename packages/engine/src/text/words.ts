@@ -15,11 +15,12 @@ export function splitWords(text: string): string[] {
 }
 
 export function findWordSpans(text: string): WordSpan[] {
-  return [...text.matchAll(WORD_PATTERN)].map(({ 0: word, index }) => ({
-    word,
-    start: index,
-    end: index + word.length,
-  }));
+  const spans: WordSpan[] = [];
+  // On Hermes, `matchAll` compiles a copy of the pattern on every call.
+  for (let match = WORD_PATTERN.exec(text); match; match = WORD_PATTERN.exec(text)) {
+    spans.push({ word: match[0], start: match.index, end: WORD_PATTERN.lastIndex });
+  }
+  return spans;
 }
 
 export function startsWithWordCharacter(text: string): boolean {
