@@ -133,3 +133,12 @@ test('two overlapping thumbs type in touch-down order', async ({ phone }) => {
 
   await expect(field).toHaveValue('th');
 });
+
+test('a swiped word and a tapped word are separated by a space', async ({ phone }) => {
+  const { keyboard, field } = await openTestField(phone);
+
+  await keyboard.swipe('good');
+  await keyboard.typeText('day');
+
+  await expect(field).toHaveValue('good day');
+});

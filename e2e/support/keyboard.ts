@@ -83,6 +83,7 @@ export class Keyboard {
   /** `toolId` is one of search, expressions, fonts, clipboard, languages, resize, oneHanded, split, incognito. */
   async openTool(toolId: string) {
     await this.page.getByTestId('tools-button').tap();
+    await this.page.getByTestId('panel-back').waitFor();
     await this.page.getByTestId(`tool-${toolId}`).tap();
   }
 

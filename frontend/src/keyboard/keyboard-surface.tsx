@@ -84,7 +84,11 @@ export function KeyboardSurface(): ReactElement {
                   <PanelSwitch panel={fullPanel} width={contentWidth} height={height} />
                 ) : (
                   <>
-                    <Strip width={contentWidth} height={metrics.stripHeight} />
+                    {isResizing ? (
+                      <View style={{ height: metrics.stripHeight }} />
+                    ) : (
+                      <Strip width={contentWidth} height={metrics.stripHeight} />
+                    )}
                     <KeyArea
                       driver={runtime.field}
                       width={contentWidth}

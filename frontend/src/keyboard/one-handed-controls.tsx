@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardRuntime } from './runtime/runtime-context';
 import { KeyboardIconButton } from './ui/keyboard-icon-button';
 
-/** The buttons in the space that a one-handed keyboard on `side` leaves free. */
+/** The buttons beside a one-handed keyboard on `side`, within reach of the same thumb. */
 export function OneHandedControls({ side }: { side: 'left' | 'right' }): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
@@ -29,5 +29,5 @@ export function OneHandedControls({ side }: { side: 'left' | 'right' }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  controls: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
+  controls: { flex: 1, maxWidth: 88, alignItems: 'center', justifyContent: 'center', gap: 16 },
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as keyCapStyle from './keys/key-cap-style';
 import {
+  drawPath,
   getCenter,
   getSuggestions,
   pressControl,
@@ -215,5 +216,35 @@ describe('strip', () => {
     await renderKeyboard({ configuration: { activeLanguages: ['ar'] } });
 
     expect(screen.getByTestId('suggestion-row')).toHaveStyle({ flexDirection: 'row-reverse' });
+  });
+});
+
+describe('swipe', () => {
+  test.each([
+    [true, 'cat'],
+    [false, 't'],
+  ])('with swipe set to %s, a stroke over c, a and t types "%s"', async (swipe, expectedText) => {
+    const { field } = await renderKeyboard({ configuration: { settings: { swipe } } });
+
+    await (await drawPath('cat')).release();
+
+    expect(field.getValue().trim()).toBe(expectedText);
+  });
+
+  test('the strip shows the candidate of an unfinished swipe', async () => {
+    const { field } = await renderKeyboard();
+
+    await drawPath('pizza');
+
+    expect([field.getValue(), getSuggestions()]).toEqual(['', ['pizza']]);
+  });
+
+  test('a swipe follows the geometry of a custom layout', async () => {
+    const customLayouts = { en: { arrangement: 'dvorak' as const, swaps: [] } };
+    const { field } = await renderKeyboard({ configuration: { customLayouts } });
+
+    await (await drawPath('pizza')).release();
+
+    expect(field.getValue().trim()).toBe('pizza');
   });
 });

@@ -18,8 +18,6 @@ export type KeyAreaState = {
   readonly popup: KeyPopup | null;
   /** `path` grows in place while the swipe lasts. */
   readonly swipe: { readonly path: readonly TouchPoint[]; readonly isFinished: boolean } | null;
-  /** The number of times that the fifth row has been paged forwards, less the times backwards. */
-  readonly pageOffset: number;
 };
 
 export type KeyAreaStore = StoreApi<KeyAreaState>;
@@ -30,6 +28,5 @@ export function createKeyAreaStore(): KeyAreaStore {
     preview: null,
     popup: null,
     swipe: null,
-    pageOffset: 0,
   }));
 }

@@ -1,7 +1,6 @@
 import { memo, useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 
 import { useKeyFont } from '@/theming/key-fonts';
 
@@ -61,8 +60,7 @@ export const KeyArea = memo(function KeyArea({
   const layer = useSessionState(driver.session, (state) => state.layer);
   const { fieldType, enterAction } = useSessionState(driver.session, (state) => state.traits);
   const [store] = useState(createKeyAreaStore);
-  const pageOffset = useStore(store, (state) => state.pageOffset);
-  const { options, pageCount, pageIndex } = useLayoutOptions({ fieldType, allowsFifthRow, pageOffset });
+  const { options, pageCount, pageIndex } = useLayoutOptions(fieldType, allowsFifthRow);
 
   const splitGap =
     isSplit && supportsSplitLayout(metrics)

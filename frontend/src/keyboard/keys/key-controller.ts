@@ -1,5 +1,11 @@
 import type { Point, SwipePoint } from '@keyloom/engine/geometry';
-import { findNearestFrame, toLetterPoint, type KeyAction, type Rectangle } from '@keyloom/engine/layout';
+import {
+  findNearestFrame,
+  getDistanceToRectangle,
+  toLetterPoint,
+  type KeyAction,
+  type Rectangle,
+} from '@keyloom/engine/layout';
 
 import type { KeySound } from '@/services/text-input-host';
 
@@ -56,12 +62,16 @@ export class KeyController implements TouchSurface<TouchKey>, TouchListener<Touc
   findKey(point: TouchPoint): TouchKey | undefined {
     const { keys } = this.getCurrentLayer();
     const nearestFrame = findNearestFrame(keys, point);
+    // A gap between keys belongs to the nearest key, but the middle of a split layout belongs to none.
+    if (getDistanceToRectangle(nearestFrame, point) > keys[0].width) return undefined;
     return keys.find((key) => key === nearestFrame);
   }
 
   getLetterKeyWidth(): number {
     const { keys, layoutSize } = this.getCurrentLayer();
-    return keys[0].width + (layoutSize.horizontalGap ?? 0);
+    const { horizontalGap = 0, verticalGap = 0 } = layoutSize;
+    // Keys are wider than tall in landscape, where a swipe between two rows would otherwise be too short.
+    return Math.min(keys[0].width + horizontalGap, keys[0].height + verticalGap);
   }
 
   isSwipeEnabled(): boolean {
@@ -157,7 +167,8 @@ export class KeyController implements TouchSurface<TouchKey>, TouchListener<Touc
   }
 
   onPageDrag(direction: 1 | -1): void {
-    this.store.setState(({ pageOffset }) => ({ pageOffset: pageOffset + direction, preview: null }));
+    this.store.setState({ preview: null });
+    this.runtime.store.setState(({ fifthRowOffset }) => ({ fifthRowOffset: fifthRowOffset + direction }));
   }
 
   onSwipeMove(path: readonly TouchPoint[]): void {

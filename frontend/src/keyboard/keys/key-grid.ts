@@ -8,7 +8,14 @@ const VERTICAL_GAP = 10;
 const HORIZONTAL_GAP_RATIO = 0.14;
 const VERTICAL_GAP_RATIO = 0.17;
 
-export type KeyAreaSize = { width: number; height: number; scale: number; splitGap?: number };
+export type KeyAreaSize = {
+  width: number;
+  height: number;
+  scale: number;
+  splitGap?: number;
+  /** A layout that would be wider is centred. */
+  maxWidth?: number;
+};
 
 export type KeyGrid = {
   /** In the key area's coordinates. */
@@ -18,8 +25,11 @@ export type KeyGrid = {
   readonly offsetX: number;
 };
 
-export function computeKeyGrid(layout: Layout, { width, height, scale, splitGap }: KeyAreaSize): KeyGrid {
-  const offsetX = HORIZONTAL_PADDING * scale;
+export function computeKeyGrid(
+  layout: Layout,
+  { width, height, scale, splitGap, maxWidth = width }: KeyAreaSize,
+): KeyGrid {
+  const offsetX = Math.max(HORIZONTAL_PADDING * scale, (width - maxWidth) / 2);
   const columnCount = Math.max(...layout.rows.map((row) => row.keys.length));
   const layoutSize = {
     width: width - 2 * offsetX,

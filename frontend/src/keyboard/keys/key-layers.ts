@@ -10,6 +10,8 @@ import {
 import type { TouchRole } from '../touch/touch-types';
 import { computeKeyGrid, type KeyAreaSize, type KeyGrid } from './key-grid';
 
+const KEYPAD_MAX_WIDTH = 560;
+
 export type TouchKey = KeyFrame & { readonly touchRole: TouchRole };
 
 export type KeyLayer = Omit<KeyGrid, 'frames'> & {
@@ -34,7 +36,10 @@ export function createKeyLayers(options: Omit<LayoutOptions, 'layer'>, size: Key
   function computeLayer(layer: LayerName): KeyLayer {
     const layout = createLayout({ ...options, layer });
     const isKeypad = layout.rows.every((row) => row.kind === 'symbols');
-    const { frames, ...grid } = computeKeyGrid(layout, isKeypad ? { ...size, splitGap: 0 } : size);
+    const { frames, ...grid } = computeKeyGrid(
+      layout,
+      isKeypad ? { ...size, splitGap: 0, maxWidth: KEYPAD_MAX_WIDTH } : size,
+    );
     return { ...grid, layout, keys: frames.map((frame) => ({ ...frame, touchRole: getTouchRole(frame) })) };
   }
 

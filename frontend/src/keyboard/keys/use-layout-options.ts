@@ -4,15 +4,14 @@ import { useMemo } from 'react';
 import { getActiveLanguages, selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardState } from '../runtime/runtime-context';
 
-type LayoutRequest = { fieldType: FieldType; allowsFifthRow: boolean; pageOffset: number };
-
 type CurrentLayout = { options: LayoutOptions; pageCount: number; pageIndex: number };
 
 /** The layout that the language, the field and the user's settings ask for. `pageCount` is 0 without a fifth row. */
-export function useLayoutOptions({ fieldType, allowsFifthRow, pageOffset }: LayoutRequest): CurrentLayout {
+export function useLayoutOptions(fieldType: FieldType, allowsFifthRow: boolean): CurrentLayout {
   const language = useKeyboardState(selectLanguage);
   const configuration = useKeyboardState((state) => state.configuration);
   const needsGlobeKey = useKeyboardState((state) => state.environment.needsGlobeKey);
+  const pageOffset = useKeyboardState((state) => state.fifthRowOffset);
   const hasFifthRow = allowsFifthRow && configuration.settings.fifthRow;
   const recentEmoji = useKeyboardState((state) => (hasFifthRow ? state.recentEmoji : null));
 

@@ -19,7 +19,7 @@ function CardContent({ title, subtitle, icon, colors }: CardContentProps): React
   return (
     <>
       <View style={styles.names}>
-        <KeyboardText numberOfLines={1} style={[styles.title, { color: colors.text }]}>
+        <KeyboardText numberOfLines={subtitle ? 1 : 2} style={[styles.title, { color: colors.text }]}>
           {title}
         </KeyboardText>
         {subtitle !== undefined && (

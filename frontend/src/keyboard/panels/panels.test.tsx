@@ -4,7 +4,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { CLIP_LIFETIME_MS, listClips } from '@/storage/database/clip-repository';
 import { createTestField } from '@/test-support/test-device';
 
-import { getCenter, openTool, pressControl, tapKey, typeText } from '../test-support/keyboard-touches';
+import {
+  getCenter,
+  openTool,
+  pressControl,
+  sendTouch,
+  tapKey,
+  typeText,
+} from '../test-support/keyboard-touches';
 import { renderKeyboard, setKeyboardWidth, settle } from '../test-support/render-keyboard';
 
 const LANDSCAPE = { screenWidth: 844, screenHeight: 390, isDarkMode: false };
@@ -96,6 +103,18 @@ describe('modes', () => {
     await openTool('split');
 
     expect(getCenter('key-y').x - getCenter('key-t').x).toBeGreaterThan(400);
+  });
+
+  test('a touch between the halves of a split layout types nothing', async () => {
+    const { host, field } = await renderKeyboard({ preferences: { splitLayout: true } });
+    await settle(() => host.setDisplay(TABLET));
+    setKeyboardWidth(TABLET.screenWidth);
+    const point = { x: TABLET.screenWidth / 2, y: 100 };
+
+    await settle(() => sendTouch('onTouchesDown', point));
+    await settle(() => sendTouch('onTouchesUp', point));
+
+    expect(field.getValue()).toBe('');
   });
 
   test('where the app cannot be opened, the settings tool says so', async () => {

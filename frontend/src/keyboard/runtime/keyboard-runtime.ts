@@ -47,6 +47,7 @@ export class KeyboardRuntime {
       recentEmoji: [],
       emojiTones: {},
       model: null,
+      fifthRowOffset: 0,
       panel: null,
       toast: null,
       pendingDeletion: null,

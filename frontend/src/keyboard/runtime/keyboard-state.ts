@@ -32,6 +32,8 @@ export type KeyboardState = {
   readonly emojiTones: Readonly<Record<string, string>>;
   /** The latest model that was loaded. After a language switch it belongs to the previous language for a moment. */
   readonly model: LanguageModel | null;
+  /** The number of times that the fifth row has been paged forwards, less the times backwards. */
+  readonly fifthRowOffset: number;
   readonly panel: PanelName | null;
   readonly toast: Toast | null;
   /** The text that a drag on backspace will delete, or null when there is no drag. */

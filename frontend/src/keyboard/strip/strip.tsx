@@ -3,14 +3,19 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ToolId } from '../panels/use-tools';
 import { isLearnedWord, selectCurrentModel, selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardRuntime, useKeyboardState, useSessionState } from '../runtime/runtime-context';
 import { KeyboardIconButton } from '../ui/keyboard-icon-button';
 import { ClipOffer, DamagedPackMessage, DeletionPreview, ForgetPrompt } from './strip-messages';
 import { SuggestionRow } from './suggestion-row';
-import { Toolbar } from './toolbar';
+import { Toolbar, ToolButtons } from './toolbar';
 
 const BUTTON_WIDTH = 44;
+/** A strip this wide has room for some tools beside the suggestions. */
+const WIDE_STRIP_WIDTH = 560;
+const WIDE_STRIP_TOOL_IDS: readonly ToolId[] = ['search', 'fonts', 'clipboard'];
+const NO_TOOL_IDS: readonly ToolId[] = [];
 
 type StripContentProps = { width: number; isRightToLeft: boolean };
 
@@ -39,13 +44,17 @@ function StripContent({ width, isRightToLeft }: StripContentProps): ReactElement
   if (offeredClip !== null) return <ClipOffer text={offeredClip} />;
   if (isPackDamaged && allowsSuggestions) return <DamagedPackMessage />;
   if (strip.words.length + strip.emoji.length === 0) return <Toolbar />;
+  const toolIds = width >= WIDE_STRIP_WIDTH ? WIDE_STRIP_TOOL_IDS : NO_TOOL_IDS;
   return (
-    <SuggestionRow
-      strip={strip}
-      width={width}
-      isRightToLeft={isRightToLeft}
-      onForgetRequest={requestForget}
-    />
+    <>
+      <ToolButtons toolIds={toolIds} />
+      <SuggestionRow
+        strip={strip}
+        width={width - toolIds.length * BUTTON_WIDTH}
+        isRightToLeft={isRightToLeft}
+        onForgetRequest={requestForget}
+      />
+    </>
   );
 }
 

@@ -7,18 +7,27 @@ import { KeyboardIconButton } from '../ui/keyboard-icon-button';
 
 const TOOLBAR_TOOL_IDS: readonly ToolId[] = ['search', 'expressions', 'fonts', 'clipboard', 'settings'];
 
-/** The most used tools, in the strip while it has no suggestions. */
-export const Toolbar = memo(function Toolbar(): ReactElement {
+export const ToolButtons = memo(function ToolButtons({
+  toolIds,
+}: {
+  toolIds: readonly ToolId[];
+}): ReactElement[] {
   const { strip } = useKeyboardStyle();
-  const tools = useTools().filter(({ id }) => TOOLBAR_TOOL_IDS.includes(id));
+  return useTools()
+    .filter(({ id }) => toolIds.includes(id))
+    .map((tool) => (
+      <KeyboardIconButton key={tool.id} {...tool} color={strip.secondaryText} testID={`tool-${tool.id}`} />
+    ));
+});
+
+/** The most used tools, in the strip while it has no suggestions. */
+export function Toolbar(): ReactElement {
   return (
     <View style={styles.toolbar}>
-      {tools.map((tool) => (
-        <KeyboardIconButton key={tool.id} {...tool} color={strip.secondaryText} testID={`tool-${tool.id}`} />
-      ))}
+      <ToolButtons toolIds={TOOLBAR_TOOL_IDS} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   toolbar: {
