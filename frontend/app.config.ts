@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionPrompts from './permission-prompts.json';
+
 const BRAND_COLOR = '#151b3b';
 const INTERFACE_LOCALES = ['en', 'ar', 'es', 'fr', 'ru', 'ps'];
 
@@ -38,6 +40,7 @@ export default function createConfig(): ExpoConfig {
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    locales: permissionPrompts,
     android: {
       package: applicationId,
       allowBackup: false,
@@ -55,12 +58,7 @@ export default function createConfig(): ExpoConfig {
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.security.application-groups': [`group.${applicationId}`] },
-      infoPlist: {
-        NSContactsUsageDescription:
-          'Keyloom learns the names of your contacts so that it can suggest them. They stay on this device.',
-        NSPhotoLibraryAddUsageDescription:
-          'Keyloom saves the GIFs and stickers that you choose to your photos.',
-      },
+      infoPlist: { ...permissionPrompts.en.ios },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyAccessedAPITypes: [
@@ -95,7 +93,6 @@ export default function createConfig(): ExpoConfig {
       [
         'expo-image-picker',
         {
-          photosPermission: 'Keyloom uses the picture that you choose as the background of your keyboard.',
           cameraPermission: false,
           microphonePermission: false,
         },

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { FRONTEND_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from './expo-command';
 
-export type Bundle = { bytecodeBytes: number; sources: string[]; assetNames: string[] };
+export type Bundle = { sizeBytes: number; assetNames: string[] };
 
 const APP_ONLY_SOURCE_PATTERNS = [
   /\/frontend\/src\/(features|navigation|root)\//,
@@ -16,29 +16,35 @@ export function findAppOnlySources(sources: readonly string[]): string[] {
   return sources.filter((source) => APP_ONLY_SOURCE_PATTERNS.some((pattern) => pattern.test(source)));
 }
 
-/** Builds a release bundle with the command that Gradle and Xcode run, and compiles it to Hermes bytecode. */
-export function exportBundle(platform: 'android' | 'ios', entryFileName: string): Bundle {
+/** Builds a release bundle with the command that Gradle and Xcode run. */
+export function exportBundle(
+  platform: 'android' | 'ios',
+  entryFileName: string,
+  flags: readonly string[] = [],
+): Bundle {
   const directory = path.join(OUTPUT_DIRECTORY, `${platform}-${path.parse(entryFileName).name}`);
-  const bytecodePath = path.join(directory, 'bundle.hbc');
-  const sourceMapPath = `${bytecodePath}.map`;
+  const bundlePath = path.join(directory, 'bundle');
   const assetDirectory = path.join(directory, 'assets');
   runExpo('cli', [
     'export:embed',
-    '--bytecode',
     ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
     ...['--entry-file', path.join(FRONTEND_DIRECTORY, entryFileName)],
-    ...[
-      '--bundle-output',
-      bytecodePath,
-      '--sourcemap-output',
-      sourceMapPath,
-      '--assets-dest',
-      assetDirectory,
-    ],
+    ...['--bundle-output', bundlePath, '--assets-dest', assetDirectory],
+    ...flags,
   ]);
   return {
-    bytecodeBytes: statSync(bytecodePath).size,
-    sources: JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources,
+    sizeBytes: statSync(bundlePath).size,
     assetNames: readdirSync(assetDirectory, { recursive: true, encoding: 'utf8' }),
   };
+}
+
+/** Compiles the iOS extension's bundle to Hermes bytecode, and lists the files that it was made from. */
+export function exportKeyboardBundle(): Bundle & { sources: string[] } {
+  const sourceMapPath = path.join(OUTPUT_DIRECTORY, 'keyboard.map');
+  const bundle = exportBundle('ios', 'keyboard-entry.ts', [
+    '--bytecode',
+    '--sourcemap-output',
+    sourceMapPath,
+  ]);
+  return { ...bundle, sources: JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources };
 }

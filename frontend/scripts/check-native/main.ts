@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 
 import { checkAndroidProject } from './android-project';
 import { checkAutolinking, checkExtensionPods } from './autolinking';
-import { type Bundle, exportBundle, findAppOnlySources } from './bundles';
+import { type Bundle, exportBundle, exportKeyboardBundle, findAppOnlySources } from './bundles';
 import { OUTPUT_DIRECTORY } from './expo-command';
 import { checkIosProject } from './ios-project';
 import { findSyntaxErrors, listNativeSources, readSource } from './native-sources';
@@ -20,8 +20,7 @@ function checkSyntax(): void {
 function checkBundle(label: string, bundle: Bundle, packAssetPattern: RegExp): void {
   const hasPack = bundle.assetNames.some((name) => packAssetPattern.test(name));
   assert.ok(hasPack, `The assets of "${label}" include no file that matches ${packAssetPattern}`);
-  const megabytes = (bundle.bytecodeBytes / 1e6).toFixed(2);
-  console.log(`${label}: ${megabytes} MB of bytecode from ${bundle.sources.length} modules`);
+  console.log(`${label}: ${(bundle.sizeBytes / 1e6).toFixed(2)} MB`);
 }
 
 async function checkNativeProjects(): Promise<void> {
@@ -34,14 +33,16 @@ async function checkNativeProjects(): Promise<void> {
   checkAutolinking();
   console.log('Generated projects: manifest, backup rules, Xcode targets, entitlements and autolinking pass');
 
-  const keyboardBundle = exportBundle('ios', 'keyboard-entry.ts');
+  const keyboardBundle = exportKeyboardBundle();
   const appOnlySources = findAppOnlySources(keyboardBundle.sources);
   assert.deepEqual(appOnlySources, [], `The keyboard bundle contains ${appOnlySources.join(', ')}`);
   checkExtensionPods(keyboardBundle.sources);
-  checkBundle('iOS keyboard', keyboardBundle, /en\.pack\.gz$/);
-  checkBundle('iOS app', exportBundle('ios', 'index.ts'), /en\.pack\.gz$/);
+  checkBundle('iOS keyboard bytecode', keyboardBundle, /en\.pack\.gz$/);
+  checkBundle('iOS app JavaScript', exportBundle('ios', 'index.ts'), /en\.pack\.gz$/);
+
+  const androidBundle = exportBundle('android', 'index.ts', ['--bytecode']);
   // Gradle decompresses and renames a .gz file under assets/, but copies one under res/raw/ unchanged.
-  checkBundle('Android app and keyboard', exportBundle('android', 'index.ts'), /^raw.[a-z0-9_]+enpack\.gz$/);
+  checkBundle('Android app and keyboard bytecode', androidBundle, /^raw.[a-z0-9_]+enpack\.gz$/);
 }
 
 checkNativeProjects().catch((error: unknown) => {

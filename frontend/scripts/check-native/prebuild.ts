@@ -3,7 +3,14 @@ import path from 'node:path';
 
 import { FRONTEND_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from './expo-command';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'targets'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'permission-prompts.json',
+  'assets',
+  'modules',
+  'targets',
+];
 
 /** Runs on a copy, so that a developer's own android/ and ios/ stay untouched. Returns the copy's directory. */
 export function generateNativeProjects(): string {
