@@ -84,8 +84,8 @@ export class PackPredictor implements Predictor {
   decodeSwipe({ context, points, geometry }: SwipedWord): readonly string[] {
     if (this.swipeDecoder?.geometry !== geometry)
       this.swipeDecoder = new SwipeDecoder(this.lexicon, geometry);
-    const readings = this.swipeDecoder.decode(new ContextModel(this.lexicon, context), points);
-    return this.selectReadings(readings).map((reading) => this.getReadingText(reading));
+    const candidates = this.swipeDecoder.decode(context, points).slice(0, MAX_CANDIDATE_COUNT);
+    return candidates.map(({ entry }) => this.lexicon.getText(entry));
   }
 
   getEmoji(word: string): readonly string[] {

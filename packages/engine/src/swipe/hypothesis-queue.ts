@@ -1,8 +1,7 @@
 const CAPACITY = 8192;
 const BUCKETS_PER_NAT = 2;
-/** In nats. No word is offered at a higher estimate. */
-export const MAX_ESTIMATE = 96;
-const BUCKET_COUNT = MAX_ESTIMATE * BUCKETS_PER_NAT;
+/** In nats: about twice what the longest words cost when they are swiped carelessly. */
+export const MAX_ESTIMATE = 128;
 export const NO_HYPOTHESIS = -1;
 
 /**
@@ -12,12 +11,13 @@ export const NO_HYPOTHESIS = -1;
 export class HypothesisQueue {
   /** The prefix's node in the trie. */
   readonly nodes = new Int32Array(CAPACITY);
-  /** The lattice visit of the prefix's last key. */
-  readonly visits = new Int16Array(CAPACITY);
-  /** The cost of the trace up to that visit. */
+  /** The sample and the key of the prefix's last letter. */
+  readonly samples = new Uint8Array(CAPACITY);
+  readonly keys = new Uint8Array(CAPACITY);
+  /** The cost of the trace up to that sample. */
   readonly costs = new Float32Array(CAPACITY);
   private readonly nextInBucket = new Int16Array(CAPACITY);
-  private readonly bucketHeads = new Int16Array(BUCKET_COUNT);
+  private readonly bucketHeads = new Int16Array(MAX_ESTIMATE * BUCKETS_PER_NAT);
   private lowestBucket = 0;
   private length = 0;
 
@@ -28,20 +28,21 @@ export class HypothesisQueue {
   }
 
   /** @param estimate below `MAX_ESTIMATE`. A full queue drops the hypothesis. */
-  push(node: number, visit: number, cost: number, estimate: number): void {
+  push(node: number, sample: number, key: number, cost: number, estimate: number): void {
     const hypothesis = this.length;
     if (hypothesis === CAPACITY) return;
     const bucket = (estimate * BUCKETS_PER_NAT) | 0;
     if (bucket < this.lowestBucket) this.lowestBucket = bucket;
     this.nodes[hypothesis] = node;
-    this.visits[hypothesis] = visit;
+    this.samples[hypothesis] = sample;
+    this.keys[hypothesis] = key;
     this.costs[hypothesis] = cost;
     this.nextInBucket[hypothesis] = this.bucketHeads[bucket];
     this.bucketHeads[bucket] = hypothesis;
     this.length = hypothesis + 1;
   }
 
-  /** Returns `NO_HYPOTHESIS` if no estimate is below `estimateLimit`. */
+  /** Returns `NO_HYPOTHESIS` if no estimate is below `estimateLimit`, which is at most `MAX_ESTIMATE`. */
   pop(estimateLimit: number): number {
     const { bucketHeads } = this;
     for (let bucket = this.lowestBucket; bucket < estimateLimit * BUCKETS_PER_NAT; bucket += 1) {

@@ -1,1 +1,2 @@
-export { SwipeDecoder } from './swipe-decoder';
+export { SwipeDecoder, type SwipeCandidate } from './swipe-decoder';
+export { FEATURE_NAMES, type SwipeFeatures } from './swipe-weights';

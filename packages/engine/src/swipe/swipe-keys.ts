@@ -6,21 +6,39 @@ export const OPTIONAL_KEY = -1;
 /** The key index of a character that no letter key gives. */
 export const MISSING_KEY = -2;
 
-/** A row is this many key widths high, so that fingers miss by as much vertically as horizontally. */
-const ROW_HEIGHT = 1.3;
+/** In key widths: the proportions of a phone's keys, at which fingers miss equally in both directions. */
+const ROW_HEIGHT = 1.55;
+/** In rows: swipes run this far below the key centres on average. */
+const VERTICAL_BIAS = 0.08;
+/** Swipes stop short of the outer columns, which this stretch around the keyboard's middle undoes. */
+const HORIZONTAL_GAIN = 1.03;
 
-/** The letter keys of a layout in the swipe decoder's plane, whose unit is one key width. */
+/** The keys that a swipe of one word visits. Consecutive letters on the same key are one visit. */
+export type WordPath = {
+  readonly centers: readonly Point[];
+  /** An index into `centers` for each letter that repeats the previous letter's key. */
+  readonly repeatedIndexes: readonly number[];
+};
+
+/** The letter keys of a layout in the swipe decoder's plane, whose unit is one key width on both axes. */
 export class SwipeKeys {
   readonly centers: readonly Point[];
   private readonly indexByLetter = new Map<string, number>();
 
-  constructor(readonly letterMap: LetterMap) {
-    this.centers = letterMap.geometry.keys.map((key) => this.toPlane(key));
+  constructor(private readonly letterMap: LetterMap) {
+    this.centers = letterMap.geometry.keys.map((key) => {
+      const { x, y } = letterMap.toKeyUnits(key);
+      return { x, y: y * ROW_HEIGHT };
+    });
   }
 
-  toPlane({ x, y }: Point): Point {
+  /** The position in the plane that a touch, in the coordinates of `LetterGeometry`, aims at. */
+  projectTouch({ x, y }: Point): Point {
     const { keyWidth, keyHeight } = this.letterMap.geometry;
-    return { x: x / keyWidth, y: (y / keyHeight) * ROW_HEIGHT };
+    return {
+      x: (0.5 + (x - 0.5) * HORIZONTAL_GAIN) / keyWidth,
+      y: (y / keyHeight - VERTICAL_BIAS) * ROW_HEIGHT,
+    };
   }
 
   /** An index into `centers`, `OPTIONAL_KEY` or `MISSING_KEY`. */
@@ -34,26 +52,16 @@ export class SwipeKeys {
     return index;
   }
 
-  /** The keys that a swipe of `word` visits. Consecutive letters on one key are one visit. */
+  /** @param word in lower case. Its characters without a key are skipped. */
   getWordPath(word: string): WordPath {
     const centers: Point[] = [];
     const repeatedIndexes: number[] = [];
-    let missingCount = 0;
     for (let index = 0; index < word.length; index += 1) {
       const keyIndex = this.getKeyIndex(word[index]);
-      if (keyIndex === MISSING_KEY) missingCount += 1;
       if (keyIndex < 0) continue;
       if (this.centers[keyIndex] === centers[centers.length - 1]) repeatedIndexes.push(centers.length - 1);
       else centers.push(this.centers[keyIndex]);
     }
-    return { centers, repeatedIndexes, missingCount };
+    return { centers, repeatedIndexes };
   }
 }
-
-export type WordPath = {
-  readonly centers: readonly Point[];
-  /** An index into `centers` for each letter that repeats the previous letter's key. */
-  readonly repeatedIndexes: readonly number[];
-  /** The letters with `MISSING_KEY`. */
-  readonly missingCount: number;
-};

@@ -8,104 +8,94 @@ import {
   type WordTrie,
 } from '../trie';
 import { HypothesisQueue, MAX_ESTIMATE, NO_HYPOTHESIS } from './hypothesis-queue';
-import type { KeyLattice } from './key-lattice';
-import { OPTIONAL_KEY, type SwipeKeys } from './swipe-keys';
-import { MAX_SAMPLE_COUNT } from './trace';
+import { OMISSION_COST, type KeyAutomaton } from './key-automaton';
+import { MISSING_KEY, OPTIONAL_KEY, type SwipeKeys } from './swipe-keys';
 
-export const SEARCH = { frequency: 0.7, width: 10, omission: 7, maxExpansions: 1500, expansions: 0 };
+/** The weight of a word's frequency, or its probability in context, against the automaton's costs. */
+export const LANGUAGE_WEIGHT = 0.85;
+const STORED_COST_WEIGHT = LANGUAGE_WEIGHT * COST_STEP;
+/** In nats: a word that costs this much more than the best one is beyond what context can make up. */
+const SEARCH_WIDTH = 8;
+/** Bounds the time of one search. A typical swipe needs a quarter of it. */
+const MAX_EXPANSION_COUNT = 700;
 
-/** An A* search for the words of a trie whose keys the lattice visits in order. */
+/**
+ * A best-first search for the words of a trie that a `KeyAutomaton` accepts most cheaply. A prefix's estimate
+ * is its cost so far, the expected cost of the rest of the trace, and the cost of its most frequent word.
+ */
 export class SwipeSearch {
   private readonly queue = new HypothesisQueue();
+  private keyBySymbol: readonly number[] = [];
   private estimateLimit = MAX_ESTIMATE;
 
   constructor(
     private readonly keys: SwipeKeys,
-    private readonly lattice: KeyLattice,
+    private readonly automaton: KeyAutomaton,
   ) {}
 
-  /** Fills `words` with word nodes. The payload is the cost of the trace alone. */
-  findWords(trie: WordTrie, words: BestList): void {
-    const { queue, lattice } = this;
-    const keyBySymbol = trie.alphabet.map((letter) => this.keys.getKeyIndex(letter));
-    words.reset(MAX_ESTIMATE);
+  /**
+   * Fills `words` with word nodes. The payload is the automaton's cost alone.
+   * @param bestKnownCost the cost of a word that another search has found, in this trie's scale
+   */
+  findWords(trie: WordTrie, words: BestList, bestKnownCost: number = Infinity): void {
+    const { queue } = this;
+    this.keyBySymbol = trie.alphabet.map((letter) => this.keys.getKeyIndex(letter));
+    this.estimateLimit = Math.min(MAX_ESTIMATE, bestKnownCost + SEARCH_WIDTH);
+    words.reset(this.estimateLimit);
     queue.reset();
-    this.estimateLimit = MAX_ESTIMATE;
-    this.pushFirstLetters(trie, keyBySymbol, ROOT_NODE);
-    for (let count = 0; count < SEARCH.maxExpansions; count += 1) {
+    this.pushFirstLetters(trie, ROOT_NODE);
+    for (let expansionCount = 0; expansionCount < MAX_EXPANSION_COUNT; expansionCount += 1) {
       const hypothesis = queue.pop(this.estimateLimit);
       if (hypothesis === NO_HYPOTHESIS) return;
-      SEARCH.expansions++;
-      const node = queue.nodes[hypothesis];
-      const visit = queue.visits[hypothesis];
-      const cost = queue.costs[hypothesis];
-      if (trie.wordCosts[node] !== NO_COST) {
-        const traceCost =
-          cost + lattice.overrunCost * (lattice.sampleCount - 1 - lattice.visitSamples[visit]);
-        words.add(node, traceCost + trie.wordCosts[node] * COST_STEP * SEARCH.frequency, traceCost);
-        if (words.length > 0) this.estimateLimit = Math.min(words.costLimit, words.costs[0] + SEARCH.width);
-      }
-      this.pushNextLetters(trie, keyBySymbol, node, visit, cost);
+      if (trie.wordCosts[queue.nodes[hypothesis]] !== NO_COST) this.addWord(trie, hypothesis, words);
+      this.pushNextLetters(trie, hypothesis);
     }
   }
 
-  private pushFirstLetters(trie: WordTrie, keyBySymbol: readonly number[], parent: number): void {
-    const { visitStarts, visitSamples, visitCosts, remainingCosts, overrunCost } = this.lattice;
+  private addWord({ wordCosts }: WordTrie, hypothesis: number, words: BestList): void {
+    const { nodes, samples, keys, costs } = this.queue;
+    const traceCost = costs[hypothesis] + this.automaton.getEndCost(samples[hypothesis], keys[hypothesis]);
+    const cost = traceCost + wordCosts[nodes[hypothesis]] * STORED_COST_WEIGHT;
+    words.add(nodes[hypothesis], cost, traceCost);
+    this.estimateLimit = Math.min(this.estimateLimit, words.costLimit, cost + SEARCH_WIDTH);
+  }
+
+  private pushFirstLetters(trie: WordTrie, parent: number): void {
+    const { automaton } = this;
     const { nodes, bestCosts } = trie;
     const end = parent + (nodes[parent] >>> SYMBOL_BITS);
     for (let child = parent + 1; child < end; child += nodes[child] >>> SYMBOL_BITS) {
-      const key = keyBySymbol[nodes[child] & SYMBOL_MASK];
-      if (key === OPTIONAL_KEY) this.pushFirstLetters(trie, keyBySymbol, child);
+      const key = this.keyBySymbol[nodes[child] & SYMBOL_MASK];
+      if (key === OPTIONAL_KEY) this.pushFirstLetters(trie, child);
       if (key < 0) continue;
-      for (let visit = visitStarts[key]; visit < visitStarts[key + 1]; visit += 1) {
-        const cost = overrunCost * visitSamples[visit] + visitCosts[visit];
-        const estimate =
-          cost + remainingCosts[visitSamples[visit]] + bestCosts[child] * COST_STEP * SEARCH.frequency;
-        if (estimate < MAX_ESTIMATE) this.queue.push(child, visit, cost, estimate);
-      }
+      const cost = automaton.getStartCost(key);
+      const estimate = cost + automaton.remainingEstimates[0] + bestCosts[child] * STORED_COST_WEIGHT;
+      if (estimate < this.estimateLimit) this.queue.push(child, 0, key, cost, estimate);
     }
   }
 
-  private pushNextLetters(
-    { nodes, bestCosts }: WordTrie,
-    keyBySymbol: readonly number[],
-    parent: number,
-    parentVisit: number,
-    parentCost: number,
-  ): void {
-    const { queue, lattice, estimateLimit } = this;
-    const { visitStarts, visitSamples, visitCosts, transitCosts, remainingCosts } = lattice;
-    const from = visitSamples[parentVisit];
-    const firstTarget = lattice.firstTargets[from];
-    const lastTarget = lattice.lastTargets[from];
-    const row = from * MAX_SAMPLE_COUNT;
-    const parentEstimate = parentCost + remainingCosts[from];
-    const frequencyScale = COST_STEP * SEARCH.frequency;
+  /** A double letter and a character without a key leave the state as it is. */
+  private pushNextLetters({ nodes, bestCosts }: WordTrie, hypothesis: number): void {
+    const { queue, automaton, keyBySymbol, estimateLimit } = this;
+    const { targets, costs, remainingEstimates } = automaton;
+    const parent = queue.nodes[hypothesis];
+    const parentSample = queue.samples[hypothesis];
+    const parentKey = queue.keys[hypothesis];
+    const parentCost = queue.costs[hypothesis];
     const end = parent + (nodes[parent] >>> SYMBOL_BITS);
     for (let child = parent + 1; child < end; child += nodes[child] >>> SYMBOL_BITS) {
-      const frequencyCost = bestCosts[child] * frequencyScale;
-      const bestEstimate = parentEstimate + frequencyCost;
-      if (bestEstimate >= estimateLimit) continue;
       const key = keyBySymbol[nodes[child] & SYMBOL_MASK];
-      const firstVisit = key < 0 ? 0 : visitStarts[key];
-      const endVisit = key < 0 ? 0 : visitStarts[key + 1];
-      if (key === OPTIONAL_KEY || (parentVisit >= firstVisit && parentVisit < endVisit)) {
-        queue.push(child, parentVisit, parentCost, bestEstimate);
-        continue;
+      let sample = parentSample;
+      let cost = parentCost;
+      if (key === MISSING_KEY) {
+        cost += OMISSION_COST;
+      } else if (key !== OPTIONAL_KEY && key !== parentKey) {
+        const transition = automaton.findTransition(parentSample, key);
+        sample = targets[transition];
+        cost += costs[transition];
       }
-      let lowestEstimate = Infinity;
-      for (let visit = firstVisit; visit < endVisit; visit += 1) {
-        const to = visitSamples[visit];
-        if (to < firstTarget) continue;
-        if (to > lastTarget) break;
-        const cost = parentCost + transitCosts[row + to] + visitCosts[visit];
-        const estimate = cost + remainingCosts[to] + frequencyCost;
-        if (estimate < estimateLimit) queue.push(child, visit, cost, estimate);
-        if (estimate < lowestEstimate) lowestEstimate = estimate;
-      }
-      const omissionEstimate = bestEstimate + SEARCH.omission;
-      if (omissionEstimate < estimateLimit && omissionEstimate < lowestEstimate)
-        queue.push(child, parentVisit, parentCost + SEARCH.omission, omissionEstimate);
+      const estimate = cost + remainingEstimates[sample] + bestCosts[child] * STORED_COST_WEIGHT;
+      if (estimate < estimateLimit) queue.push(child, sample, key < 0 ? parentKey : key, cost, estimate);
     }
   }
 }
