@@ -36,16 +36,14 @@ test('My themes', async ({ phone, page }) => {
   await phone.capture('themes-menu');
   await page.getByRole('button', { name: t('close') }).click();
 
-  await runThemeAction(phone, 'Harbour', 'share');
+  await runThemeAction(phone, 'Harbour', 'edit');
+  await page.getByRole('button', { name: t('themes:actions.share'), exact: true }).click();
   await phone.capture('themes-share');
   await page.getByRole('button', { name: t('themes:share.create') }).click();
   await page.getByTestId('share-link').waitFor();
   await phone.capture('themes-share-link');
-  await page
-    .getByRole('button', { name: t('close') })
-    .last()
-    .click();
   await page.getByRole('button', { name: t('close') }).click();
+  await page.getByRole('button', { name: t('back'), exact: true }).click();
 
   await page.getByRole('button', { name: t('themes:links.title') }).click();
   await phone.capture('themes-links');

@@ -51,10 +51,10 @@ export const DESIGN_KINDS = [
 
 export const hexColorSchema = z
   .string()
-  .regex(/^#[0-9a-f]{6}$/i, 'Use a colour like #3F5CF0.')
+  .regex(/^#[0-9a-f]{6}$/i, 'must have the form #RRGGBB')
   .toLowerCase();
 
-const NAME_LENGTH_MESSAGE = `Use ${THEME_NAME_MIN_LENGTH} to ${THEME_NAME_MAX_LENGTH} characters.`;
+const NAME_LENGTH_MESSAGE = `must have ${THEME_NAME_MIN_LENGTH} to ${THEME_NAME_MAX_LENGTH} characters`;
 /** Control characters, zero-width spaces and bidirectional overrides. Joiners stay: emoji and Persian need them. */
 const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 
@@ -76,7 +76,7 @@ const imageBackgroundSchema = z.object({
   value: z
     .string()
     .max(100)
-    .regex(/^([\w-]+\/)?[\w-]+\.jpg$/, 'The background image is not a file of this theme.'),
+    .regex(/^([\w-]+\/)?[\w-]+\.jpg$/, 'must be a relative .jpg file name'),
   /** Mean colours of the image's regions, so that contrast is computed without decoding the image. */
   sampleColors: z.array(hexColorSchema).min(1).max(12),
   /** Opacity of the black overlay, in percent. */

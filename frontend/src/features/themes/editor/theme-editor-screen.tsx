@@ -2,7 +2,7 @@ import { getKeyContrast, KEY_CONTRAST_WARNING_RATIO } from '@keyloom/contracts/t
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { useDiscardGuard } from '@/shared/hooks/use-discard-guard';
@@ -24,6 +24,8 @@ import { useThemeDraft } from './use-theme-draft';
 /** The preview shrinks on short screens and above the keyboard, so that the controls keep the rest. */
 const MAX_PREVIEW_HEIGHT_SHARE = 0.42;
 
+const TWO_PANE_MIN_WIDTH = 560;
+
 type Completion = 'save' | 'publish';
 
 export function ThemeEditorScreen({
@@ -33,7 +35,10 @@ export function ThemeEditorScreen({
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { publishTheme } = usePublishing();
-  const { contentWidth, isWide } = useContentLayout('wide');
+  const { width, height } = useWindowDimensions();
+  const hasTwoPanes = width > height && width >= TWO_PANE_MIN_WIDTH;
+  const screenWidth = hasTwoPanes ? 'wide' : 'reading';
+  const { contentWidth } = useContentLayout(screenWidth);
   const { draft, hasChanges, changeDraft, saveDraft } = useThemeDraft(route.params?.themeId);
   const { requestConfirmation, confirmationSheet } = useConfirm();
   const [openSheet, setOpenSheet] = useState<'rename' | 'share' | null>(null);
@@ -84,24 +89,24 @@ export function ThemeEditorScreen({
       <Button label={t('editor.save')} onPress={() => completeEditing('save')} style={styles.save} />
     </View>
   );
-  const paneWidth = isWide ? (contentWidth - SPACING.xl) / 2 : contentWidth;
-  const maxPreviewHeight = bodyHeight * (isWide ? 0.7 : MAX_PREVIEW_HEIGHT_SHARE);
+  const paneWidth = hasTwoPanes ? (contentWidth - SPACING.xl) / 2 : contentWidth;
+  const maxPreviewHeight = bodyHeight * (hasTwoPanes ? 0.7 : MAX_PREVIEW_HEIGHT_SHARE);
   const previewWidth = Math.min(paneWidth, maxPreviewHeight * FULL_PREVIEW_ASPECT_RATIO);
 
   return (
     <Screen
-      width="wide"
+      width={screenWidth}
       isScrollable={false}
       header={<StackHeader title={draft.name} actions={headerActions} />}
-      footer={!isWide && buttons}
+      footer={!hasTwoPanes && buttons}
     >
       <View
-        style={[styles.body, isWide && styles.wideBody]}
+        style={[styles.body, hasTwoPanes && styles.wideBody]}
         onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
       >
         <View style={[styles.previewPane, { width: paneWidth }]}>
           <ThemePreview theme={draft} width={previewWidth} />
-          {isWide && buttons}
+          {hasTwoPanes && buttons}
         </View>
         <EditorControls theme={draft} onChange={changeDraft} />
       </View>

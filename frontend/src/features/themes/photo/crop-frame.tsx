@@ -1,12 +1,15 @@
 import { applyOpacity, BLACK, THEME_IMAGE_ASPECT_RATIO, WHITE } from '@keyloom/contracts/theme';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { PickedImage } from '@/services/images';
 import { RADIUS } from '@/shared/ui/tokens';
 
 import { getCropWidth, type CropState } from './crop-geometry';
+
+/** The frame captures drags, so in landscape it must leave room to scroll the sheet. */
+const MAX_HEIGHT_SHARE = 0.4;
 
 type CropFrameProps = {
   image: PickedImage;
@@ -17,6 +20,7 @@ type CropFrameProps = {
 /** A window at the keyboard's ratio, behind which the photo is dragged and pinched. */
 export function CropFrame({ image, crop, updateCrop }: CropFrameProps): ReactElement {
   const [frameWidth, setFrameWidth] = useState(0);
+  const maxWidth = useWindowDimensions().height * MAX_HEIGHT_SHARE * THEME_IMAGE_ASPECT_RATIO;
   // Points per image pixel at zoom 1.
   const baseScale = frameWidth / getCropWidth(image, 1);
 
@@ -54,7 +58,7 @@ export function CropFrame({ image, crop, updateCrop }: CropFrameProps): ReactEle
     <GestureDetector gesture={gesture}>
       <View
         testID="crop-frame"
-        style={styles.frame}
+        style={[styles.frame, { maxWidth }]}
         onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
       >
         {frameWidth > 0 && (
@@ -70,6 +74,7 @@ export function CropFrame({ image, crop, updateCrop }: CropFrameProps): ReactEle
 const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
+    alignSelf: 'center',
     aspectRatio: THEME_IMAGE_ASPECT_RATIO,
     backgroundColor: BLACK,
     borderRadius: RADIUS.medium,
