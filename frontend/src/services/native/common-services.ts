@@ -1,3 +1,4 @@
+import { fetch } from 'expo/fetch';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
@@ -50,8 +51,7 @@ export function createCommonServices(): CommonServices {
       writeImage: (uri, mimeType) => systemModule.copyImage(uri, mimeType),
     },
     network: createNetworkStatus(),
-    // Expo installs `expo/fetch`, which streams response bodies, as the global `fetch`.
-    fetch: (url, init) => fetch(url, init),
+    fetch,
     apiBaseUrl: getApiBaseUrl(),
   };
 }

@@ -36,7 +36,7 @@ export async function renderImage({
   return bytes;
 }
 
-/** Makes no copy in the cache, which would outlive the deletion of the words in it. */
+/** Makes no copy in the cache, so that the caller can refuse an oversized file at once. */
 export async function pickDocument(): Promise<PickedDocument | null> {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets) return null;
