@@ -43,6 +43,7 @@ test('Expression Panel search', async ({ phone }) => {
   await phone.capture('panel-search-typing');
 
   await panel.keyboard.tapKey('enter');
+  await waitForImages(phone);
   await phone.capture('panel-search-results');
   await panel.selectTab('gif');
   await expect(panel.getCells('gif').first()).toBeVisible();

@@ -10,6 +10,7 @@ import type { Expression } from '@/expressions/expression';
 import { useExpressionLibrary } from '@/expressions/library/use-expression-library';
 import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
 import { SETTINGS_STORE } from '@/features/typing/settings-store';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { IconButton } from '@/shared/ui/icon-button';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
@@ -28,7 +29,8 @@ import { useSearchLanguage } from './use-search-language';
 
 type ScreenTab = ExpressionTab | 'favorites';
 
-/** In a shorter window, the search field and the tabs share a row and the animated message is a header button. */
+const LONG_PLACEHOLDER_MINIMUM_WIDTH = 340;
+/** In a shorter window, the animated message is a header button instead of a card. */
 const TALL_WINDOW_MINIMUM_HEIGHT = 640;
 
 export function ExpressionsScreen(): ReactElement {
@@ -57,7 +59,10 @@ export function ExpressionsScreen(): ReactElement {
   });
 
   const isTall = window.height / window.fontScale >= TALL_WINDOW_MINIMUM_HEIGHT;
-  const isSingleRow = !isTall && window.width > window.height;
+  const { isWide: isSingleRow, contentWidth } = useContentLayout('wide');
+  const searchLabel = t(
+    contentWidth < LONG_PLACEHOLDER_MINIMUM_WIDTH ? 'search.short' : 'search.placeholder',
+  );
   const openAnimatedMessage = () => linkTo('/animated-message');
   const headerActions = (
     <>
@@ -90,7 +95,7 @@ export function ExpressionsScreen(): ReactElement {
           <View style={[styles.filters, isSingleRow && styles.filterRow]}>
             <View style={[styles.filterRow, isSingleRow && styles.fill]}>
               <View style={styles.fill}>
-                <SearchField label={t('search.placeholder')} value={query} onChangeText={setQuery} />
+                <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
               </View>
               <IconButton
                 icon={view === 'favorites' ? 'star' : 'star-outline'}

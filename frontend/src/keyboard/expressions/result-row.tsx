@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import type { ExpressionTab } from '@/expressions/browser/tabs';
+import { EXPRESSION_TABS, type ExpressionTab } from '@/expressions/browser/tabs';
 import type { SearchResults } from '@/expressions/browser/use-search-results';
 import { getExpressionId, type Expression } from '@/expressions/expression';
 import { ExpressionCell, type CellHandlers } from '@/expressions/grid/expression-cell';
@@ -15,6 +15,8 @@ import { KeyboardText } from '../ui/keyboard-text';
 
 const GLYPH_CELL_SIZE = 44;
 const FACE_CELL_WIDTH = 112;
+/** A narrower row, as beside the field of a short keyboard, has room for one group only. */
+const MULTIPLE_GROUPS_MINIMUM_WIDTH = 240;
 const GROUP_TYPES: readonly ExpressionTab[] = ['emoji', 'gif', 'sticker'];
 
 type ResultRowProps = CellHandlers & {
@@ -34,6 +36,13 @@ function getCellSize(expression: Expression, rowHeight: number): { width: number
   return { width: size, height: size };
 }
 
+/** Art and avatar GIFs are listed only when the search started from their tab, or nothing else matches. */
+function listMatchedTypes(matches: SearchResults['matches'], firstTab: ExpressionTab): ExpressionTab[] {
+  const hasMatches = (type: ExpressionTab) => matches[type].length > 0;
+  const types = [...new Set([firstTab, ...GROUP_TYPES])].filter(hasMatches);
+  return types.length > 0 ? types : EXPRESSION_TABS.filter(hasMatches);
+}
+
 /** The matches above the keys while a search is typed: one group for each type, each scrolling by itself. */
 export function ResultRow(props: ResultRowProps): ReactElement {
   const { query, results, firstTab, height, busyId, onShowAll, ...handlers } = props;
@@ -41,15 +50,15 @@ export function ResultRow(props: ResultRowProps): ReactElement {
   const { panel } = useKeyboardStyle();
   const { matches, catalogue } = results;
   const hasQuery = query.trim() !== '';
-  const types = [...new Set([firstTab, ...GROUP_TYPES])].filter(
-    (type) => hasQuery && matches[type].length > 0,
-  );
-  if (types.length === 0 && matches.art.length > 0) types.push('art');
-  const isCataloguePending = hasQuery && catalogue.status !== 'ready';
+  const [width, setWidth] = useState(Infinity);
+  const isNarrow = width < MULTIPLE_GROUPS_MINIMUM_WIDTH;
+  const types = hasQuery ? listMatchedTypes(matches, firstTab).slice(0, isNarrow ? 1 : undefined) : [];
+  const showsStatus = hasQuery && catalogue.status !== 'ready' && !(isNarrow && types.length > 0);
+  const measureRow = (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width);
 
-  if (types.length === 0 && !isCataloguePending) {
+  if (types.length === 0 && !showsStatus) {
     return (
-      <View style={styles.row}>
+      <View style={styles.row} onLayout={measureRow}>
         <KeyboardText numberOfLines={2} style={[styles.hint, { color: panel.secondaryText }]}>
           {hasQuery ? t('search.emptyTitle', { query: query.trim() }) : t('search.hint')}
         </KeyboardText>
@@ -57,7 +66,7 @@ export function ResultRow(props: ResultRowProps): ReactElement {
     );
   }
   return (
-    <View testID="expression-results" style={styles.row}>
+    <View testID="expression-results" style={styles.row} onLayout={measureRow}>
       <View style={styles.groups}>
         {types.map((type, index) => (
           <FlatList
@@ -89,7 +98,7 @@ export function ResultRow(props: ResultRowProps): ReactElement {
             )}
           />
         ))}
-        {isCataloguePending && (
+        {showsStatus && (
           <View style={[styles.status, types.length === 0 && styles.loneStatus]}>
             {catalogue.status === 'loading' ? (
               <ActivityIndicator aria-label={t('common:loading')} color={panel.secondaryText} />

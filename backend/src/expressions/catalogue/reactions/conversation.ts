@@ -33,7 +33,7 @@ export const CONVERSATION_REACTIONS: readonly ReactionGroup[] = [
       ['Peace out', 'victory-hand', 'wave', 'stars', 'bye goodbye later'],
       ['Take care', 'sunflower', 'wave', 'hearts', 'bye goodbye'],
       ['Have a great day', 'rainbow', 'jelly', 'sparkles', 'good morning nice'],
-      ['Good evening', 'owl', 'nod', 'sleep', 'hello night'],
+      ['Good evening', 'cityscape-at-dusk', 'float', 'sparkles', 'hello night'],
       ['Welcome home', 'house-with-garden', 'jelly', 'balloons', 'back'],
       ['Long time no see', 'older-person', 'nod', 'sparkles', 'hello miss'],
       ['Hello, earthling', 'alien', 'float', 'stars', 'hi hello'],

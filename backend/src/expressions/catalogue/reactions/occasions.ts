@@ -92,7 +92,7 @@ export const OCCASION_REACTIONS: readonly ReactionGroup[] = [
       ['Deadline!', 'hourglass-done', 'shake', 'flames', 'urgent'],
       ['Take my money', 'credit-card', 'zoom', 'money', 'buy pay'],
       ['So broke', 'money-with-wings', 'float', 'rain', 'poor'],
-      ['Stay dry', 'umbrella-with-rain-drops', 'wave', 'rain', 'weather rainy'],
+      ['Stay dry', 'umbrella-with-rain-drops', 'wave', 'tears', 'weather rainy'],
     ],
   },
 ];
