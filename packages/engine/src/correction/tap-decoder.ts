@@ -11,14 +11,15 @@ import { resolveTouch } from './resolve-touch';
 import { weighRestorations } from './restorations';
 import { TapSearch } from './tap-search';
 
-const PACK_BEAM: BeamSize = { width: 13, maxCount: 96 };
+const PACK_BEAM: BeamSize = { width: 16, maxCount: 176 };
 /** Narrower, because the pack's search covers every learned word that the pack lists. */
 const LEARNED_BEAM: BeamSize = { width: 9, maxCount: 16 };
 
-/** In nats. The more letters have been typed, the more likely the word is finished. */
-const COMPLETION_COST_PER_LETTER = 0.2;
+/** Short input is usually unfinished, and long input finished: completions gain or lose this many nats a letter. */
+const COMPLETION_COST_PER_LETTER = 0.5;
+const NEUTRAL_LETTER_COUNT = 5;
 /** In nats. A word that was offered and not taken stays in front only if it is far more probable than the rest. */
-const SKIPPED_COMPLETION_COST = 3;
+const SKIPPED_COMPLETION_COST = 4;
 
 export type TapDecoding = {
   /** Complete words and completions in ascending order of cost. A word may occur more than once. */
@@ -63,12 +64,15 @@ export class TapDecoder {
       keystrokes,
       finder.findWords(model, packFrontier, learnedFrontier),
     );
+
+    const completionCost = COMPLETION_COST_PER_LETTER * (key.length - NEUTRAL_LETTER_COUNT);
     const completions = finder.findCompletions(model, key, packFrontier, learnedFrontier).map((reading) => {
       const skipCost = skippedKeys.includes(getReadingKey(reading)) ? SKIPPED_COMPLETION_COST : 0;
-      return addCost(reading, COMPLETION_COST_PER_LETTER * key.length + skipCost);
+      return addCost(reading, completionCost + skipCost);
     });
+    const typedReading = createReading(model, typed.entry, Math.min(0, completionCost));
     return {
-      readings: [...words, ...completions].sort(compareReadings),
+      readings: [typedReading, ...words, ...completions].sort(compareReadings),
       correction: chooseCorrection(model, typed, words),
     };
   }
@@ -88,7 +92,7 @@ export class TapDecoder {
     ]);
   }
 
-  /** Adds the typed word itself, or else its splits into two words, to the search's readings. */
+  /** Ranks the search's readings together with the splits of an invalid word. */
   private rankWords(
     model: ContextModel,
     typedEntry: LexiconEntry,
@@ -96,12 +100,11 @@ export class TapDecoder {
     readings: readonly Reading[],
   ): Reading[] {
     const { lexicon, letterMap } = this;
-    const typedReadings = lexicon.isSuggestible(typedEntry) ? [createReading(model, typedEntry, 0)] : [];
     const splits = lexicon.isValid(typedEntry)
       ? []
       : findSplits(model, typedEntry.key, keystrokes, letterMap);
     const weighedReadings = weighRestorations(lexicon, letterMap, typedEntry, readings);
-    return [...typedReadings, ...weighedReadings, ...splits].sort(compareReadings);
+    return [...weighedReadings, ...splits].sort(compareReadings);
   }
 
   private searchLearnedWords(keystrokes: readonly Keystroke[]): Frontier {
