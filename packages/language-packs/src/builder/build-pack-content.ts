@@ -1,4 +1,5 @@
-import { buildNgrams } from '../ngrams/build-ngrams';
+import { buildNgramModel, listPackNgrams } from '../ngrams/build-ngrams';
+import { listElidedWords } from '../ngrams/elided-words';
 import { getSpellingRules } from '../recipes/spelling-rules';
 import { buildVocabulary } from '../vocabulary/build-vocabulary';
 import { collectEvidence } from '../vocabulary/evidence';
@@ -9,11 +10,12 @@ import type { UnversionedPackContent } from './write-pack';
 export function buildPackContent(inputs: LanguageInputs): UnversionedPackContent {
   const evidence = collectEvidence(inputs);
   const vocabulary = buildVocabulary(inputs, evidence);
+  const model = buildNgramModel(inputs, evidence, vocabulary);
   return {
     language: inputs.language.code,
     attribution: inputs.attribution,
-    words: [...vocabulary.values()],
-    ngrams: buildNgrams(inputs, evidence, vocabulary),
+    words: [...vocabulary.values(), ...listElidedWords(model, vocabulary, evidence.tokenizer)],
+    ngrams: listPackNgrams(model, vocabulary, inputs.recipe),
     emojiByKeyword: buildEmojiTable(inputs, evidence.tokenizer, vocabulary),
     spelling: getSpellingRules(inputs.language, inputs.alphabet),
   };

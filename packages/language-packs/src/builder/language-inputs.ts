@@ -23,6 +23,10 @@ export type LanguageInputs = {
   readonly lexicon: readonly string[];
   /** Two cased words separated by a space, without counts. */
   readonly wordPairs: readonly string[];
+  /** Lower case. */
+  readonly firstNames: readonly string[];
+  /** Capitalised English names, for a Latin-script language that has no spell checker to identify names. */
+  readonly sharedNames: readonly string[];
   readonly spellChecker: SpellChecker | null;
   readonly referenceText: string;
   readonly messageText: string;
@@ -30,10 +34,13 @@ export type LanguageInputs = {
   readonly emojiAnnotations: readonly EmojiAnnotation[];
   /** Lines of keywords followed by their best emoji, such as "dog puppy 🐶 🐕". */
   readonly preferredEmoji: readonly string[];
-  /** Valid words, in their usual casing, that the sources lack or rank too low. */
+  /** Valid words that the sources lack, rank too low or case wrongly. A word's first casing is its usual one. */
   readonly addedWords: readonly string[];
+  /** Valid words, most frequent first. */
+  readonly commonWords: readonly string[];
   readonly excludedWords: readonly string[];
   /** Words, or parts of words with `*` at either end. */
   readonly offensivePatterns: readonly string[];
+  readonly publishedOffensiveWords: readonly string[];
   readonly inoffensiveWords: readonly string[];
 };

@@ -1,5 +1,5 @@
 import { addWeight, mapWeights, sumWeights, type Distribution } from '../vocabulary/distribution';
-import type { WordPair } from '../vocabulary/evidence';
+import type { Sentences } from '../vocabulary/evidence';
 import { BackoffModel } from './backoff-model';
 
 const FITTING_ITERATION_COUNT = 4;
@@ -15,7 +15,7 @@ function getCoverage(pairCount: number): number {
  * Estimates bigram probabilities from pairs of keys that have no counts. Iterative proportional fitting weighs
  * the pairs so that each word occurs as often as `unigrams` says, both as the first word and as the second.
  */
-export function createPairModel(pairs: readonly WordPair[], unigrams: Distribution): BackoffModel {
+export function createPairModel(pairs: Sentences, unigrams: Distribution): BackoffModel {
   const successorSets = new Map<string, Set<string>>();
   for (const [first, second] of pairs) {
     if (first === second || !unigrams.has(first) || !unigrams.has(second)) continue;

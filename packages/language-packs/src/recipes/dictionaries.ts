@@ -26,7 +26,6 @@ export const HUNSPELL_DICTIONARIES: Readonly<Record<string, readonly HunspellDic
   el: [defineDictionary('hunspell-el', 'el_GR', 'MPL-1.1')],
   es: [defineDictionary('hunspell-es', 'es_ES', 'MPL-1.1')],
   et: [defineDictionary('myspell-et', 'et_EE', 'LGPL-2.1-or-later', '1:20030606-32')],
-  eu: [defineDictionary('hunspell-eu', 'eu', 'LGPL-3.0-or-later', '5.1-4')],
   fr: [defineDictionary('hunspell-fr-classical', 'fr', 'MPL-2.0', '1:7.0-1')],
   hr: [defineDictionary('hunspell-hr', 'hr_HR', 'SISSL')],
   hu: [defineDictionary('hunspell-hu', 'hu_HU', 'MPL-2.0')],

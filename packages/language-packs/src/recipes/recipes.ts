@@ -21,11 +21,15 @@ export type Recipe = {
   readonly hasEnglishSources: boolean;
   /** The wordfreq list mixes several standard languages, so only otherwise attested words are taken from it. */
   readonly sharesWordfreq: boolean;
+  /** The spelling dictionary accepts words without their marks, as the Arabic one does for hamza. */
+  readonly hasLenientDictionary: boolean;
   /** Compounds take the capital of their last part, as German nouns do. */
   readonly capitalizesNouns: boolean;
   /** Nonstandard characters in the sources, and their standard replacements. */
   readonly replacements: Readonly<Record<string, string>>;
   readonly wordLimit: number;
+  readonly bigramLimit: number;
+  readonly trigramLimit: number;
 };
 
 type NameTable = Readonly<Record<string, string>>;
@@ -48,11 +52,11 @@ const UDHR = parseNameTable(`
 const WORDFREQ = parseNameTable(`
   ar bg bn bs:sh ca cs da de el en es fa fi fil fr he hi hr:sh hu id is it lt lv mk ms nb nl pl pt ro ru sk sl
   sr-Latn:sh sv tr uk ur vi`);
-const RELATED_WORDFREQ = parseNameTable('af:nl gl:pt ne:hi oc:ca ps:fa');
-const FOREIGN_WORDFREQ = parseNameTable('ca:es eu:es gl:es kk:ru mn:ru oc:fr sk:cs uk:ru');
+const RELATED_WORDFREQ = parseNameTable('af:nl gl:es ne:hi oc:ca ps:fa');
+const FOREIGN_WORDFREQ = parseNameTable('ca:es eu:es kk:ru mn:ru oc:fr sk:cs uk:ru');
 const SUBTITLE_RANKS = parseNameTable(`
   af:afrikaans ar:arabic bg:bulgarian ca:catalan cs:czech da:danish de:german el:greek eo:esperanto es:spanish
-  et:estonian fa:farsi fi:finnish he:hebrew hu:hungarian id:indonesian it:italian kk:kazakh lt:lithuanian
+  et:estonian fa:farsi fi:finnish he:hebrew hu:hungarian id:indonesian it:italian  lt:lithuanian
   lv:latvian mk:macedonian nb:norwegian nl:dutch oc:occitan pl:polish pt:portuguese ro:romanian ru:russian
   sk:slovak sl:slovenian sq:albanian sr-Latn:serbian sv:swedish tr:turkish uk:ukrainian vi:vietnamese`);
 const WORLD_ALPHABETS = parseNameTable('bs eu fil:tl gl hi hr is ms ne sw ur');
@@ -83,10 +87,18 @@ const REPLACEMENTS: Readonly<Record<string, NameTable>> = {
   ur: { ...PERSIAN_REPLACEMENTS, ه: 'ہ' },
 };
 
-const WORD_LIMIT = 80_000;
-const LARGE_WORD_LIMIT = 130_000;
+const NGRAM_LIMITS = { bigramLimit: 300_000, trigramLimit: 60_000 };
+/** These keep the bundled English pack under 5 MB compressed and 8 MB in memory. */
+const ENGLISH_NGRAM_LIMITS = { bigramLimit: 750_000, trigramLimit: 500_000 };
+const DEFAULT_WORD_LIMIT = 80_000;
 /** English, which ships in the app, and the languages with the most word forms. */
-const LARGE_VOCABULARIES = 'ar cs de en et eu fi he hu kk lt pl ru sk tr uk'.split(' ');
+const WORD_LIMITS: Readonly<Record<string, number>> = {
+  ...Object.fromEntries(
+    'cs de en et eu fi he hu lt pl ru sk tr uk'.split(' ').map((code) => [code, 130_000]),
+  ),
+  ar: 200_000,
+  kk: 200_000,
+};
 
 export function getRecipe(languageCode: string): Recipe {
   const { code } = getLanguage(languageCode);
@@ -105,8 +117,10 @@ export function getRecipe(languageCode: string): Recipe {
     hasWordPairs: ['de', 'en', 'es', 'fr', 'it', 'pt'].includes(code),
     hasEnglishSources: code === 'en',
     sharesWordfreq: WORDFREQ[code] === 'sh',
+    hasLenientDictionary: code === 'ar',
     capitalizesNouns: code === 'de',
     replacements: REPLACEMENTS[code] ?? {},
-    wordLimit: LARGE_VOCABULARIES.includes(code) ? LARGE_WORD_LIMIT : WORD_LIMIT,
+    wordLimit: WORD_LIMITS[code] ?? DEFAULT_WORD_LIMIT,
+    ...(code === 'en' ? ENGLISH_NGRAM_LIMITS : NGRAM_LIMITS),
   };
 }

@@ -77,6 +77,12 @@ export const ID_TRANSLATIONS = defineNpmPackage(
   'ISC',
   'iD contributors and translators',
 );
+export const ENGLISH_NAMES = defineNpmPackage(
+  '@zxcvbn-ts/language-en',
+  '4.1.2',
+  'MIT',
+  'zxcvbn-ts contributors',
+);
 export const NAUGHTY_WORDS = defineNpmPackage(
   'naughty-words',
   '1.2.0',

@@ -1,18 +1,23 @@
 import { decode } from '@msgpack/msgpack';
-import { gunzipSync } from 'fflate';
+import { gunzipSync } from 'node:zlib';
 import type { Recipe } from '../recipes/recipes';
 import { SUBTITLE_RANKS, WORDFREQ, WORLD_ALPHABETS } from '../recipes/source-packages';
 import type { Distribution } from '../vocabulary/distribution';
 import type { InputDirectory } from './input-directory';
 
 const WORDFREQ_DIRECTORY = 'site-packages/wordfreq/data';
+/** No pack reaches further into a list, even after its typos are dropped. */
+const MAXIMUM_WORD_COUNT = 220_000;
 
 /** The file is a header followed by lists of words; the list at index i has a frequency of -i centibels. */
 export function parseWordfreqList(file: Uint8Array): Distribution {
   const [, ...buckets] = decode(gunzipSync(file)) as [header: unknown, ...buckets: string[][]];
-  return new Map(
-    buckets.flatMap((words, index) => words.map((word) => [word, 10 ** (-index / 100)] as const)),
-  );
+  const frequencies: Distribution = new Map();
+  for (const [index, words] of buckets.entries()) {
+    if (frequencies.size >= MAXIMUM_WORD_COUNT) break;
+    for (const word of words) frequencies.set(word, 10 ** (-index / 100));
+  }
+  return frequencies;
 }
 
 export function readWordfreqList(inputs: InputDirectory, listName: string | undefined): Distribution {

@@ -3,6 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import type { LanguageInputs } from '../builder/language-inputs';
 import { getRecipe } from '../recipes/recipes';
 import {
+  ENGLISH_NAMES,
   getTesseractPackage,
   getTesseractPairsPackage,
   KEYLOOM_TEXTS,
@@ -13,7 +14,7 @@ import {
 import { readAlphabet, readEmojiAnnotations } from './cldr';
 import { readRankedLists, readWordfreqList } from './frequency-lists';
 import { InputDirectory } from './input-directory';
-import { loadHunspellChecker, readScowlWords } from './spell-checkers';
+import { loadHunspellChecker, readScowlNames, readScowlWords } from './spell-checkers';
 import { parseSphinxModel } from './sphinx';
 import { parseTesseractList, TESSERACT_LISTS } from './tesseract';
 import {
@@ -47,6 +48,9 @@ export async function loadLanguageInputs(code: string, options: InputOptions): P
   const inputs = new InputDirectory(options.inputDirectory);
   const operatorText = options.textDirectory ? readOperatorText(options.textDirectory, code) : '';
   const scowlWords = recipe.hasEnglishSources ? new Set(readScowlWords(inputs)) : null;
+  const spellChecker = scowlWords
+    ? (word: string) => scowlWords.has(word)
+    : await loadHunspellChecker(inputs, code);
   const foreignLists = [
     recipe.foreignWordfreq,
     language.script === 'Latin' && code !== 'en' ? 'en' : undefined,
@@ -59,16 +63,18 @@ export async function loadLanguageInputs(code: string, options: InputOptions): P
   const data = {
     frequencies: readWordfreqList(inputs, recipe.wordfreq),
     relatedFrequencies: readWordfreqList(inputs, recipe.relatedWordfreq),
-    foreignFrequencies: foreignLists.map((listName) => readWordfreqList(inputs, listName)),
+    foreignFrequencies: foreignLists.filter(Boolean).map((listName) => readWordfreqList(inputs, listName)),
     speechModel: recipe.hasEnglishSources
       ? parseSphinxModel(inputs.readFile(SPHINX, SPHINX_MODEL_PATH))
       : null,
     rankedLists: readRankedLists(inputs, recipe),
     lexicon: [...readLexicon(inputs, recipe.tesseract), ...(scowlWords ?? [])],
     wordPairs: recipe.hasWordPairs ? readWordPairs(inputs, recipe.tesseract) : [],
-    spellChecker: scowlWords
-      ? (word: string) => scowlWords.has(word)
-      : await loadHunspellChecker(inputs, code),
+    firstNames: recipe.hasEnglishSources
+      ? inputs.readJson<string[]>(ENGLISH_NAMES, 'src/firstnames.json')
+      : [],
+    sharedNames: !spellChecker && language.script === 'Latin' ? readScowlNames(inputs) : [],
+    spellChecker,
     alphabet: readAlphabet(inputs, code),
     referenceText: readReferenceText(inputs, recipe),
     messageText: readMessageText(code),
@@ -76,12 +82,13 @@ export async function loadLanguageInputs(code: string, options: InputOptions): P
     emojiAnnotations: recipe.hasCldrAnnotations ? readEmojiAnnotations(inputs, code) : [],
     preferredEmoji: readWordList('emoji', code),
     addedWords: readWords('added'),
+    commonWords: readWords('common'),
     excludedWords: readWords('excluded'),
     inoffensiveWords: readWords('inoffensive'),
-    offensivePatterns: [
-      ...readWords('offensive'),
-      ...(recipe.naughtyWords ? inputs.readJson<string[]>(NAUGHTY_WORDS, `${recipe.naughtyWords}.json`) : []),
-    ],
+    offensivePatterns: readWords('offensive'),
+    publishedOffensiveWords: recipe.naughtyWords
+      ? inputs.readJson<string[]>(NAUGHTY_WORDS, `${recipe.naughtyWords}.json`)
+      : [],
   };
   const packageSources = inputs.listUsedSources().map(({ registry, ...source }) => source);
   const attribution = [...packageSources, KEYLOOM_TEXTS, ...(operatorText ? [OPERATOR_TEXT] : [])];

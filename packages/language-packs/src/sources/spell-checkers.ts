@@ -17,6 +17,12 @@ export function readScowlWords(inputs: InputDirectory): string[] {
     .flatMap((fileName) => inputs.readText(SCOWL, `${SCOWL_DIRECTORY}/${fileName}`).trim().split('\n'));
 }
 
+/** Capitalised words that have no lower-case form. Short ones are left out: many are words in other languages. */
+export function readScowlNames(inputs: InputDirectory): string[] {
+  const words = new Set(readScowlWords(inputs));
+  return [...words].filter((word) => /^[A-Z][a-z]{4,}$/.test(word) && !words.has(word.toLowerCase()));
+}
+
 /** Returns null for a language that has no dictionary under a usable licence. */
 export async function loadHunspellChecker(
   inputs: InputDirectory,

@@ -1,10 +1,10 @@
 /** Indexes in a traineddata file's table of contents: a word graph and the character set that it uses. */
+type TesseractList = { readonly graphIndex: number; readonly characterSetIndex: number };
+
 export const TESSERACT_LISTS = {
   words: { graphIndex: 19, characterSetIndex: 21 },
   wordPairs: { graphIndex: 14, characterSetIndex: 1 },
-} as const;
-
-export type TesseractList = (typeof TESSERACT_LISTS)[keyof typeof TESSERACT_LISTS];
+};
 
 // A graph is an int16 magic number, an int32 character count, an int32 edge count and 64-bit edges. From the
 // lowest bit, an edge holds a character id, three flags and the index of the next node's first edge.

@@ -6,7 +6,7 @@ import { ID_TRANSLATIONS, UDHR } from '../recipes/source-packages';
 import type { InputDirectory } from './input-directory';
 
 type Translations = string | { [key: string]: Translations };
-export type WordListName = 'added' | 'emoji' | 'excluded' | 'inoffensive' | 'offensive';
+export type WordListName = 'added' | 'common' | 'emoji' | 'excluded' | 'inoffensive' | 'offensive';
 
 const PACKAGE_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 /** Shorter strings are labels, whose casing and word order are not those of sentences. */
@@ -35,11 +35,11 @@ export function readReferenceText(inputs: InputDirectory, recipe: Recipe): strin
     );
     paragraphs.push(...new Set(translations));
   }
-  // A digit stands for the removed part, so that no n-gram spans it.
+  // A digit stands for each placeholder, address and product name, so that no n-gram spans it.
   return paragraphs
     .join('\n')
     .replace(/<[^>]*>/g, ' ')
-    .replace(/\{[^}]*\}|\(?https?:\S+|&#?\w+;|`[^`]*`/g, ' 0 ');
+    .replace(/\{[^}]*\}|\(?https?:\S+|&#?\w+;|`[^`]*`|\p{L}*\p{Ll}\p{Lu}\p{L}*/gu, ' 0 ');
 }
 
 export function readMessageText(languageCode: string): string {

@@ -5,39 +5,42 @@ import { sortByWeight } from './distribution';
 import type { Evidence } from './evidence';
 import { createOffensiveMatcher } from './offensive-words';
 import { estimateUnigrams } from './unigrams';
-import { WordClassifier, type Candidate } from './word-classifier';
+import { WordClassifier } from './word-classifier';
 
-/** Pack words by key, most frequent first. */
+/** Pack words by key. */
 export type Vocabulary = ReadonlyMap<string, PackWord>;
 
-/** Candidates that are spell-checked for each word of the limit. */
-const CANDIDATE_RATIO = 2;
+/** Messages mention people by first name more often than published text does. */
+const FIRST_NAME_FACTOR = 3;
+/** More frequent entries of the name list, such as "June" and "America", are rarely people. */
+const MAXIMUM_FIRST_NAME_PROBABILITY = 5e-5;
 
 export function buildVocabulary(inputs: LanguageInputs, evidence: Evidence): Vocabulary {
-  const { wordLimit } = inputs.recipe;
   const casingModel = new CasingModel(inputs, evidence);
-  const candidates = sortByWeight(estimateUnigrams(inputs, evidence))
-    .slice(0, CANDIDATE_RATIO * wordLimit)
-    .map(([key, probability]): Candidate => ({ key, probability, ...casingModel.chooseCasing(key) }));
-
-  const classifier = new WordClassifier(inputs, evidence, candidates);
-  const accepted = candidates
-    .map((candidate) => ({ ...candidate, status: classifier.classifyWord(candidate) }))
-    .filter(({ status }) => status !== 'rejected')
-    .slice(0, wordLimit);
-
-  const totalProbability = accepted.reduce((sum, { probability }) => sum + probability, 0);
+  const classifier = new WordClassifier(inputs, evidence);
   const isOffensive = createOffensiveMatcher(inputs, evidence);
+  const firstNames = new Set(inputs.firstNames);
+
+  const words = new Map<string, PackWord>();
+  for (const [key, probability] of sortByWeight(estimateUnigrams(inputs, evidence))) {
+    if (words.size === inputs.recipe.wordLimit) break;
+    const casing = casingModel.chooseCasing(key);
+    const status = classifier.classifyWord({ key, probability, ...casing });
+    if (status === 'rejected') continue;
+
+    const isFirstName =
+      firstNames.has(key) && casing.text !== key && probability < MAXIMUM_FIRST_NAME_PROBABILITY;
+    words.set(key, {
+      text: casing.text,
+      caseVariants: casing.caseVariants,
+      probability: isFirstName ? FIRST_NAME_FACTOR * probability : probability,
+      isOffensive: isOffensive(key, probability),
+      isCompletionOnly: status === 'completionOnly',
+    });
+  }
+
+  const totalProbability = [...words.values()].reduce((sum, { probability }) => sum + probability, 0);
   return new Map(
-    accepted.map(({ key, text, caseVariants, probability, status }) => [
-      key,
-      {
-        text,
-        caseVariants,
-        probability: probability / totalProbability,
-        isOffensive: isOffensive(key),
-        isCompletionOnly: status === 'completionOnly',
-      },
-    ]),
+    [...words].map(([key, word]) => [key, { ...word, probability: word.probability / totalProbability }]),
   );
 }

@@ -1,7 +1,7 @@
 import { capitalize } from '@keyloom/engine/text';
 import type { LanguageInputs } from '../builder/language-inputs';
 import { addWeight, filterWords, sortByWeight, type Distribution } from './distribution';
-import type { Evidence } from './evidence';
+import type { Evidence, Sentences } from './evidence';
 
 export type Casing = {
   readonly text: string;
@@ -13,8 +13,12 @@ export type Casing = {
 /** Votes for a casing. A word list also has sentence-initial and headline forms, so capitals count less there. */
 const VOTES = {
   message: 20,
+  emojiName: 2,
+  sharedName: 2,
   midSentence: 1,
+  reference: 0.4,
   verifiedLowerCase: 1.5,
+  nounEnding: 1,
   listedLowerCase: 1,
   listedMixedCase: 0.7,
   listedCapitalized: 0.6,
@@ -23,17 +27,25 @@ const VOTES = {
 };
 /** Web text capitalises menus and sentences without punctuation, so a valid lower-case form's votes count more. */
 const VERIFIED_LOWER_CASE_FACTOR = 3;
-const LOWER_CASE_FACTOR = 1.5;
+const LOWER_CASE_FACTOR = 2;
 const MINIMUM_VARIANT_VOTES = 3;
 const MINIMUM_VARIANT_SHARE = 0.1;
-const MINIMUM_COMPOUND_PART_LENGTH = 4;
+const MINIMUM_ENDING_LENGTH = 2;
+const MAXIMUM_NAME_RATIO = 4;
+const UNCOUNTED_NAME_PROBABILITY = 1e-5;
 /** Longer words in capitals are headlines, not acronyms. */
 const MAXIMUM_ACRONYM_LENGTH = 5;
+
+/** Longest first. */
+function listEndings(key: string): string[] {
+  return Array.from(key.slice(MINIMUM_ENDING_LENGTH), (_, index) => key.slice(index + 1));
+}
 
 /** Chooses each word's mid-sentence casing from its use in text and from the spell checker. */
 export class CasingModel {
   private readonly votesByKey = new Map<string, Distribution>();
-  private readonly addedForms: ReadonlyMap<string, string>;
+  private readonly addedForms = new Map<string, string[]>();
+  private readonly endingBalances: Distribution;
   private readonly messageForms: ReadonlySet<string>;
 
   constructor(
@@ -41,26 +53,35 @@ export class CasingModel {
     private readonly evidence: Evidence,
   ) {
     const { wordPairs, referenceSentences, operatorSentences, messageSentences } = evidence;
-    for (const words of [...wordPairs, ...referenceSentences, ...operatorSentences]) {
-      // A word after a capitalised word may be part of a title.
-      for (const word of words.filter((_, index) => index > 0 && this.isLowerCase(words[index - 1]))) {
-        this.addVotes(word, VOTES.midSentence);
-      }
+    this.addMidSentenceVotes([...wordPairs, ...operatorSentences], VOTES.midSentence);
+    this.addMidSentenceVotes(referenceSentences, VOTES.reference);
+    // Two-word names include "flag: France". Longer ones capitalise ordinary words, as in "flag: Ivory Coast".
+    const emojiNames = inputs.emojiAnnotations.map(({ name }) => evidence.tokenizer.splitWords(name));
+    this.addMidSentenceVotes(
+      emojiNames.filter((words) => words.length === 2),
+      VOTES.emojiName,
+    );
+    for (const name of inputs.sharedNames) {
+      if (this.isBorrowedName(name)) this.addVotes(name, VOTES.sharedName);
     }
     const messageWords = messageSentences.flatMap((words) => words.slice(1));
     for (const word of messageWords) this.addVotes(word, VOTES.message);
     for (const word of new Set(evidence.emojiWords)) this.addVotes(word, this.getListedVotes(word));
     this.messageForms = new Set(messageWords);
-    this.addedForms = new Map(inputs.addedWords.map((word) => [evidence.tokenizer.getKey(word), word]));
+    this.endingBalances = inputs.recipe.capitalizesNouns ? this.countEndings() : new Map();
+    for (const word of new Set(inputs.addedWords)) {
+      const key = evidence.tokenizer.getKey(word);
+      this.addedForms.set(key, [...(this.addedForms.get(key) ?? []), word]);
+    }
   }
 
   chooseCasing(key: string): Casing {
     const { spellChecker } = this.inputs;
-    const addedForm = this.addedForms.get(key);
-    if (addedForm) return { text: addedForm, caseVariants: [], isVerified: true };
+    const [addedForm, ...addedVariants] = this.addedForms.get(key) ?? [];
+    if (addedForm) return { text: addedForm, caseVariants: addedVariants, isVerified: true };
 
     const allVotes = this.countVotes(key);
-    const validVotes = filterWords(allVotes, (form) => this.messageForms.has(form) || !!spellChecker?.(form));
+    const validVotes = this.selectValidForms(key, allVotes);
     const isVerified = spellChecker !== null && validVotes.size > 0;
     const isValidLowerCase = isVerified && validVotes.has(key);
     const votes = isVerified ? validVotes : allVotes;
@@ -77,23 +98,40 @@ export class CasingModel {
     return { text, caseVariants: variants.map(([form]) => form), isVerified };
   }
 
+  private selectValidForms(key: string, votes: Distribution): Distribution {
+    const isValid = (form: string): boolean =>
+      this.messageForms.has(form) || !!this.inputs.spellChecker?.(form);
+    // Spell checking is the slowest step. Beside a valid lower-case form, a form with few votes has no effect.
+    const isValidLowerCase = isValid(key);
+    return filterWords(votes, (form) => {
+      if (form === key) return isValidLowerCase;
+      return (!isValidLowerCase || Number(votes.get(form)) >= MINIMUM_VARIANT_VOTES) && isValid(form);
+    });
+  }
+
   private countVotes(key: string): Distribution {
     const votes = new Map(this.votesByKey.get(key));
     for (const form of this.evidence.lexiconForms.get(key) ?? [])
       addWeight(votes, form, this.getListedVotes(form));
-    const isNoun = this.inputs.recipe.capitalizesNouns && this.endsWithNoun(key);
+    const isNoun = this.hasNounEnding(key);
     addWeight(votes, key, isNoun ? 0 : VOTES.default);
-    addWeight(votes, this.capitalize(key), isNoun ? VOTES.listedCapitalized : 0);
+    addWeight(votes, this.capitalize(key), isNoun ? VOTES.nounEnding : 0);
     return votes;
   }
 
-  /** Whether the longest ending of `key` that has votes as a word is usually capitalised. */
-  private endsWithNoun(key: string): boolean {
-    for (let index = 1; index <= key.length - MINIMUM_COMPOUND_PART_LENGTH; index += 1) {
-      const votes = this.votesByKey.get(key.slice(index));
-      if (votes) return !this.isLowerCase(sortByWeight(votes)[0][0]);
+  /** Counts +1 for each ending of a usually capitalised word, and -1 for each ending of any other word. */
+  private countEndings(): Distribution {
+    const endingBalances: Distribution = new Map();
+    for (const [key, votes] of this.votesByKey) {
+      const balance = this.isLowerCase(sortByWeight(votes)[0][0]) ? -1 : 1;
+      for (const ending of listEndings(key)) addWeight(endingBalances, ending, balance);
     }
-    return false;
+    return endingBalances;
+  }
+
+  private hasNounEnding(key: string): boolean {
+    const balances = listEndings(key).map((ending) => this.endingBalances.get(ending) ?? 0);
+    return (balances.find((balance) => balance !== 0) ?? 0) > 0;
   }
 
   private getListedVotes(form: string): number {
@@ -101,6 +139,24 @@ export class CasingModel {
     if (form === this.capitalize(this.evidence.tokenizer.getKey(form))) return VOTES.listedCapitalized;
     if (/\p{Ll}/u.test(form)) return VOTES.listedMixedCase;
     return form.length <= MAXIMUM_ACRONYM_LENGTH ? VOTES.listedUpperCase : 0;
+  }
+
+  /** Whether `name` is too rare in this language to be one of its own words, such as Italian "fontana". */
+  private isBorrowedName(name: string): boolean {
+    const key = name.toLowerCase();
+    const probability = this.evidence.frequencies.get(key) ?? UNCOUNTED_NAME_PROBABILITY;
+    return this.inputs.foreignFrequencies.every(
+      (frequencies) => probability <= MAXIMUM_NAME_RATIO * (frequencies.get(key) ?? 0),
+    );
+  }
+
+  private addMidSentenceVotes(sentences: Sentences, voteCount: number): void {
+    for (const words of sentences) {
+      // A word after a capitalised word may be part of a title.
+      for (let index = 1; index < words.length; index += 1) {
+        if (this.isLowerCase(words[index - 1])) this.addVotes(words[index], voteCount);
+      }
+    }
   }
 
   private addVotes(form: string, voteCount: number): void {

@@ -23,7 +23,9 @@ export function mapWeights(
 }
 
 export function filterWords(distribution: Distribution, isIncluded: (word: string) => boolean): Distribution {
-  return new Map([...distribution].filter(([word]) => isIncluded(word)));
+  const result: Distribution = new Map();
+  for (const [word, weight] of distribution) if (isIncluded(word)) result.set(word, weight);
+  return result;
 }
 
 export function normalizeWeights(distribution: Distribution): Distribution {
@@ -43,7 +45,9 @@ export function mixDistributions(components: readonly WeightedDistribution[]): D
   for (const [distribution, weight] of components) {
     for (const [word, probability] of distribution) addWeight(mixture, word, weight * probability);
   }
-  return normalizeWeights(mixture);
+  const sum = sumWeights(mixture);
+  for (const [word, weight] of mixture) mixture.set(word, weight / sum);
+  return mixture;
 }
 
 /** Entries by descending weight. Ties are in code unit order, so the result is independent of insertion order. */

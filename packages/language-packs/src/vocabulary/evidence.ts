@@ -22,6 +22,9 @@ export type Evidence = {
   readonly trustedKeys: ReadonlySet<string>;
 };
 
+/** An elision is only correct before a vowel or an h. */
+const ELIDING_PATTERN = /^[aeiouyhœ]/i;
+
 function groupLexiconForms(lexicon: readonly string[], tokenizer: Tokenizer): Map<string, string[]> {
   const formsByKey = new Map<string, string[]>();
   for (const form of new Set(lexicon)) {
@@ -36,7 +39,11 @@ function parseWordPairs(entries: readonly string[], tokenizer: Tokenizer): WordP
     .map((entry) => tokenizer.normalizeText(entry).split(' '))
     .filter((words) => words.every((word) => tokenizer.isInScript(tokenizer.getKey(word))))
     .map((words) => words.flatMap((word) => tokenizer.splitElision(word)))
-    .flatMap((words) => words.slice(1).map((word, index): WordPair => [words[index], word]));
+    .flatMap((words) => words.slice(1).map((word, index): WordPair => [words[index], word]))
+    .filter(
+      ([first, second]) =>
+        !tokenizer.isElision(tokenizer.getKey(first)) || ELIDING_PATTERN.test(second.normalize('NFD')),
+    );
 }
 
 function normalizeFrequencies(frequencies: Distribution, tokenizer: Tokenizer): Distribution {
@@ -55,7 +62,12 @@ export function collectEvidence(inputs: LanguageInputs): Evidence {
     ...inputs.emojiAnnotations.flatMap(({ name, keywords }) => [name, ...keywords]),
     ...inputs.preferredEmoji,
   ].flatMap((phrase) => tokenizer.splitWords(phrase));
-  const trustedWords = [...messageSentences.flat(), ...inputs.addedWords, ...inputs.language.rules.elisions];
+  const trustedWords = [
+    ...messageSentences.flat(),
+    ...inputs.addedWords,
+    ...inputs.commonWords,
+    ...inputs.language.rules.elisions,
+  ];
   const lexiconParts = inputs.lexicon.map((entry) => tokenizer.splitElision(tokenizer.normalizeText(entry)));
   const elidedEntries = lexiconParts.filter((parts) => parts.length > 1).map((parts) => parts.join(' '));
   return {

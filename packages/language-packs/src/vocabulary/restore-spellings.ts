@@ -14,19 +14,21 @@ export function restoreFoldedSpellings(frequencies: Distribution, reference: Dis
   const spellingsByFold = new Map<string, string[]>();
   const weightsByFold: Distribution = new Map();
   for (const [key, weight] of reference) {
-    if (key.endsWith('σ')) continue;
     const fold = foldSpelling(key);
+    if (key.endsWith('σ') || !/ss|σ/.test(fold)) continue;
     spellingsByFold.set(fold, [...(spellingsByFold.get(fold) ?? []), key]);
     addWeight(weightsByFold, fold, weight);
   }
 
   const restored: Distribution = new Map();
   for (const [fold, frequency] of frequencies) {
-    for (const spelling of spellingsByFold.get(fold) ?? [fold.replace(/σ$/, 'ς')]) {
+    const spellings = spellingsByFold.get(fold);
+    if (!spellings) addWeight(restored, fold.replace(/σ$/, 'ς'), frequency);
+    for (const spelling of spellings ?? []) {
       addWeight(
         restored,
         spelling,
-        (frequency * (reference.get(spelling) ?? 1)) / (weightsByFold.get(fold) ?? 1),
+        (frequency * Number(reference.get(spelling))) / Number(weightsByFold.get(fold)),
       );
     }
   }

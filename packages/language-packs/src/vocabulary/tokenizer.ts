@@ -1,22 +1,28 @@
 import type { Language } from '@keyloom/engine/languages';
-import { isWordJoiner, splitWords, toLowerCase } from '@keyloom/engine/text';
+import { splitWords, toLowerCase } from '@keyloom/engine/text';
 
 /** Hebrew points, Arabic vowel marks, tatweel, soft hyphens and direction marks, which people do not type. */
 const OPTIONAL_MARK_PATTERN =
   /[\u00ad\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u0652\u0670\u200e\u200f\u202a-\u202e\ufeff]/g;
 const SENTENCE_END_PATTERN = /[.!?…؟۔।]+(?=\s|$)|[\r\n]+/;
 const MAXIMUM_WORD_LENGTH = 32;
+/** Characters that occur only between the letters of a word. */
+const JOINERS = "'\u200c\u200d·׳״";
 
 /** Splits source text into words in the same way as the keyboard, in the language's standard characters. */
 export class Tokenizer {
   private readonly scriptPattern: RegExp;
+  private readonly alphabetPattern: RegExp;
 
   constructor(
     private readonly language: Language,
-    private readonly alphabet: ReadonlySet<string>,
+    alphabet: ReadonlySet<string>,
     private readonly replacements: Readonly<Record<string, string>>,
   ) {
-    this.scriptPattern = new RegExp(`^(?=\\p{L})\\p{Script=${language.script}}$`, 'u');
+    const letters = [...alphabet].join('');
+    const scriptLetter = `(?:[${letters}]|(?=\\p{L})\\p{Script=${language.script}})`;
+    this.scriptPattern = new RegExp(`^(?!\\p{M})${scriptLetter}+(?:[${JOINERS}]${scriptLetter}+)*$`, 'u');
+    this.alphabetPattern = new RegExp(`^[${letters}${JOINERS}]+$`, 'u');
   }
 
   normalizeText(text: string): string {
@@ -57,14 +63,10 @@ export class Tokenizer {
 
   /** Whether `key` is one word in the language's script. It may have letters of other languages, as "café" does. */
   isInScript(key: string): boolean {
-    if (this.isElision(key)) return true;
-    const isOneWord = key.length <= MAXIMUM_WORD_LENGTH && !/^\p{M}/u.test(key) && splitWords(key)[0] === key;
-    return (
-      isOneWord && [...key].every((letter) => this.isInAlphabet(letter) || this.scriptPattern.test(letter))
-    );
+    return (key.length <= MAXIMUM_WORD_LENGTH && this.scriptPattern.test(key)) || this.isElision(key);
   }
 
   isInAlphabet(key: string): boolean {
-    return [...key].every((letter) => this.alphabet.has(letter) || isWordJoiner(letter));
+    return this.alphabetPattern.test(key);
   }
 }

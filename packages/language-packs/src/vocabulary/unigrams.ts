@@ -16,7 +16,7 @@ import { restoreElisions, restoreFoldedSpellings } from './restore-spellings';
 const WEIGHTS = {
   frequencies: 1,
   speech: 1,
-  ranks: 0.5,
+  ranks: 0.4,
   messages: 0.25,
   operator: 1,
   reference: 0.03,
@@ -26,7 +26,14 @@ const WEIGHTS = {
   emoji: 0.002,
 };
 /** Without a frequency list, the weak sources have to rank most of the vocabulary. */
-const SPARSE_WEIGHTS = { ...WEIGHTS, reference: 0.08, related: 0.08, lexicon: 0.15, emoji: 0.02 };
+const SPARSE_WEIGHTS = {
+  ...WEIGHTS,
+  messages: 0.35,
+  reference: 0.08,
+  related: 0.08,
+  lexicon: 0.15,
+  emoji: 0.02,
+};
 /** A text of this many words gets half of its weight. */
 const HALF_WEIGHT_WORD_COUNT = 1500;
 /** The Zipf-Mandelbrot law, P = SCALE / (rank + OFFSET), for a vocabulary of about 100,000 words. */
@@ -34,6 +41,9 @@ const ZIPF_SCALE = 0.1;
 const ZIPF_OFFSET = 2.7;
 /** About the probability of the 15,000th most frequent word. */
 const ADDED_WORD_PROBABILITY = 2e-6;
+const MAXIMUM_COGNATE_PROBABILITY = 1e-4;
+const MAXIMUM_JARGON_PROBABILITY = 4e-4;
+const MAXIMUM_FUNCTION_WORD_LENGTH = 3;
 const SINGLE_LETTER_PROBABILITY = 1e-5;
 
 function estimateFromRanks(lists: LanguageInputs['rankedLists'], { tokenizer }: Evidence): Distribution {
@@ -57,13 +67,19 @@ function getMinimumWeight(frequencies: Distribution): number {
 }
 
 /** Frequency lists count initials and the parts of abbreviations as one-letter words. */
-function limitSingleLetters(mixture: Distribution, evidence: Evidence): Distribution {
+function limitSingleLetters(mixture: Distribution, evidence: Evidence): void {
   const sentences = [...evidence.messageSentences, ...evidence.referenceSentences];
   const textCounts = countWords(sentences.flat().filter((word) => word.length === 1));
-  return mapWeights(mixture, (probability, key) => {
+  for (const [key, probability] of mixture) {
     const isWord = key.length > 1 || evidence.trustedKeys.has(key) || Number(textCounts.get(key)) > 2;
-    return isWord ? probability : Math.min(probability, SINGLE_LETTER_PROBABILITY);
-  });
+    if (!isWord) mixture.set(key, Math.min(probability, SINGLE_LETTER_PROBABILITY));
+  }
+}
+
+/** Words that the lexicon shares with a related language. The limit keeps that language's function words rare. */
+function selectCognates(frequencies: Distribution, { lexiconForms }: Evidence): Distribution {
+  const cognates = filterWords(frequencies, (key) => lexiconForms.has(key));
+  return mapWeights(cognates, (frequency) => Math.min(frequency, MAXIMUM_COGNATE_PROBABILITY));
 }
 
 function weighText(sentences: Sentences, weight: number, evidence: Evidence): WeightedDistribution {
@@ -74,16 +90,26 @@ function weighText(sentences: Sentences, weight: number, evidence: Evidence): We
   ];
 }
 
+/** The reference texts are about maps and human rights, so their frequent long words are jargon. */
+function limitJargon([distribution, weight]: WeightedDistribution): WeightedDistribution {
+  const limited = mapWeights(distribution, (probability, key) =>
+    key.length > MAXIMUM_FUNCTION_WORD_LENGTH
+      ? Math.min(probability, MAXIMUM_JARGON_PROBABILITY)
+      : probability,
+  );
+  return [limited, weight];
+}
+
 /** Mixes every source into one probability per key. Typos and foreign words are still present. */
 export function estimateUnigrams(inputs: LanguageInputs, evidence: Evidence): Distribution {
   const { tokenizer, lexiconForms } = evidence;
   const weights = inputs.frequencies.size > 0 ? WEIGHTS : SPARSE_WEIGHTS;
-  const ranks = estimateFromRanks(inputs.rankedLists, evidence);
+  const ranks = estimateFromRanks([...inputs.rankedLists, [...new Set(inputs.commonWords)]], evidence);
   const priorLimit = getMinimumWeight(inputs.frequencies) / weights.lexicon;
   const unfoldedSources: WeightedDistribution[] = [
     weighText(evidence.messageSentences, weights.messages, evidence),
     weighText(evidence.operatorSentences, weights.operator, evidence),
-    weighText(evidence.referenceSentences, weights.reference, evidence),
+    limitJargon(weighText(evidence.referenceSentences, weights.reference, evidence)),
     [estimateFromWords(evidence.wordPairs.flat(), evidence), weights.wordPairs],
     [estimateFromWords(evidence.emojiWords, evidence), weights.emoji],
     [mapWeights(estimateLexiconPrior(lexiconForms), (prior) => Math.min(prior, priorLimit)), weights.lexicon],
@@ -96,12 +122,11 @@ export function estimateUnigrams(inputs: LanguageInputs, evidence: Evidence): Di
     [restoreElisions(frequencies, tokenizer), weights.frequencies],
     [restoreElisions(ranks, tokenizer), weights.ranks],
     [inputs.speechModel?.unigrams ?? new Map(), weights.speech],
-    [filterWords(inputs.relatedFrequencies, (key) => lexiconForms.has(key)), weights.related],
+    [selectCognates(inputs.relatedFrequencies, evidence), weights.related],
   ]);
   for (const key of inputs.addedWords.map((word) => tokenizer.getKey(tokenizer.normalizeText(word)))) {
     mixture.set(key, Math.max(mixture.get(key) ?? 0, ADDED_WORD_PROBABILITY));
   }
-  return normalizeWeights(
-    filterWords(limitSingleLetters(mixture, evidence), (key) => tokenizer.isInScript(key)),
-  );
+  limitSingleLetters(mixture, evidence);
+  return normalizeWeights(filterWords(mixture, (key) => tokenizer.isInScript(key)));
 }

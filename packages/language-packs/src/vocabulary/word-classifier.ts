@@ -1,6 +1,5 @@
 import type { LanguageInputs } from '../builder/language-inputs';
 import type { Casing } from './casing';
-import type { Distribution } from './distribution';
 import type { Evidence } from './evidence';
 import { TypoIndex } from './typo-index';
 
@@ -10,6 +9,8 @@ export type Candidate = Casing & { readonly key: string; readonly probability: n
 /** A word is foreign when another language uses it this many times more often. */
 const FOREIGN_RATIO = 12;
 const MINIMUM_FOREIGN_PROBABILITY = 3e-6;
+/** Languages share names, and few names are more frequent than this in any of them. */
+const MAXIMUM_NAME_PROBABILITY = 2.5e-4;
 /** An unverified word is a typo when a similar word is this many times more frequent. */
 const TYPO_RATIO = 15;
 /** Names and, without a spell checker, all words often have valid neighbours, so they need stronger evidence. */
@@ -19,37 +20,39 @@ const MINIMUM_MISSPELLED_NAME_LENGTH = 7;
 const MINIMUM_TRANSPOSED_WORD_LENGTH = 5;
 /** Unverified words at least this frequent are colloquial forms, not typos. */
 const COLLOQUIAL_PROBABILITY = 1.5e-5;
-/** Without a spell checker, words at least this frequent need no second source. */
+/** Few typos are this frequent in two sources, or that frequent in one. */
 const COMMON_PROBABILITY = 1e-6;
+const SINGLE_SOURCE_PROBABILITY = 5e-6;
 /** A short unverified word that is rarer than this would shield more typos than it would protect uses. */
 const MINIMUM_PROBABILITY_BY_LENGTH = [1, 1, 5e-6, 2e-6, 3e-7];
 const TRIPLED_LETTER_PATTERN = /(.)\1\1/u;
 
 /** Separates correctly spelled words from typos and from words of other languages. */
 export class WordClassifier {
-  private readonly typoIndex: TypoIndex;
+  private readonly typoIndex = new TypoIndex();
   private readonly excludedKeys: ReadonlySet<string>;
   private readonly emojiKeys: ReadonlySet<string>;
 
   constructor(
     private readonly inputs: LanguageInputs,
     private readonly evidence: Evidence,
-    candidates: readonly Candidate[],
   ) {
-    const validWords: Distribution = new Map(
-      candidates
-        .filter(({ key, isVerified }) => isVerified || !inputs.spellChecker || evidence.trustedKeys.has(key))
-        .map(({ key, probability }) => [key, probability]),
-    );
-    this.typoIndex = new TypoIndex(validWords);
     this.excludedKeys = new Set(inputs.excludedWords);
     this.emojiKeys = new Set(evidence.emojiWords.map((word) => evidence.tokenizer.getKey(word)));
   }
 
+  /** Candidates must arrive most frequent first: each is compared with the correct words before it. */
   classifyWord(candidate: Candidate): WordStatus {
+    const status = this.getStatus(candidate);
+    if (status === 'correctionTarget') this.typoIndex.addWord(candidate.key, candidate.probability);
+    return status;
+  }
+
+  private getStatus(candidate: Candidate): WordStatus {
     const { key } = candidate;
     if (this.excludedKeys.has(key)) return 'rejected';
-    if (candidate.isVerified || this.evidence.trustedKeys.has(key)) return 'correctionTarget';
+    if (this.evidence.trustedKeys.has(key)) return 'correctionTarget';
+    if (candidate.isVerified) return this.isWronglyVerified(candidate) ? 'rejected' : 'correctionTarget';
     if (!this.evidence.tokenizer.isInAlphabet(key) || TRIPLED_LETTER_PATTERN.test(key)) return 'rejected';
 
     const status = this.inputs.spellChecker
@@ -60,22 +63,46 @@ export class WordClassifier {
     return status === 'rejected' && isKeyword ? 'completionOnly' : status;
   }
 
+  private isWronglyVerified(candidate: Candidate): boolean {
+    const { key, text, probability } = candidate;
+    // Dictionaries list foreign words such as "The" as parts of names.
+    if (text !== key) return this.isForeign(candidate);
+    return (
+      this.inputs.recipe.hasLenientDictionary && this.typoIndex.getMarkedFormProbability(key) > probability
+    );
+  }
+
   /** For a word that the spell checker does not accept. */
   private classifyRejected(candidate: Candidate): WordStatus {
-    const { key, text, probability } = candidate;
+    const { key, probability } = candidate;
     const isListed = this.evidence.lexiconForms.has(key);
     const isUnmarkedForm = this.typoIndex.getMarkedFormProbability(key) > probability;
     if (isUnmarkedForm || this.isForeign(candidate) || (this.inputs.recipe.sharesWordfreq && !isListed)) {
       return 'rejected';
     }
     if (probability >= COLLOQUIAL_PROBABILITY) return 'correctionTarget';
+    // Without a frequency list, ratios of probabilities are too rough to identify a typo.
+    if (this.evidence.frequencies.size === 0 && key.length >= MINIMUM_PROBABILITY_BY_LENGTH.length)
+      return 'completionOnly';
 
-    const neighborRatio = this.typoIndex.getNeighborProbability(key) / probability;
-    const isMisspelledName =
-      key.length >= MINIMUM_MISSPELLED_NAME_LENGTH && neighborRatio >= STRICT_TYPO_RATIO;
     const isRareAbbreviation = probability < (MINIMUM_PROBABILITY_BY_LENGTH[key.length] ?? 0);
-    const isTypo = isRareAbbreviation || (text === key ? neighborRatio >= TYPO_RATIO : isMisspelledName);
-    return isTypo || (!isListed && probability < COMMON_PROBABILITY) ? 'rejected' : 'completionOnly';
+    const isUnattested = !isListed && probability < COMMON_PROBABILITY;
+    return isRareAbbreviation || isUnattested || this.isNearFrequentWord(candidate)
+      ? 'rejected'
+      : 'completionOnly';
+  }
+
+  private isNearFrequentWord({ key, text, probability }: Candidate): boolean {
+    const { typoIndex } = this;
+    const neighborRatio = typoIndex.getNeighborProbability(key) / probability;
+    if (text !== key)
+      return key.length >= MINIMUM_MISSPELLED_NAME_LENGTH && neighborRatio >= STRICT_TYPO_RATIO;
+
+    const distantProbability = Math.max(
+      typoIndex.getDistantNeighborProbability(key),
+      typoIndex.getRunOnProbability(key),
+    );
+    return neighborRatio >= TYPO_RATIO || distantProbability / probability >= STRICT_TYPO_RATIO;
   }
 
   /** For a language without a spell checker. */
@@ -88,15 +115,15 @@ export class WordClassifier {
     if (isUnmarkedForm || isTransposition || this.isForeign(candidate)) return 'rejected';
 
     const hasFrequentNeighbor = this.typoIndex.getNeighborProbability(key) >= STRICT_TYPO_RATIO * probability;
-    const hasTwoSources = this.evidence.lexiconForms.has(key) && this.evidence.frequencies.has(key);
-    const isCommon = probability >= (hasTwoSources ? COMMON_PROBABILITY : COLLOQUIAL_PROBABILITY);
-    return isCommon || (!hasFrequentNeighbor && (hasTwoSources || probability >= COMMON_PROBABILITY))
-      ? 'correctionTarget'
-      : 'completionOnly';
+    const isCounted = this.evidence.frequencies.has(key);
+    const hasTwoSources = isCounted && this.evidence.lexiconForms.has(key);
+    const isCommon = probability >= (hasTwoSources ? COMMON_PROBABILITY : SINGLE_SOURCE_PROBABILITY);
+    return isCommon || (isCounted && !hasFrequentNeighbor) ? 'correctionTarget' : 'completionOnly';
   }
 
-  private isForeign({ key, probability }: Candidate): boolean {
-    const threshold = Math.max(MINIMUM_FOREIGN_PROBABILITY, FOREIGN_RATIO * probability);
+  private isForeign({ key, text, probability }: Candidate): boolean {
+    const minimumProbability = text === key ? MINIMUM_FOREIGN_PROBABILITY : MAXIMUM_NAME_PROBABILITY;
+    const threshold = Math.max(minimumProbability, FOREIGN_RATIO * probability);
     return this.inputs.foreignFrequencies.some((frequencies) => (frequencies.get(key) ?? 0) >= threshold);
   }
 }
