@@ -55,6 +55,7 @@ export class Phone {
 
   /** Ends both processes and starts them again on the same storage. */
   async restart(path = '/') {
+    await this.page.waitForFunction(() => !window.phone?.device.options.disk.pendingChangeCount);
     await this.page.goto(path);
     await this.page.waitForFunction(() => window.phone !== undefined);
   }

@@ -5,6 +5,8 @@ type Persist = (path: string, bytes: Uint8Array | undefined) => Promise<void>;
 export class SimulatedDisk {
   /** While true, every write fails and leaves the old content. */
   isFull = false;
+  /** The number of changes that have not reached durable storage yet. */
+  pendingChangeCount = 0;
 
   constructor(
     private readonly entries = new Map<string, Uint8Array>(),
@@ -24,15 +26,21 @@ export class SimulatedDisk {
     if (this.isFull) throw new Error(`No space left on device while writing ${path}`);
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     this.entries.set(path, bytes);
-    await this.persist?.(path, bytes);
+    await this.persistChange(path, bytes);
   }
 
   async remove(path: string): Promise<void> {
     this.entries.delete(path);
-    await this.persist?.(path, undefined);
+    await this.persistChange(path, undefined);
   }
 
   listPaths(prefix = ''): string[] {
     return [...this.entries.keys()].filter((path) => path.startsWith(prefix));
+  }
+
+  private async persistChange(path: string, bytes: Uint8Array | undefined): Promise<void> {
+    this.pendingChangeCount += 1;
+    await this.persist?.(path, bytes);
+    this.pendingChangeCount -= 1;
   }
 }
