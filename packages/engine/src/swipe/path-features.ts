@@ -8,7 +8,7 @@ import { cross, dot, getDirection, getDistance, subtract } from './vector';
 /** In squared key widths: beyond it a miss counts logarithmically, so that one slip does not exclude a word. */
 const MISS_SCALE_SQUARE = 0.4;
 /** In squared key widths: even exact swipes miss by this much, so smaller misses tell no words apart. */
-const MISS_FLOOR_SQUARE = 0.1;
+const MISS_FLOOR_SQUARE = 0.04;
 /** A local maximum of `Trace.slowness` is a pause from the first value, and no longer grows from the second. */
 const MIN_PAUSE_SLOWNESS = -0.3;
 const MAX_PAUSE_SLOWNESS = 1.2;

@@ -1,6 +1,12 @@
 import { LetterMap } from '../correction';
 import type { LetterGeometry, SwipePoint } from '../geometry';
-import { ContextModel, type Lexicon, type LexiconEntry, type WordContext } from '../model';
+import {
+  ContextModel,
+  getLearnedCostOffset,
+  type Lexicon,
+  type LexiconEntry,
+  type WordContext,
+} from '../model';
 import { BestList } from '../trie';
 import { KeyAutomaton } from './key-automaton';
 import { measurePath } from './path-features';
@@ -70,7 +76,7 @@ export class SwipeDecoder {
       packFinalists.add(node, searchCost + LANGUAGE_WEIGHT * model.getPackCost(node), searchCost);
     }
     const bestPackCost = shortlist.length > 0 ? shortlist.costs[0] : Infinity;
-    const learnedCostOffset = LANGUAGE_WEIGHT * model.learnedCostOffset;
+    const learnedCostOffset = LANGUAGE_WEIGHT * getLearnedCostOffset(lexicon.vocabulary);
     search.findWords(lexicon.vocabulary.trie, learnedFinalists, bestPackCost - learnedCostOffset);
 
     const packWords = readFinalists(packFinalists, (node) => lexicon.getPackEntry(node));

@@ -9,40 +9,40 @@ export const SWIPE_WEIGHTS = {
   /** The same without context. The weight is negative: what context adds counts more than frequency. */
   frequencyCost: -0.32,
   /** The cost under `KeyAutomaton`. */
-  searchCost: 0.26,
+  searchCost: 0.25,
   /** The miss at the touch down. */
-  startMiss: 2.8,
+  startMiss: 2.77,
   /** The angle error of the finger's first movement against the direction of the second key. */
-  startAngleError: 1.55,
+  startAngleError: 1.54,
   /** How far the lift lies beyond the last key. Fingers run past it more often than they stop short. */
   endOvershoot: -0.25,
   /** The lift's distance from the line through the last two keys. */
-  endSidewaysMiss: 1.11,
+  endSidewaysMiss: 1.1,
   /** How far the lift lies below the last key. */
   endDownwardOffset: -0.35,
   /** The logarithm of the mean squared miss, so that a careless swipe is judged by its own scatter. */
-  meanMiss: 0.92,
+  meanMiss: 0.83,
   /** The misses times `Trace.pace`: a slow swipe is expected to be exact. */
-  paceWeightedMiss: 0.52,
+  paceWeightedMiss: 0.5,
   /** The misses times the slowness at the letter: where the finger stops, it stops on the key. */
-  slowLetterMiss: 0.34,
+  slowLetterMiss: 0.33,
   /** The letters that lie on the line between their neighbours, which the shape cannot confirm. */
   straightLetterCount: 0.93,
   /** The slowness at those letters, which can: it tells "pit" from "pot". */
-  straightLetterSlowness: -1.76,
+  straightLetterSlowness: -1.75,
   /** Over consecutive letters, the angle errors between the finger's movement and the keys' direction. */
-  angleError: 2.14,
+  angleError: 2.13,
   /** Over consecutive letters, the path length beyond a straight line. */
   detour: 0.26,
   /** Over consecutive letters, the largest distance from the line between the keys. */
   deviation: 0.66,
   /** The corners of the trace between letters. */
-  skippedTurns: 1.14,
+  skippedTurns: 1.12,
   /** Over the finger's pauses, the distance to the nearer of the two letters around the pause. */
   pauseMiss: 0.5,
-  keyCount: -0.53,
+  keyCount: -0.54,
   /** 1 for a word on one key, which people tap rather than swipe. */
-  singleKey: 2.35,
+  singleKey: 2.41,
   doubleLetterCount: 0.76,
   /** The slowness at double letters, where people pause or draw a small loop. */
   doubleLetterSlowness: -0.61,

@@ -1,1 +1,2 @@
+export { createSwipe, type SwipeStyle } from './create-swipe';
 export { FakeTextInputHost, type HostFaults } from './fake-text-input-host';
