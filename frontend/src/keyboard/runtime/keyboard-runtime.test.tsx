@@ -73,6 +73,19 @@ describe('faults', () => {
     expect(field.getValue()).toBe('да');
   });
 
+  test('a damaged pack is opened again once the app has repaired it', async () => {
+    const { app, host, field } = await renderKeyboard({
+      configuration: { activeLanguages: ['ru'] },
+      files: { 'packs/ru.pack': 'damaged' },
+    });
+
+    await app.files.write('packs/ru.pack', TEST_PACKS.ru);
+    await settle(() => host.setFocusedField(field));
+    await typeText('при');
+
+    expect(getSuggestions()).toContain('привет');
+  });
+
   test('a truncated English pack is replaced by the bundled one', async () => {
     const { field } = await renderKeyboard({ files: { 'packs/en.pack': TEST_PACKS.en.slice(0, 100) } });
 

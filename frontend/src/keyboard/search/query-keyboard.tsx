@@ -1,12 +1,11 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { KeyArea } from '../keys/key-area';
+import { PanelHeader } from '../panels/panel-header';
 import type { PanelProps } from '../panels/panel-props';
 import { useKeyboardMetrics, useKeyboardRuntime } from '../runtime/runtime-context';
 import type { KeyboardIconName } from '../ui/keyboard-icon';
-import { KeyboardIconButton } from '../ui/keyboard-icon-button';
 import { QueryEditor } from './query-editor';
 import { QueryField } from './query-field';
 
@@ -41,7 +40,6 @@ export function QueryKeyboard({
   onBack,
   renderResults,
 }: QueryKeyboardProps): ReactElement {
-  const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
   const { stripHeight } = useKeyboardMetrics();
   const [editor] = useState(() => new QueryEditor(runtime.store, enterAction, initialQuery));
@@ -66,14 +64,7 @@ export function QueryKeyboard({
 
   return (
     <View style={styles.container}>
-      <View style={[styles.header, { height: stripHeight }]}>
-        <KeyboardIconButton
-          icon="arrow-left"
-          variant="key"
-          label={t('back')}
-          onPress={onBack}
-          testID="query-back"
-        />
+      <PanelHeader onBack={onBack}>
         <QueryField
           query={textBefore + textAfter}
           cursorIndex={textBefore.length}
@@ -82,7 +73,7 @@ export function QueryKeyboard({
           onClear={() => editor.setQuery('')}
         />
         {!hasResultsRow && <View style={styles.inlineResults}>{renderResults(stripHeight)}</View>}
-      </View>
+      </PanelHeader>
       {hasResultsRow && <View style={{ height: resultsHeight }}>{renderResults(resultsHeight)}</View>}
       <KeyArea
         driver={editor.driver}
@@ -97,6 +88,5 @@ export function QueryKeyboard({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
   inlineResults: { flex: 1.1, alignSelf: 'stretch', marginRight: -8 },
 });

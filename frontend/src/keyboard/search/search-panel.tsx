@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { PanelHeader } from '../panels/panel-header';
 import { PanelMessage } from '../panels/panel-message';
 import type { PanelProps } from '../panels/panel-props';
-import { useKeyboardMetrics, useKeyboardRuntime, useKeyboardStyle } from '../runtime/runtime-context';
-import { KeyboardIconButton } from '../ui/keyboard-icon-button';
+import { useKeyboardRuntime, useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardText } from '../ui/keyboard-text';
 import { QueryField } from './query-field';
 import { QueryKeyboard } from './query-keyboard';
@@ -18,7 +18,6 @@ export function SearchPanel(size: PanelProps): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
   const { panel } = useKeyboardStyle();
-  const { stripHeight } = useKeyboardMetrics();
   const [query, setQuery] = useState('');
   const [isEditing, setIsEditing] = useState(true);
   const results = useSearchResults(query);
@@ -65,16 +64,9 @@ export function SearchPanel(size: PanelProps): ReactElement {
   }
   return (
     <>
-      <View style={[styles.header, { height: stripHeight }]}>
-        <KeyboardIconButton
-          icon="arrow-left"
-          variant="key"
-          label={t('backToKeys')}
-          onPress={() => runtime.closePanel()}
-          testID="panel-back"
-        />
+      <PanelHeader>
         <QueryField query={query} placeholder={t('search.placeholder')} onPress={() => setIsEditing(true)} />
-      </View>
+      </PanelHeader>
       {results.length === 0 ? (
         <PanelMessage
           icon="text-search"
@@ -94,7 +86,6 @@ export function SearchPanel(size: PanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
   row: { gap: 6, paddingHorizontal: 8, alignItems: 'center' },
   emptyRow: { flex: 1, justifyContent: 'center', paddingHorizontal: 8 },
   emptyText: { fontSize: 13, textAlign: 'center' },

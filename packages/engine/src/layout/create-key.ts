@@ -6,9 +6,13 @@ export const STANDARD_KEY_WIDTH = 0.1;
 export const FUNCTION_KEY_WIDTH = 0.15;
 
 const DOTTED_CIRCLE = '◌';
+/** Arabic vowel marks are shown on a tatweel, because many fonts misplace them on a dotted circle. */
+const TATWEEL = '\u0640';
+const ARABIC_MARK_PATTERN = /^[\u064b-\u065f\u0670]/;
 const INVISIBLE_CHARACTER_LABELS: Readonly<Record<string, string>> = { '\u200c': '<|>', '\u200d': '>|<' };
 
 function getCharacterLabel(text: string): string {
+  if (ARABIC_MARK_PATTERN.test(text)) return TATWEEL + text;
   return INVISIBLE_CHARACTER_LABELS[text] ?? (/^\p{M}/u.test(text) ? DOTTED_CIRCLE + text : text);
 }
 
