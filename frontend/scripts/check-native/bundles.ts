@@ -16,7 +16,7 @@ export function findAppOnlySources(sources: readonly string[]): string[] {
   return sources.filter((source) => APP_ONLY_SOURCE_PATTERNS.some((pattern) => pattern.test(source)));
 }
 
-/** Builds a release bundle with the command that Gradle and Xcode run. */
+/** Builds a release bundle with the command that Gradle and Xcode run, and compiles it to Hermes bytecode. */
 export function exportBundle(
   platform: 'android' | 'ios',
   entryFileName: string,
@@ -27,6 +27,7 @@ export function exportBundle(
   const assetDirectory = path.join(directory, 'assets');
   runExpo('cli', [
     'export:embed',
+    '--bytecode',
     ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
     ...['--entry-file', path.join(FRONTEND_DIRECTORY, entryFileName)],
     ...['--bundle-output', bundlePath, '--assets-dest', assetDirectory],
@@ -38,13 +39,9 @@ export function exportBundle(
   };
 }
 
-/** Compiles the iOS extension's bundle to Hermes bytecode, and lists the files that it was made from. */
+/** Builds the iOS extension's bundle, and lists the files that it was made from. */
 export function exportKeyboardBundle(): Bundle & { sources: string[] } {
   const sourceMapPath = path.join(OUTPUT_DIRECTORY, 'keyboard.map');
-  const bundle = exportBundle('ios', 'keyboard-entry.ts', [
-    '--bytecode',
-    '--sourcemap-output',
-    sourceMapPath,
-  ]);
+  const bundle = exportBundle('ios', 'keyboard-entry.ts', ['--sourcemap-output', sourceMapPath]);
   return { ...bundle, sources: JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources };
 }

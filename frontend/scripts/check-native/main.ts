@@ -20,7 +20,7 @@ function checkSyntax(): void {
 function checkBundle(label: string, bundle: Bundle, packAssetPattern: RegExp): void {
   const hasPack = bundle.assetNames.some((name) => packAssetPattern.test(name));
   assert.ok(hasPack, `The assets of "${label}" include no file that matches ${packAssetPattern}`);
-  console.log(`${label}: ${(bundle.sizeBytes / 1e6).toFixed(2)} MB`);
+  console.log(`${label}: ${(bundle.sizeBytes / 1e6).toFixed(2)} MB of bytecode`);
 }
 
 async function checkNativeProjects(): Promise<void> {
@@ -37,12 +37,12 @@ async function checkNativeProjects(): Promise<void> {
   const appOnlySources = findAppOnlySources(keyboardBundle.sources);
   assert.deepEqual(appOnlySources, [], `The keyboard bundle contains ${appOnlySources.join(', ')}`);
   checkExtensionPods(keyboardBundle.sources);
-  checkBundle('iOS keyboard bytecode', keyboardBundle, /en\.pack\.gz$/);
-  checkBundle('iOS app JavaScript', exportBundle('ios', 'index.ts'), /en\.pack\.gz$/);
+  checkBundle('iOS keyboard', keyboardBundle, /en\.pack\.gz$/);
+  checkBundle('iOS app', exportBundle('ios', 'index.ts'), /en\.pack\.gz$/);
 
-  const androidBundle = exportBundle('android', 'index.ts', ['--bytecode']);
+  const androidBundle = exportBundle('android', 'index.ts');
   // Gradle decompresses and renames a .gz file under assets/, but copies one under res/raw/ unchanged.
-  checkBundle('Android app and keyboard bytecode', androidBundle, /^raw.[a-z0-9_]+enpack\.gz$/);
+  checkBundle('Android app and keyboard', androidBundle, /^raw.[a-z0-9_]+enpack\.gz$/);
 }
 
 checkNativeProjects().catch((error: unknown) => {
