@@ -231,10 +231,10 @@ describe('swipe', () => {
     expect(field.getValue().trim()).toBe(expectedText);
   });
 
-  test('the strip shows the candidate of an unfinished swipe', async () => {
+  test('the strip shows the candidate for where an unfinished swipe has stopped', async () => {
     const { field } = await renderKeyboard();
 
-    await drawPath('pizza');
+    await (await drawPath('pizza')).hold();
 
     expect([field.getValue(), getSuggestions()]).toEqual(['', ['pizza']]);
   });

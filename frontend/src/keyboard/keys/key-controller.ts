@@ -38,7 +38,7 @@ export type KeyAreaGeometry = {
 /** Connects the pointer tracker to an input session and to the key area's visual state. */
 export class KeyController implements TouchSurface<TouchKey>, TouchListener<TouchKey> {
   private previewTimer: ReturnType<typeof setTimeout> | undefined;
-  private liveCandidateTimeMs = 0;
+  private liveCandidateTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly runtime: KeyboardRuntime,
@@ -175,13 +175,16 @@ export class KeyController implements TouchSurface<TouchKey>, TouchListener<Touc
     if (this.store.getState().swipe?.path !== path) {
       this.store.setState({ swipe: { path, isFinished: false }, preview: null });
     }
-    const { timeMs } = path[path.length - 1];
-    if (timeMs - this.liveCandidateTimeMs < LIVE_CANDIDATE_INTERVAL_MS) return;
-    this.liveCandidateTimeMs = timeMs;
-    this.driver.dispatch({ type: 'swipeProgress', points: this.toSwipePoints(path) });
+    // `path` grows in place, so the timer decodes the latest points even if the finger has stopped.
+    this.liveCandidateTimer ??= setTimeout(() => {
+      this.liveCandidateTimer = undefined;
+      this.driver.dispatch({ type: 'swipeProgress', points: this.toSwipePoints(path) });
+    }, LIVE_CANDIDATE_INTERVAL_MS);
   }
 
   onSwipeEnd(path: readonly TouchPoint[] | undefined): void {
+    clearTimeout(this.liveCandidateTimer);
+    this.liveCandidateTimer = undefined;
     this.driver.dispatch(
       path ? { type: 'swipe', points: this.toSwipePoints(path) } : { type: 'swipeCancel' },
     );
