@@ -2,6 +2,7 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { accountScreens } from '@/features/account/routes';
+import { animatedMessageScreens } from '@/features/animated-message/routes';
 import { avatarScreens } from '@/features/avatar/routes';
 import { expressionsScreens } from '@/features/expressions/routes';
 import { helpScreens } from '@/features/help/routes';
@@ -26,6 +27,7 @@ export const RootStack = createNativeStackNavigator({
     ...onboardingScreens,
     ...accountScreens,
     ...avatarScreens,
+    ...animatedMessageScreens,
     ...expressionsScreens,
     ...helpScreens,
     ...languagesScreens,

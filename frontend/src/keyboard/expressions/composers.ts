@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { MessageComposer } from '../animated-message/message-composer';
 import type { PanelProps } from '../panels/panel-props';
 import type { KeyboardIconName } from '../ui/keyboard-icon';
 
@@ -12,4 +14,6 @@ export type Composer = {
   View: ComponentType<PanelProps & { onClose: () => void }>;
 };
 
-export const COMPOSERS: readonly Composer[] = [];
+export const COMPOSERS: readonly Composer[] = [
+  { icon: 'creation', useLabel: () => useTranslation('animation').t('title'), View: MessageComposer },
+];

@@ -1,0 +1,123 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { GIF_MIME_TYPE } from '@/animation/gif/gif-format';
+import { writeTemporaryGif } from '@/animation/gif/temporary-gif';
+import { useGifExport } from '@/animation/gif/use-gif-export';
+import { MAX_MESSAGE_LENGTH, MESSAGE_EFFECT_IDS } from '@/animation/message/message-effects';
+import { useMessageAnimations } from '@/animation/message/use-message-animations';
+import { AnimationView } from '@/animation/scene/scene-view';
+import { limitText } from '@/animation/scene/text-limit';
+import { AnimationPreview } from '@/animation/ui/animation-preview';
+import { ExportFooter } from '@/animation/ui/export-footer';
+import { LimitedTextField } from '@/animation/ui/limited-text-field';
+import { Tile, TileGrid } from '@/animation/ui/tile-grid';
+import { useAppServices } from '@/services/services-context';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
+import { useDiscardGuard } from '@/shared/hooks/use-discard-guard';
+import { Button } from '@/shared/ui/button';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/screen-header';
+import { SectionTitle } from '@/shared/ui/section-title';
+import { useShowToast } from '@/shared/ui/toast';
+import { SPACING } from '@/shared/ui/tokens';
+
+const PREVIEW_SIZE = 208;
+const MIN_TILE_WIDTH = 84;
+
+export function AnimatedMessageScreen(): ReactElement {
+  const { t } = useTranslation(['animation', 'common']);
+  const { cacheFiles, clipboard, sharing } = useAppServices();
+  const showToast = useShowToast();
+  const { contentWidth, fontScale } = useContentLayout();
+  const [input, setInput] = useState('');
+  const [effectId, setEffectId] = useState(MESSAGE_EFFECT_IDS[0]);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [exportedText, setExportedText] = useState('');
+  const message = limitText(input, MAX_MESSAGE_LENGTH);
+  const animations = useMessageAnimations(message.text);
+  // The thumbnails follow the text when typing pauses, so that they never delay a key.
+  const thumbnailAnimations = useDeferredValue(animations);
+  const gifExport = useGifExport(animations[effectId]);
+  const isRendering = gifExport.captureRequest !== null;
+  const discardSheet = useDiscardGuard(message.text !== '' && message.text !== exportedText);
+
+  function exportMessage(deliverFile: (uri: string, mimeType: string) => Promise<void>): void {
+    setWasSubmitted(true);
+    if (message.text === '' || message.isTooLong) return;
+    Keyboard.dismiss();
+    void gifExport.exportGif(async (gifBytes) => {
+      await deliverFile(await writeTemporaryGif(cacheFiles, gifBytes), GIF_MIME_TYPE);
+      setExportedText(message.text);
+    });
+  }
+
+  async function copyFile(uri: string, mimeType: string): Promise<void> {
+    await clipboard.writeImage(uri, mimeType);
+    showToast({ message: t('copied') });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <LimitedTextField
+        label={t('message')}
+        placeholder={t('placeholder')}
+        hint={t('privacyHint')}
+        error={wasSubmitted && message.text === '' ? t('emptyMessage') : undefined}
+        limit={MAX_MESSAGE_LENGTH}
+        limitedText={message}
+        value={input}
+        readOnly={isRendering}
+        onChangeText={setInput}
+      />
+      <AnimationPreview animation={animations[effectId]} size={PREVIEW_SIZE} isSuspended={isRendering} />
+      <SectionTitle title={t('effect')} />
+    </View>
+  );
+  const footer = (
+    <ExportFooter gifExport={gifExport}>
+      <Button
+        variant="secondary"
+        icon="content-copy"
+        label={t('copy')}
+        onPress={() => exportMessage(copyFile)}
+        style={styles.button}
+      />
+      <Button
+        icon="share-variant"
+        label={t('common:share')}
+        onPress={() => exportMessage((uri, mimeType) => sharing.shareFile(uri, mimeType))}
+        style={styles.button}
+      />
+    </ExportFooter>
+  );
+  return (
+    <Screen isScrollable={false} header={<StackHeader title={t('title')} />} footer={footer}>
+      <TileGrid
+        items={MESSAGE_EFFECT_IDS}
+        width={contentWidth}
+        minTileWidth={MIN_TILE_WIDTH * Math.max(1, fontScale)}
+        header={header}
+        getKey={(id) => id}
+        renderTile={(id, size) => (
+          <Tile
+            label={t(`effects.${id}`)}
+            showsLabel
+            size={size}
+            isSelected={id === effectId}
+            onPress={() => !isRendering && setEffectId(id)}
+          >
+            <AnimationView animation={thumbnailAnimations[id]} size={size} isPlaying={false} />
+          </Tile>
+        )}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Tile, TileGrid } from '@/animation/ui/tile-grid';
+import { AppText } from '@/shared/ui/app-text';
+import { RADIUS, SPACING } from '@/shared/ui/tokens';
+import { useColors } from '@/shared/ui/use-colors';
+
+import { NO_PART, type AvatarParts } from '../artwork/avatar-parts';
+import { PART_OPTIONS } from '../artwork/part-options';
+import { Portrait } from '../portrait';
+import { PART_CATEGORIES, type CategoryId, type ColorPartName } from './part-categories';
+
+const MIN_TILE_WIDTH = 84;
+const SWATCH_SIZE = 35;
+
+type PickerProps = { parts: AvatarParts; onChange: (parts: AvatarParts) => void };
+
+function ColorPicker({ part, parts, onChange }: PickerProps & { part: ColorPartName }): ReactElement {
+  const { t } = useTranslation('avatar');
+  const colors = useColors();
+  const title = t(`colors.${part}`);
+  return (
+    <View style={styles.colorPicker}>
+      <AppText variant="smallLabel">{title}</AppText>
+      <View role="radiogroup" aria-label={title} style={styles.swatches}>
+        {PART_OPTIONS[part].map((color, index) => (
+          <Tile
+            key={color}
+            label={t('editor.numberedOption', { part: title, number: index + 1 })}
+            size={SWATCH_SIZE}
+            isRound
+            isSelected={parts[part] === color}
+            onPress={() => onChange({ ...parts, [part]: color })}
+          >
+            <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.border }]} />
+          </Tile>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type PartPickerProps = PickerProps & { categoryId: CategoryId; width: number };
+
+/** A category's colours, and each of its options drawn on the user's own avatar. */
+export function PartPicker({ categoryId, width, parts, onChange }: PartPickerProps): ReactElement {
+  const { t } = useTranslation('avatar');
+  const { part, options = PART_OPTIONS[part], colorPart, crop, thumbnailParts } = PART_CATEGORIES[categoryId];
+  const namesByCategory: Partial<Record<CategoryId, Record<string, string>>> = t('options', {
+    returnObjects: true,
+  });
+
+  function getOptionLabel(option: string): string {
+    if (option === NO_PART) return t('editor.none');
+    const number = options.indexOf(option) + 1;
+    return (
+      namesByCategory[categoryId]?.[option] ??
+      t('editor.numberedOption', { part: t(`categories.${categoryId}`), number })
+    );
+  }
+
+  return (
+    <TileGrid
+      key={categoryId}
+      items={options}
+      width={width}
+      minTileWidth={MIN_TILE_WIDTH}
+      header={colorPart && <ColorPicker part={colorPart} parts={parts} onChange={onChange} />}
+      getKey={(option) => option}
+      renderTile={(option, size) => (
+        <Tile
+          label={getOptionLabel(option)}
+          size={size}
+          isSelected={parts[part] === option}
+          onPress={() => onChange({ ...parts, [part]: option })}
+        >
+          <Portrait {...{ ...parts, ...thumbnailParts, [part]: option }} crop={crop} size={size} />
+        </Tile>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  colorPicker: { gap: SPACING.xxs },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
+  swatch: { borderRadius: RADIUS.pill, borderWidth: 1, height: SWATCH_SIZE, width: SWATCH_SIZE },
+});
