@@ -5,6 +5,7 @@ export type Credit = { name: string; license: string; credit: string };
 export const ARTWORK_CREDITS: Credit[] = [
   { name: 'Fluent Emoji', license: 'MIT', credit: 'Microsoft Corporation' },
   { name: 'Emojibase', license: 'MIT', credit: 'Miles Johnson' },
+  { name: 'Jonna avatar style', license: 'CC0-1.0', credit: 'DiceBear' },
   { name: 'Unicode CLDR and Character Database', license: 'Unicode-3.0', credit: 'Unicode, Inc.' },
   { name: 'Material Design Icons', license: 'Apache-2.0', credit: 'Pictogrammers' },
   { name: 'Ionicons', license: 'MIT', credit: 'Ionic' },

@@ -1,5 +1,5 @@
 import type { KeyboardServices } from '@/services';
-import { addClip, removeExpiredClips } from '@/storage/database/clip-repository';
+import { addClip, markClipSeen, removeExpiredClips } from '@/storage/database/clip-repository';
 
 import type { KeyboardStore } from './keyboard-state';
 import type { StorageSync } from './storage-sync';
@@ -9,9 +9,6 @@ const MAX_CLIP_LENGTH = 20_000;
 
 /** Copies the system clipboard into the history, while the user has turned that on. */
 export class ClipboardHistory {
-  /** Each clip is considered once, so one that was deleted, has expired or was seen in a private field stays out. */
-  private lastClipText: string | null = null;
-
   constructor(
     private readonly services: KeyboardServices,
     private readonly store: KeyboardStore,
@@ -32,11 +29,15 @@ export class ClipboardHistory {
   async recordClip(): Promise<string | null> {
     const clip = this.isEnabled() ? await this.services.clipboard.readClip() : null;
     if (!clip || clip.isSensitive || clip.text.length > MAX_CLIP_LENGTH) return null;
-    if (clip.text === this.lastClipText) return null;
-    this.lastClipText = clip.text;
-    if (!this.allowsHistory() || clip.text.trim() === '') return null;
-    await this.storage.runDatabaseTask((database) => addClip(database, clip.text));
-    return clip.text;
+    const isAllowed = this.allowsHistory() && clip.text.trim() !== '';
+    let addedText: string | null = null;
+    await this.storage.runDatabaseTask(async (database) => {
+      // Each clip is considered once, so one that was deleted, has expired or was seen in a private field stays out.
+      if (!(await markClipSeen(database, clip.text)) || !isAllowed) return;
+      await addClip(database, clip.text);
+      addedText = clip.text;
+    });
+    return addedText;
   }
 
   private isEnabled(): boolean {

@@ -1,3 +1,4 @@
+import { readCounter, writeCounter } from './counters';
 import type { KeyboardDatabase } from './keyboard-database';
 
 export const CLIP_LIFETIME_MS = 60 * 60 * 1000;
@@ -21,6 +22,24 @@ export async function listClips(database: KeyboardDatabase): Promise<SavedClip[]
     );
     return rows.map((row) => ({ ...row, isPinned: row.isPinned === 1 }));
   });
+}
+
+/** Only 16 bits, so that the stored value cannot identify a clip that was kept out of the history. */
+function computeChecksum(text: string): number {
+  let checksum = 0;
+  for (let index = 0; index < text.length; index += 1)
+    checksum = (checksum * 31 + text.charCodeAt(index)) % 65_521;
+  // 0 is the counter's value before the first clip.
+  return checksum + 1;
+}
+
+/** Resolves to false when `text` is the clip that was seen last, also by an earlier keyboard process. */
+export async function markClipSeen(database: KeyboardDatabase, text: string): Promise<boolean> {
+  const checksum = computeChecksum(text);
+  if ((await database.read((connection) => readCounter(connection, 'lastClipChecksum'))) === checksum)
+    return false;
+  await database.write((connection) => writeCounter(connection, 'lastClipChecksum', checksum));
+  return true;
 }
 
 /** A clip that is already saved keeps its time, so reading the clipboard again does not extend its life. */

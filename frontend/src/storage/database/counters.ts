@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/services/sql-database';
 
-type CounterName = 'revision' | 'lastOperation' | 'mergeId';
+type CounterName = 'revision' | 'lastOperation' | 'mergeId' | 'lastClipChecksum';
 
 export async function readCounter(connection: SqlConnection, name: CounterName): Promise<number> {
   const rows = await connection.getAll<{ value: number }>('SELECT value FROM counter WHERE name = ?', [name]);

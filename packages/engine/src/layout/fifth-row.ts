@@ -12,6 +12,8 @@ export type FifthRowOptions = {
 
 const PAGE_KEY_COUNT = 10;
 const EMOJI_KEY_COUNT = 3;
+/** Custom keys widen to this fraction of the row while there is room, so that their labels stay large. */
+const MAX_CUSTOM_KEY_WIDTH = 0.2;
 const DEFAULT_EMOJI = ['😂', '❤️', '👍'];
 
 function createTextKeys(idPrefix: string, texts: readonly CustomKeyText[]): Key[] {
@@ -31,7 +33,10 @@ export function createFifthRowPages({ language, recentEmoji, customKeys }: Fifth
         emoji.map((output) => ({ label: output, output })),
       ),
     ],
-    createTextKeys('custom', customKeys.slice(0, PAGE_KEY_COUNT)),
+    createTextKeys('custom', customKeys.slice(0, PAGE_KEY_COUNT)).map((key, _, keys) => ({
+      ...key,
+      width: Math.min(MAX_CUSTOM_KEY_WIDTH, 1 / keys.length),
+    })),
   ];
   return pages
     .filter((keys) => keys.length > 0)
