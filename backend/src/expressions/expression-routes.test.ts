@@ -55,6 +55,16 @@ describe('GET /stickers-gifs', () => {
     expect(page.gifs[0].altText).toContain(expectedCaption);
   });
 
+  test.each([
+    ['es', 'cumpleanos', 'Happy birthday'],
+    ['ar', 'شكرا', 'Thank you!'],
+    ['ru', 'кошка', 'Meow'],
+  ])('in language %s, "%s" finds the GIF "%s"', async (language, q, expectedTitle) => {
+    const page = await searchCatalogue(getBackend(), { q, language, limit: '3' });
+
+    expect(page.gifs.map(({ title }) => title)).toContain(expectedTitle);
+  });
+
   test('an unknown language falls back to English', async () => {
     const page = await searchCatalogue(getBackend(), { q: 'pizza', language: '../xx' });
 

@@ -28,7 +28,7 @@ function createEntry(design: Design, tags = '', topic = ''): CatalogueEntry {
   const size = IMAGE_SIZES[type].full;
   return {
     design,
-    emoji: [artwork.emoji],
+    emoji: design.artworks.flatMap((name) => artworksByName.get(name)?.emoji ?? []),
     item: createCatalogueItem(type, {
       id: [type, ...splitTerms(caption ?? ''), artworkName].join('-'),
       title: caption ?? artwork.label,

@@ -80,7 +80,7 @@ export function ExpressionPreview({
 }
 
 const styles = StyleSheet.create({
-  text: { includeFontPadding: false, textAlign: 'center', writingDirection: 'ltr' },
+  text: { direction: 'ltr', includeFontPadding: false, textAlign: 'center', writingDirection: 'ltr' },
   imageFrame: {
     alignItems: 'center',
     borderRadius: PREVIEW_RADIUS,
