@@ -21,7 +21,7 @@ export type CaptureRequest = {
  * Android takes the size of `toDataURL` in pixels and scales the drawing to it. iOS takes it in points and
  * draws at the view's own size, so there the view must be as large as the image.
  */
-export function getCaptureSizes(): { viewSize: number; imageSize: number } {
+function getCaptureSizes(): { viewSize: number; imageSize: number } {
   if (Platform.OS !== 'ios') return { viewSize: THUMBNAIL_SIZE, imageSize: GIF_SIZE };
   const size = Math.round(GIF_SIZE / PixelRatio.get());
   return { viewSize: size, imageSize: size };

@@ -32,14 +32,14 @@ const WAVE_SHAPE = `M-100 0q25-14 50 0${'t50 0'.repeat(7)}V80H-100Z`;
 type MessageEffect = (phase: number, layout: TextLayout) => SceneNode[];
 
 /** Keeps the first `progress` of the graphemes, in reading order. */
-function truncateLayout({ lines, fontSize }: TextLayout, progress: number): TextLayout {
+function truncateLayout({ lines, ...style }: TextLayout, progress: number): TextLayout {
   let remainingCount = Math.ceil(progress * countGraphemes(lines.join('')));
   const visibleLines = lines.map((line) => {
     const graphemes = splitGraphemes(line).slice(0, remainingCount);
     remainingCount -= graphemes.length;
     return graphemes.join('');
   });
-  return { lines: visibleLines, fontSize };
+  return { ...style, lines: visibleLines };
 }
 
 // Apps that do not play a GIF show its first frame, so every effect shows the whole text at phase 0.

@@ -6,12 +6,15 @@ type TextPaint = { fill: string; outline?: string; outlineWidth?: number };
 
 const DEFAULT_OUTLINE_WIDTH = 0.2;
 
-function drawLine(text: string, fontSize: number, paint: TextPaint): SceneNode[] {
+function drawLine(text: string, { fontSize, isRightToLeft }: TextLayout, paint: TextPaint): SceneNode[] {
   const { fill, outline, outlineWidth = DEFAULT_OUTLINE_WIDTH } = paint;
-  const fillNode: SceneNode = { type: 'text', text, attributes: { fontSize, fill } };
+  const fillNode: SceneNode = { type: 'text', text, isRightToLeft, attributes: { fontSize, fill } };
   if (!outline) return [fillNode];
   const stroke = { stroke: outline, strokeWidth: outlineWidth * fontSize, strokeLinejoin: 'round' };
-  return [{ type: 'text', text, attributes: { fontSize, fill: outline, ...stroke } }, fillNode];
+  return [
+    { type: 'text', text, isRightToLeft, attributes: { fontSize, fill: outline, ...stroke } },
+    fillNode,
+  ];
 }
 
 /**
@@ -19,10 +22,11 @@ function drawLine(text: string, fontSize: number, paint: TextPaint): SceneNode[]
  * break joined scripts such as Arabic.
  */
 export function drawMessageText(
-  { lines, fontSize }: TextLayout,
+  layout: TextLayout,
   paint: TextPaint,
   getLineTransform: (lineIndex: number) => Transform = () => ({}),
 ): SceneNode {
+  const { lines, fontSize } = layout;
   return createGroup(
     lines.map((text, lineIndex) => {
       if (text === '') return createGroup([]);
@@ -30,7 +34,7 @@ export function drawMessageText(
       const baseline = ((lineIndex - (lines.length - 1) / 2) * LINE_HEIGHT + BASELINE_OFFSET) * fontSize;
       const position = { x: SCENE_CENTER + x, y: SCENE_CENTER + baseline + y };
       const pivotY = -BASELINE_OFFSET * fontSize;
-      return applyTransform({ ...transform, ...position, pivotY }, ...drawLine(text, fontSize, paint));
+      return applyTransform({ ...transform, ...position, pivotY }, ...drawLine(text, layout, paint));
     }),
   );
 }

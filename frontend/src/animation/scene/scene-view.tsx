@@ -17,17 +17,20 @@ const SHAPE_COMPONENTS: Record<ShapeNode['type'], ComponentType<object>> = {
 
 /** Wider than any line, so that the system never wraps one. */
 const TEXT_BOX_WIDTH = 2 * SCENE_SIZE;
+// Each line is its own paragraph, so these give its emoji and punctuation the direction of the whole text.
+const RIGHT_TO_LEFT_EMBEDDING = '\u202b';
+const END_OF_EMBEDDING = '\u202c';
 
 /**
  * Without `inlineSize`, react-native-svg places glyphs one by one, which breaks Arabic joining and emoji
  * sequences. With it, the system's text engine centres the line in a box that starts at x = 0, and the span's
  * transform moves the box's centre back there.
  */
-function TextLine({ text, attributes }: TextNode): ReactElement {
+function TextLine({ text, isRightToLeft, attributes }: TextNode): ReactElement {
   return (
     <Text fontFamily="System" fontWeight="800" textAnchor="middle" {...attributes}>
       <TSpan inlineSize={TEXT_BOX_WIDTH} transform={`translate(${-TEXT_BOX_WIDTH / 2} 0)`}>
-        {text}
+        {isRightToLeft ? RIGHT_TO_LEFT_EMBEDDING + text + END_OF_EMBEDDING : text}
       </TSpan>
     </Text>
   );

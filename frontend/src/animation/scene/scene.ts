@@ -13,7 +13,7 @@ export type ShapeNode = {
 };
 
 /** One line in the system's bold font, centred on x = 0 with its baseline at y = 0. */
-export type TextNode = { type: 'text'; text: string; attributes: Attributes };
+export type TextNode = { type: 'text'; text: string; isRightToLeft: boolean; attributes: Attributes };
 
 /** A drawing as plain data, so that it can be built and tested without React. */
 export type SceneNode = ShapeNode | TextNode;

@@ -1,13 +1,13 @@
 import { containsEmoji, splitGraphemes } from '@keyloom/engine/text';
 
 export type TextBox = { width: number; height: number; maxFontSize: number };
-export type TextLayout = { lines: string[]; fontSize: number };
+export type TextLayout = { lines: string[]; fontSize: number; isRightToLeft: boolean };
 
 export const LINE_HEIGHT = 1.2;
 /** The baseline's distance below the middle of a line, relative to the font size. */
 export const BASELINE_OFFSET = 0.35;
 /** A word is split across lines only when it does not fit at this size. */
-const MIN_UNBROKEN_FONT_SIZE = 19;
+const MIN_UNBROKEN_FONT_SIZE = 16;
 
 /** Advances in bold system fonts, relative to the font size and rounded up. The first match applies. */
 const ADVANCES: readonly (readonly [RegExp, number])[] = [
@@ -18,12 +18,19 @@ const ADVANCES: readonly (readonly [RegExp, number])[] = [
   [/^[\u0600-\u06ff]/, 0.58],
   [/^[\u0020-\u05ff\u1e00-\u1eff]/, 0.61],
 ];
+/** Hebrew, Arabic and the scripts between them, with their presentation forms. */
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const EMOJI_ADVANCE = 1.3;
 const DEFAULT_ADVANCE = 1.05;
 
 /** Turns line breaks, control characters and runs of spaces into single spaces. */
 export function normalizeText(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** A paragraph takes the direction of its first letter. */
+export function isRightToLeftText(text: string): boolean {
+  return RIGHT_TO_LEFT_LETTER.test(/\p{L}/u.exec(text)?.[0] ?? '');
 }
 
 function getAdvance(grapheme: string): number {
@@ -76,5 +83,5 @@ export function layOutText(text: string, box: TextBox): TextLayout {
     fontSize -= 1;
     lines = wrapLines(segments, box.width / fontSize);
   }
-  return { lines, fontSize };
+  return { lines, fontSize, isRightToLeft: isRightToLeftText(text) };
 }

@@ -9,7 +9,7 @@ import {
   type SceneAnimation,
   type SceneNode,
 } from '../../../animation/scene/scene';
-import { BASELINE_OFFSET, estimateTextWidth } from '../../../animation/scene/text-layout';
+import { BASELINE_OFFSET, estimateTextWidth, isRightToLeftText } from '../../../animation/scene/text-layout';
 import { NO_PART, type AvatarParts } from './avatar-parts';
 import { createFigure } from './figure';
 import { GESTURE_MOVES } from './gesture-moves';
@@ -71,7 +71,12 @@ function drawCaption(text: string): SceneNode {
     { type: 'rect', attributes: { ...frame, fill: '#ffffff', stroke: INK_COLOR, strokeWidth: 3 } },
     applyTransform(
       { y: BASELINE_OFFSET * fontSize },
-      { type: 'text', text, attributes: { fontSize, fill: INK_COLOR } },
+      {
+        type: 'text',
+        text,
+        isRightToLeft: isRightToLeftText(text),
+        attributes: { fontSize, fill: INK_COLOR },
+      },
     ),
   ]);
 }

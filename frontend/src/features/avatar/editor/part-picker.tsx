@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Tile, TileGrid } from '@/animation/ui/tile-grid';
 import { AppText } from '@/shared/ui/app-text';
@@ -12,8 +12,10 @@ import { PART_OPTIONS } from '../artwork/part-options';
 import { Portrait } from '../portrait';
 import { PART_CATEGORIES, type CategoryId, type ColorPartName } from './part-categories';
 
-const MIN_TILE_WIDTH = 84;
-const SWATCH_SIZE = 35;
+/** A short list gets large tiles, which show small differences such as the jaw line. */
+const SHORT_LIST_LENGTH = 10;
+const MIN_TILE_WIDTHS = { shortList: 108, longList: 84 };
+const SWATCH_SIZE = 38;
 
 type PickerProps = { parts: AvatarParts; onChange: (parts: AvatarParts) => void };
 
@@ -24,7 +26,7 @@ function ColorPicker({ part, parts, onChange }: PickerProps & { part: ColorPartN
   return (
     <View style={styles.colorPicker}>
       <AppText variant="smallLabel">{title}</AppText>
-      <View role="radiogroup" aria-label={title} style={styles.swatches}>
+      <ScrollView horizontal role="radiogroup" aria-label={title} showsHorizontalScrollIndicator={false}>
         {PART_OPTIONS[part].map((color, index) => (
           <Tile
             key={color}
@@ -37,7 +39,7 @@ function ColorPicker({ part, parts, onChange }: PickerProps & { part: ColorPartN
             <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.border }]} />
           </Tile>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
@@ -66,7 +68,7 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
       key={categoryId}
       items={options}
       width={width}
-      minTileWidth={MIN_TILE_WIDTH}
+      minTileWidth={MIN_TILE_WIDTHS[options.length <= SHORT_LIST_LENGTH ? 'shortList' : 'longList']}
       header={colorPart && <ColorPicker part={colorPart} parts={parts} onChange={onChange} />}
       getKey={(option) => option}
       renderTile={(option, size) => (
@@ -85,6 +87,5 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
 
 const styles = StyleSheet.create({
   colorPicker: { gap: SPACING.xxs },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
   swatch: { borderRadius: RADIUS.pill, borderWidth: 1, height: SWATCH_SIZE, width: SWATCH_SIZE },
 });

@@ -1,0 +1,63 @@
+import { AVATAR_STORES, getOption, openComposer, RENDERING_TIMEOUT } from '../support/avatars';
+import { expect, test } from '../support/fixtures';
+
+test('Avatar editor', async ({ phone }) => {
+  const { t } = phone;
+  await phone.launch({ path: '/avatar' });
+  await expect(phone.page.getByText(t('avatar:welcome.title'))).toBeVisible();
+  await phone.capture('avatar-welcome');
+
+  await phone.tapButton(t('avatar:welcome.action'));
+  await expect(phone.page.getByTestId('avatar-preview')).toBeVisible();
+  await phone.capture('avatar-editor-face');
+  for (const categoryId of ['hair', 'accessory', 'earrings'] as const) {
+    await getOption(phone, t(`avatar:categories.${categoryId}`)).tap();
+    await phone.capture(`avatar-editor-${categoryId}`);
+  }
+});
+
+test('Avatar GIF', async ({ phone, page }) => {
+  const { t } = phone;
+  await phone.launch({ path: '/avatar', stores: AVATAR_STORES });
+  await expect(page.getByText(t('avatar:tabs.moves'), { exact: true })).toBeVisible();
+  await phone.capture('avatar-moves');
+
+  await phone.tapButton(t('avatar:moves.laugh.name'));
+  await phone.setSystem({ isStorageFull: true });
+  await phone.tapButton(t('avatar:maker.save'));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await phone.capture('avatar-gif-rendering');
+  await expect(page.getByText(t('animation:failures.output'))).toBeVisible(RENDERING_TIMEOUT);
+  await phone.capture('avatar-gif-failed');
+
+  await phone.setSystem({ isStorageFull: false });
+  await phone.tapButton(t('avatar:maker.save'));
+  await expect(page.getByText(t('avatar:maker.savedMessage'))).toBeVisible();
+  await phone.restart('/avatar');
+  await page.getByText(t('avatar:tabs.gifs'), { exact: true }).tap();
+  const texts = { move: t('avatar:moves.laugh.name'), caption: t('avatar:moves.laugh.caption') };
+  await phone.tapButton(t('avatar:gifs.captionedDescription', texts));
+  await phone.capture('avatar-saved-gif');
+});
+
+test('Animated message', async ({ phone, page }) => {
+  const { t } = phone;
+  await phone.launch({ path: '/animated-message' });
+  await page.getByRole('textbox', { name: t('animation:message') }).fill('صباح الخير ☀️');
+  await page.getByRole('textbox', { name: t('animation:message') }).press('Enter');
+  await getOption(phone, t('animation:effects.confetti')).tap();
+  await phone.capture('animated-message');
+
+  const { keyboard } = await openComposer(phone);
+  await keyboard.typeText('see you soon');
+  await phone.capture('composer-typing');
+  await getOption(phone, t('animation:effects.hearts')).tap();
+  await phone.capture('composer-preview');
+  await page
+    .locator('#keyboard')
+    .getByRole('button', { name: t('animation:send') })
+    .tap();
+  await phone.capture('composer-rendering');
+  await expect(page.getByTestId('chat-messages').getByAltText('see you soon')).toBeVisible(RENDERING_TIMEOUT);
+  await phone.capture('composer-sent');
+});
