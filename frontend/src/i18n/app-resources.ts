@@ -1,3 +1,4 @@
+import { appNamespaces as ar } from './locales/ar/app-namespaces';
 import { appNamespaces as en } from './locales/en/app-namespaces';
 
-export const APP_RESOURCES = { en };
+export const APP_RESOURCES = { ar, en };
