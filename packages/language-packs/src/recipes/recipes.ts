@@ -15,7 +15,8 @@ export type Recipe = {
   readonly worldAlphabets?: string;
   readonly idTranslation?: string;
   readonly naughtyWords?: string;
-  readonly hasCldrAnnotations: boolean;
+  /** The CLDR locale of the emoji keywords. */
+  readonly cldrAnnotations?: string;
   readonly hasWordPairs: boolean;
   /** Uses the Sphinx trigram model and the SCOWL word lists. */
   readonly hasEnglishSources: boolean;
@@ -63,6 +64,8 @@ const WORLD_ALPHABETS = parseNameTable('bs eu fil:tl gl hi hr is ms ne sw ur');
 const ID_TRANSLATIONS = parseNameTable(`
   af ar bg bn bs ca cs cy da de el eo es et eu fa fi fil fr gl he hi hr hu id is it kk lt lv mk mn ms mt nb:no
   ne nl pa pl pt ro ru sk sl sq sv sw tr uk ur vi`);
+/** Locales that differ from the language code. */
+const CLDR_ANNOTATIONS = parseNameTable('nb:no');
 const NAUGHTY_WORDS = parseNameTable('ar cs da de en eo es fa fi fil fr hu it nb:no nl pl pt ru sv tr');
 const ZXCVBN: Readonly<Record<string, SourcePackage>> = {
   cs: defineZxcvbnPackage('cs', '3.0.1'),
@@ -113,7 +116,7 @@ export function getRecipe(languageCode: string): Recipe {
     worldAlphabets: WORLD_ALPHABETS[code],
     idTranslation: ID_TRANSLATIONS[code],
     naughtyWords: NAUGHTY_WORDS[code],
-    hasCldrAnnotations: !['eo', 'oc'].includes(code),
+    cldrAnnotations: ['eo', 'oc'].includes(code) ? undefined : (CLDR_ANNOTATIONS[code] ?? code),
     hasWordPairs: ['de', 'en', 'es', 'fr', 'it', 'pt'].includes(code),
     hasEnglishSources: code === 'en',
     sharesWordfreq: WORDFREQ[code] === 'sh',

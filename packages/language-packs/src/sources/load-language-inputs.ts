@@ -79,7 +79,7 @@ export async function loadLanguageInputs(code: string, options: InputOptions): P
     referenceText: readReferenceText(inputs, recipe),
     messageText: readMessageText(code),
     operatorText,
-    emojiAnnotations: recipe.hasCldrAnnotations ? readEmojiAnnotations(inputs, code) : [],
+    emojiAnnotations: recipe.cldrAnnotations ? readEmojiAnnotations(inputs, recipe.cldrAnnotations) : [],
     preferredEmoji: readWordList('emoji', code),
     addedWords: readWords('added'),
     commonWords: readWords('common'),

@@ -134,6 +134,12 @@ describe('spelling', () => {
 
     expect(Object.keys(words).sort()).toEqual(["c'", "c'est", 'est']);
   });
+
+  test('a word with two elisions is split at both', () => {
+    expect(Object.keys(buildWords({ lexicon: ["qu'j'aime"] }, 'fr'))).toEqual(
+      expect.arrayContaining(["qu'", "j'", 'aime']),
+    );
+  });
 });
 
 describe('offensive words', () => {

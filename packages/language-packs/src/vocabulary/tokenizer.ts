@@ -47,7 +47,7 @@ export class Tokenizer {
     const length = word.indexOf("'") + 1;
     const hasElision =
       length > 0 && length < word.length && this.isElision(this.getKey(word.slice(0, length)));
-    return hasElision ? [word.slice(0, length), word.slice(length)] : [word];
+    return hasElision ? [word.slice(0, length), ...this.splitElision(word.slice(length))] : [word];
   }
 
   isElision(key: string): boolean {
