@@ -3,6 +3,8 @@ import { expect, type CDPSession, type Locator, type Page } from '@playwright/te
 type Point = { x: number; y: number };
 
 const SWIPE_STEP_DP = 24;
+/** Chromium treats a lift in motion as a fling, and the next tap then ends the fling instead of clicking. */
+const SWIPE_REST_MS = 150;
 const KEY_IDS: Record<string, string> = { ' ': 'space', '\n': 'enter', '\b': 'backspace' };
 
 /** Operates the on-screen keyboard with real touch events. A key's id is its lower-case output or its action. */
@@ -63,7 +65,9 @@ export class Keyboard {
   async swipe(word: string, { lifts = true } = {}) {
     const points = await Promise.all([...word].map((letter) => this.getCenter(this.getKey(letter))));
     await this.drag(points);
-    if (lifts) await this.release();
+    if (!lifts) return;
+    await this.page.waitForTimeout(SWIPE_REST_MS);
+    await this.release();
   }
 
   /** Puts a finger on the first point and moves it through the others, without lifting it. */

@@ -1,6 +1,6 @@
 import type { Point } from '../geometry';
 import { MAX_SAMPLE_COUNT, type Trace } from './trace';
-import { getDirection, subtract } from './vector';
+import { getDirection, subtractVectors } from './vector';
 
 /** In squared key widths per unit of `Trace.slowness`: a letter moves this far to lie where the finger slows. */
 const SLOWNESS_ATTRACTION = 0.4;
@@ -27,7 +27,9 @@ export function alignPath(trace: Trace, keyCenters: readonly Point[]): Alignment
   lowestCosts.fill(0);
   const bestSamplesByLetter = centers
     .slice(1, -1)
-    .map((center, index) => addLetter(trace, center, subtract(directions[index], directions[index + 1])));
+    .map((center, index) =>
+      addLetter(trace, center, subtractVectors(directions[index], directions[index + 1])),
+    );
 
   const samples = [trace.points.length - 1];
   for (const bestSamples of bestSamplesByLetter.reverse()) samples.unshift(bestSamples[samples[0]]);

@@ -1,6 +1,6 @@
 const CAPACITY = 8192;
 const BUCKETS_PER_NAT = 2;
-/** In nats: about twice what the longest words cost when they are swiped carelessly. */
+/** In nats: far above the cost of a carelessly swiped long word, so that only scribbles exceed it. */
 export const MAX_ESTIMATE = 128;
 export const NO_HYPOTHESIS = -1;
 

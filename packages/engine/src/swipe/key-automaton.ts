@@ -2,8 +2,8 @@ import type { Point } from '../geometry';
 import { MAX_SAMPLE_COUNT, type Trace } from './trace';
 import { getDistance } from './vector';
 
-// Costs are in nats and distances in key widths. The values minimize the share of recorded swipes whose word
-// the search misses: the final ranking is `SWIPE_WEIGHTS`'s.
+// Costs are in nats and distances in key widths. The values are tuned to the share of recorded swipes whose word
+// the search finds. `SWIPE_WEIGHTS` decides the final order.
 
 /** Per distance from the key. The touch down is the most exact part of a swipe and the lift the least. */
 const START_MISS_COST = 6;

@@ -3,7 +3,7 @@ import { alignPath, type Alignment } from './align-path';
 import type { WordPath } from './swipe-keys';
 import type { SwipeFeatures } from './swipe-weights';
 import { DIRECTION_SPAN, type Trace } from './trace';
-import { cross, dot, getDirection, getDistance, subtract } from './vector';
+import { getCrossProduct, getDotProduct, getDirection, getDistance, subtractVectors } from './vector';
 
 /** In squared key widths: beyond it a miss counts logarithmically, so that one slip does not exclude a word. */
 const MISS_SCALE_SQUARE = 0.4;
@@ -37,12 +37,12 @@ function compressMiss(distance: number): number {
 
 /** From 0 if the move from `from` to `to` follows the unit vector `direction` to 2 if it opposes it. */
 function getAngleError(from: Point, to: Point, direction: Point): number {
-  return 1 - dot(getDirection(from, to), direction);
+  return 1 - getDotProduct(getDirection(from, to), direction);
 }
 
 function measureEnds({ points }: Trace, { centers, directions }: Alignment, features: SwipeFeatures): void {
   const lastSample = points.length - 1;
-  const endOffset = subtract(points[lastSample], centers[centers.length - 1]);
+  const endOffset = subtractVectors(points[lastSample], centers[centers.length - 1]);
   const endDirection = directions[directions.length - 1];
   features.startMiss = getDistance(points[0], centers[0]);
   features.startAngleError = getAngleError(
@@ -50,8 +50,8 @@ function measureEnds({ points }: Trace, { centers, directions }: Alignment, feat
     points[Math.min(DIRECTION_SPAN, lastSample)],
     directions[0],
   );
-  features.endOvershoot = dot(endOffset, endDirection);
-  features.endSidewaysMiss = compressMiss(cross(endOffset, endDirection));
+  features.endOvershoot = getDotProduct(endOffset, endDirection);
+  features.endSidewaysMiss = compressMiss(getCrossProduct(endOffset, endDirection));
   features.endDownwardOffset = endOffset.y;
 }
 

@@ -48,10 +48,10 @@ export function createTrace(touches: readonly SwipePoint[], keys: SwipeKeys): Tr
     const to = Math.min(from + 1, path.length - 1);
     const fraction = (arcLength - arcLengths[from]) / (arcLengths[to] - arcLengths[from] || 1);
     if (halfStep % 2 === 1) {
-      borderTimesMs.push(interpolate(touches[from].timeMs, touches[to].timeMs, fraction));
+      borderTimesMs.push(interpolateValue(touches[from].timeMs, touches[to].timeMs, fraction));
     } else {
-      const x = interpolate(path[from].x, path[to].x, fraction);
-      points.push({ x, y: interpolate(path[from].y, path[to].y, fraction) });
+      const x = interpolateValue(path[from].x, path[to].x, fraction);
+      points.push({ x, y: interpolateValue(path[from].y, path[to].y, fraction) });
     }
   }
   borderTimesMs.push(endTimeMs);
@@ -59,7 +59,7 @@ export function createTrace(touches: readonly SwipePoint[], keys: SwipeKeys): Tr
   return { points, spacing, slowness: getSlowness(borderTimesMs), turns: getTurns(points), pace };
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateValue(from: number, to: number, fraction: number): number {
   return from + fraction * (to - from);
 }
 

@@ -1,14 +1,14 @@
 import type { Point } from '../geometry';
 
-export function subtract(first: Point, second: Point): Point {
+export function subtractVectors(first: Point, second: Point): Point {
   return { x: first.x - second.x, y: first.y - second.y };
 }
 
-export function dot(first: Point, second: Point): number {
+export function getDotProduct(first: Point, second: Point): number {
   return first.x * second.x + first.y * second.y;
 }
 
-export function cross(first: Point, second: Point): number {
+export function getCrossProduct(first: Point, second: Point): number {
   return first.x * second.y - first.y * second.x;
 }
 
