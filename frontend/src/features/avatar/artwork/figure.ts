@@ -8,6 +8,7 @@ import {
 import type { AvatarParts } from './avatar-parts';
 import { drawHand, type HandPose } from './hands';
 import { drawElement, getVariantElements, type StyleElement, type StyleSelection } from './jonna-style';
+import { HEADWEAR_OPTIONS } from './part-options';
 
 /** A variant name, or a drawing in head coordinates that replaces the part. */
 type FacePart = string | SceneNode;
@@ -29,6 +30,8 @@ export type Pose = {
   cheeks?: SceneNode;
   /** In front of the hair, moving with the head. */
   headOverlay?: SceneNode;
+  /** Left out when the avatar has headwear of its own. */
+  hat?: SceneNode;
   hands?: HandPose[];
 };
 
@@ -109,12 +112,13 @@ export function createFigure(parts: AvatarParts): (pose: Pose) => SceneNode {
 
   return (pose) => {
     const { body, head = {}, headOverlay = createGroup([]), hands = [] } = pose;
+    const hats = pose.hat && !HEADWEAR_OPTIONS.includes(parts.hair) ? [pose.hat] : [];
     const headTransform = { ...head, ...NECK_PIVOT, scale: HEAD_SCALE * (head.scale ?? 1) };
     const figure = applyTransform(
       { ...body, ...HIP_PIVOT },
       applyTransform(headTransform, backHair),
       torso,
-      applyTransform(headTransform, headShape, ...drawFace(pose), ear, frontHair, headOverlay),
+      applyTransform(headTransform, headShape, ...drawFace(pose), ear, frontHair, ...hats, headOverlay),
       ...hands.map((hand) => drawHand(hand, parts)),
     );
     return createGroup([applyTransform(FIGURE_OFFSET, figure)], { fill: 'none' });

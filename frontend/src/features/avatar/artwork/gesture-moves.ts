@@ -57,7 +57,7 @@ export const GESTURE_MOVES = {
   party: {
     drawBackdrop: drawRays,
     colors: ['#7d4dff', '#9269ff'],
-    drawForeground: drawConfetti,
+    drawBackground: drawConfetti,
     getPose: (phase) => {
       const height = getBounce(phase + 0.25, 2);
       return {
@@ -66,7 +66,7 @@ export const GESTURE_MOVES = {
         eyes: 'happy',
         mouth: 'laugh',
         mouthScale: 1 + 0.3 * height,
-        headOverlay: PARTY_HAT,
+        hat: PARTY_HAT,
         hands: mirrorHand(
           { shape: 'fist', x: 32 - 6 * height, y: 126 - 28 * height, angle: -12, isMirrored: true },
           103,

@@ -16,7 +16,7 @@ export const PART_OPTIONS: Record<PartName, readonly string[]> = {
   hairColor: [
     '#241d22',
     '#3c231b',
-    '#65402a',
+    '#553422',
     '#9c7443',
     '#d9ad5c',
     '#c9622b',
