@@ -35,6 +35,8 @@ describe('the Theme Market on PostgreSQL', () => {
 
   test('two instances seed one launch collection, credited to Keyloom and unrated', async () => {
     const { app, dependencies } = getBackend();
+    // Both share this process, so they connect first: generating blocks the other's connection attempt.
+    await Promise.all([1, 2].map(() => dependencies.repositories.checkConnection()));
 
     await Promise.all([seedThemes(dependencies), seedThemes(dependencies)]);
 

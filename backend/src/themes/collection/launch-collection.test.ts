@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import {
   generateLaunchCollection,
-  getAppearanceDistance,
+  getMeanColorDistance,
   MINIMUM_COLOR_DISTANCE,
   NEIGHBOR_COUNT,
 } from './launch-collection';
@@ -39,7 +39,7 @@ test('no two themes of one design have similar colours', () => {
       .some(
         (other) =>
           other.kind === theme.kind &&
-          getAppearanceDistance(theme.appearance, other.appearance) < MINIMUM_COLOR_DISTANCE,
+          getMeanColorDistance(theme.comparedColors, other.comparedColors) < MINIMUM_COLOR_DISTANCE,
       ),
   );
 

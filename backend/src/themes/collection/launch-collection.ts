@@ -12,7 +12,7 @@ import {
   type BackgroundKind,
   type Palette,
 } from '@keyloom/contracts/theme-palettes';
-import { differenceEuclidean } from 'culori';
+import { differenceEuclidean, oklab, type Oklab } from 'culori';
 
 import { DESIGN_CATALOG } from './design-catalog';
 
@@ -22,6 +22,7 @@ export type LaunchTheme = {
   kind: BackgroundKind;
   palette: Palette;
   color: ThemeColor;
+  comparedColors: Oklab[];
 };
 
 const COLLECTION_SEED = 2_000;
@@ -53,17 +54,14 @@ const FEATURED_THEMES: readonly (readonly [paletteName: string, kind: Background
 
 const getColorDistance = differenceEuclidean('oklab');
 
-/** Returns the mean OKLab distance between the backdrop and accent colours of two themes of one design. */
-export function getAppearanceDistance(first: ThemeAppearance, second: ThemeAppearance): number {
-  const [firstColors, secondColors] = [first, second].map((theme) => [
-    ...getBackdropColors(theme),
-    theme.accentColor,
-  ]);
-  const distanceSum = firstColors.reduce(
-    (sum, color, index) => sum + getColorDistance(color, secondColors[index]),
-    0,
-  );
-  return distanceSum / firstColors.length;
+/** Returns the backdrop and accent colours in OKLab, converted once because each is compared many times. */
+function getComparedColors(appearance: ThemeAppearance): Oklab[] {
+  return [...getBackdropColors(appearance), appearance.accentColor].flatMap((color) => oklab(color) ?? []);
+}
+
+/** Returns the mean distance between the `comparedColors` of two themes of one design. */
+export function getMeanColorDistance(first: readonly Oklab[], second: readonly Oklab[]): number {
+  return first.reduce((sum, color, index) => sum + getColorDistance(color, second[index]), 0) / first.length;
 }
 
 function createThemes(kind: BackgroundKind, getRandom: () => number): LaunchTheme[] {
@@ -79,12 +77,20 @@ function createThemes(kind: BackgroundKind, getRandom: () => number): LaunchThem
       keyShape: pickItem(KEY_SHAPES),
       seed: Math.floor(getRandom() * 1_000_000),
     });
+    const comparedColors = getComparedColors(appearance);
     const isDistinct = themes.every(
-      (other) => getAppearanceDistance(appearance, other.appearance) >= MINIMUM_COLOR_DISTANCE,
+      (other) => getMeanColorDistance(comparedColors, other.comparedColors) >= MINIMUM_COLOR_DISTANCE,
     );
     if (!isDistinct) continue;
     const { color } = getThemeFacets(appearance);
-    themes.push({ name: `${palette.name} ${pickItem(nouns)}`, appearance, kind, palette, color });
+    themes.push({
+      name: `${palette.name} ${pickItem(nouns)}`,
+      appearance,
+      kind,
+      palette,
+      color,
+      comparedColors,
+    });
   }
   return themes;
 }
