@@ -56,6 +56,7 @@ describe('GET /stickers-gifs', () => {
   });
 
   test.each([
+    ['es', 'gracias', 'Thank you!'],
     ['es', 'cumpleanos', 'Happy birthday'],
     ['ar', 'شكرا', 'Thank you!'],
     ['ru', 'кошка', 'Meow'],
