@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDebouncedValue } from '@/shared/hooks/use-debounced-value';
+
 import type { SceneAnimation } from '../scene/scene';
 import {
   createMessageAnimation,
@@ -8,6 +10,8 @@ import {
   MESSAGE_EFFECT_IDS,
   type MessageEffectId,
 } from './message-effects';
+
+const THUMBNAIL_DEBOUNCE_MS = 250;
 
 export type MessageAnimations = Record<MessageEffectId, SceneAnimation>;
 
@@ -23,4 +27,9 @@ export function useMessageAnimations(text: string): MessageAnimations {
     ]);
     return Object.fromEntries(entries) as MessageAnimations;
   }, [shownText]);
+}
+
+/** Follows `animations` when typing pauses, so that redrawing the thumbnails does not delay a key. */
+export function useThumbnailAnimations(animations: MessageAnimations): MessageAnimations {
+  return useDebouncedValue(animations, THUMBNAIL_DEBOUNCE_MS);
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -6,12 +6,12 @@ import { GIF_MIME_TYPE } from '@/animation/gif/gif-format';
 import { writeTemporaryGif } from '@/animation/gif/temporary-gif';
 import { useGifExport } from '@/animation/gif/use-gif-export';
 import { MAX_MESSAGE_LENGTH, MESSAGE_EFFECT_IDS } from '@/animation/message/message-effects';
-import { useMessageAnimations } from '@/animation/message/use-message-animations';
+import { useMessageAnimations, useThumbnailAnimations } from '@/animation/message/use-message-animations';
 import { AnimationView } from '@/animation/scene/scene-view';
 import { limitText } from '@/animation/scene/text-limit';
-import { AnimationPreview } from '@/animation/ui/animation-preview';
 import { ExportFooter } from '@/animation/ui/export-footer';
 import { LimitedTextField } from '@/animation/ui/limited-text-field';
+import { TextPreviewLayout } from '@/animation/ui/text-preview-layout';
 import { Tile, TileGrid } from '@/animation/ui/tile-grid';
 import { useAppServices } from '@/services/services-context';
 import { useContentLayout } from '@/shared/hooks/use-content-layout';
@@ -37,8 +37,7 @@ export function AnimatedMessageScreen(): ReactElement {
   const [exportedText, setExportedText] = useState('');
   const message = limitText(input, MAX_MESSAGE_LENGTH);
   const animations = useMessageAnimations(message.text);
-  // The thumbnails follow the text when typing pauses, so that they never delay a key.
-  const thumbnailAnimations = useDeferredValue(animations);
+  const thumbnailAnimations = useThumbnailAnimations(animations);
   const gifExport = useGifExport(animations[effectId]);
   const isRendering = gifExport.captureRequest !== null;
   const discardSheet = useDiscardGuard(message.text !== '' && message.text !== exportedText);
@@ -60,18 +59,23 @@ export function AnimatedMessageScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <LimitedTextField
-        label={t('message')}
-        placeholder={t('placeholder')}
-        hint={t('privacyHint')}
-        error={wasSubmitted && message.text === '' ? t('emptyMessage') : undefined}
-        limit={MAX_MESSAGE_LENGTH}
-        limitedText={message}
-        value={input}
-        readOnly={isRendering}
-        onChangeText={setInput}
-      />
-      <AnimationPreview animation={animations[effectId]} size={PREVIEW_SIZE} isSuspended={isRendering} />
+      <TextPreviewLayout
+        animation={animations[effectId]}
+        maxPreviewSize={PREVIEW_SIZE}
+        isSuspended={isRendering}
+      >
+        <LimitedTextField
+          label={t('message')}
+          placeholder={t('placeholder')}
+          hint={t('privacyHint')}
+          error={wasSubmitted && message.text === '' ? t('emptyMessage') : undefined}
+          limit={MAX_MESSAGE_LENGTH}
+          limitedText={message}
+          value={input}
+          readOnly={isRendering}
+          onChangeText={setInput}
+        />
+      </TextPreviewLayout>
       <SectionTitle title={t('effect')} />
     </View>
   );

@@ -7,11 +7,10 @@ import { GIF_MIME_TYPE } from '@/animation/gif/gif-format';
 import { writeTemporaryGif } from '@/animation/gif/temporary-gif';
 import { useGifExport } from '@/animation/gif/use-gif-export';
 import { limitText } from '@/animation/scene/text-limit';
-import { AnimationPreview } from '@/animation/ui/animation-preview';
 import { ExportFooter } from '@/animation/ui/export-footer';
 import { LimitedTextField } from '@/animation/ui/limited-text-field';
+import { TextPreviewLayout } from '@/animation/ui/text-preview-layout';
 import { useAppServices } from '@/services/services-context';
-import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { useDiscardGuard } from '@/shared/hooks/use-discard-guard';
 import { Button } from '@/shared/ui/button';
 import { IconButton } from '@/shared/ui/icon-button';
@@ -35,7 +34,6 @@ export function AvatarGifScreen({ route }: StaticScreenProps<{ moveId?: MoveId }
   const { files, cacheFiles, crypto, sharing } = useAppServices();
   const store = usePersistedStore(AVATAR_GIFS_STORE);
   const showToast = useShowToast();
-  const { contentWidth } = useContentLayout();
   const { id: avatarId = 'default', parts = DEFAULT_PARTS } =
     getSelectedAvatar(usePersistedState(AVATARS_STORE)) ?? {};
   const moveName = t(`moves.${moveId}.name`);
@@ -99,21 +97,18 @@ export function AvatarGifScreen({ route }: StaticScreenProps<{ moveId?: MoveId }
   );
   return (
     <Screen header={<StackHeader title={moveName} />} footer={footer}>
-      <LimitedTextField
-        label={t('maker.caption')}
-        hint={t('maker.captionHint')}
-        limit={MAX_CAPTION_LENGTH}
-        limitedText={caption}
-        value={input}
-        readOnly={isRendering}
-        trailing={clearButton}
-        onChangeText={setInput}
-      />
-      <AnimationPreview
-        animation={animation}
-        size={Math.min(contentWidth, MAX_PREVIEW_SIZE)}
-        isSuspended={isRendering}
-      />
+      <TextPreviewLayout animation={animation} maxPreviewSize={MAX_PREVIEW_SIZE} isSuspended={isRendering}>
+        <LimitedTextField
+          label={t('maker.caption')}
+          hint={t('maker.captionHint')}
+          limit={MAX_CAPTION_LENGTH}
+          limitedText={caption}
+          value={input}
+          readOnly={isRendering}
+          trailing={clearButton}
+          onChangeText={setInput}
+        />
+      </TextPreviewLayout>
       {discardSheet}
     </Screen>
   );

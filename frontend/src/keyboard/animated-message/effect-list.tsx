@@ -1,9 +1,9 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 
 import { MESSAGE_EFFECT_IDS, type MessageEffectId } from '@/animation/message/message-effects';
-import type { MessageAnimations } from '@/animation/message/use-message-animations';
+import { useThumbnailAnimations, type MessageAnimations } from '@/animation/message/use-message-animations';
 import { AnimationView } from '@/animation/scene/scene-view';
 
 import { useKeyboardStyle } from '../runtime/runtime-context';
@@ -20,7 +20,7 @@ type EffectListProps = {
   onSelect: (effectId: MessageEffectId) => void;
 };
 
-/** The effects as thumbnails of the user's text. They follow the text when typing pauses. */
+/** The effects as thumbnails of the user's text. */
 export function EffectList({
   animations,
   selectedId,
@@ -30,7 +30,7 @@ export function EffectList({
 }: EffectListProps): ReactElement {
   const { t } = useTranslation('animation');
   const { panel } = useKeyboardStyle();
-  const thumbnailAnimations = useDeferredValue(animations);
+  const thumbnailAnimations = useThumbnailAnimations(animations);
   return (
     <FlatList
       key={columnCount}

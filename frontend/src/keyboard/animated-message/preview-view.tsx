@@ -16,6 +16,7 @@ import { EffectList } from './effect-list';
 
 const PADDING = 8;
 const MIN_TILE_SIZE = 54;
+const MAX_COLUMN_COUNT = 8;
 const PREVIEW_WIDTH_SHARE = 0.5;
 /** The composer's keys have no emoji panel, so the preview offers these. */
 const QUICK_EMOJI = ['❤️', '😂', '🎉', '🙏', '🔥'];
@@ -38,7 +39,7 @@ export function PreviewView(props: PreviewViewProps): ReactElement {
   const isMotionReduced = useSystemReducedMotion();
   const previewSize = Math.floor(Math.min(height - stripHeight - PADDING, width * PREVIEW_WIDTH_SHARE));
   const listWidth = width - previewSize - 3 * PADDING;
-  const columnCount = Math.max(2, Math.floor(listWidth / MIN_TILE_SIZE));
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(listWidth / MIN_TILE_SIZE));
   return (
     <View style={styles.container}>
       <View style={[styles.header, { height: stripHeight }]}>

@@ -14,7 +14,7 @@ import { PART_CATEGORIES, type CategoryId, type ColorPartName } from './part-cat
 
 /** A short list gets large tiles, which show small differences such as the jaw line. */
 const SHORT_LIST_LENGTH = 10;
-const MIN_TILE_WIDTHS = { shortList: 108, longList: 84 };
+const MIN_TILE_WIDTHS = { shortList: 92, longList: 84 };
 const SWATCH_SIZE = 38;
 
 type PickerProps = { parts: AvatarParts; onChange: (parts: AvatarParts) => void };

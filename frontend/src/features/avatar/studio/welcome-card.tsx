@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AnimationView } from '@/animation/scene/scene-view';
 import { AnimationPreview } from '@/animation/ui/animation-preview';
@@ -13,7 +13,8 @@ import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { DEFAULT_PARTS } from '../artwork/avatar-parts';
 import { createAvatarAnimation } from '../artwork/avatar-scenes';
 
-const MAX_COLLAGE_WIDTH = 400;
+/** The collage's width relative to the window's height, which keeps the button in view in landscape. */
+const MAX_COLLAGE_RATIO = 0.42;
 const MAIN_EXAMPLE = createAvatarAnimation(DEFAULT_PARTS, 'wave', '');
 const SIDE_EXAMPLES = [
   createAvatarAnimation(
@@ -31,7 +32,8 @@ const SIDE_EXAMPLES = [
 /** The studio before the first avatar. */
 export function WelcomeCard({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation('avatar');
-  const collageWidth = Math.min(useContentLayout().contentWidth - 2 * SPACING.lg, MAX_COLLAGE_WIDTH);
+  const maxCollageWidth = useWindowDimensions().height * MAX_COLLAGE_RATIO;
+  const collageWidth = Math.min(useContentLayout().contentWidth - 2 * SPACING.lg, maxCollageWidth);
   const sideSize = Math.floor((collageWidth - 2 * SPACING.xs) / 3);
   return (
     <Card variant="hero" style={styles.card}>
