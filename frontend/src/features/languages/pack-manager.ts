@@ -20,7 +20,7 @@ export type PackTransfer =
 type PackTransfers = Record<string, PackTransfer | undefined>;
 
 /** The codes of unfinished downloads. After a restart they show as failed, with Retry. */
-const UNFINISHED_DOWNLOADS_STORE: StoreDefinition<string[]> = {
+export const UNFINISHED_DOWNLOADS_STORE: StoreDefinition<string[]> = {
   name: 'unfinished-pack-downloads',
   version: 1,
   schema: z.array(z.string()),

@@ -23,7 +23,7 @@ export const THEME_STORE: StoreDefinition<ThemeState> = {
 };
 
 export const THEME_LINKS_STORE: StoreDefinition<OwnLink[]> = {
-  name: 'themeLinks',
+  name: 'theme-links',
   version: 1,
   schema: z.array(ownLinkSchema),
   initialState: [],
