@@ -4,7 +4,7 @@ import { encodePack } from '@keyloom/engine/pack-encoder';
 import { gzipSync } from 'fflate';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { MANIFEST_FORMAT_VERSION, type PackManifestEntry } from '../catalog/manifest';
+import { MANIFEST_FORMAT_VERSION, packManifestSchema, type PackManifestEntry } from '../catalog/manifest';
 import { getManifestPath, getPackPath, readPackManifest } from '../catalog/pack-files';
 
 export type UnversionedPackContent = Omit<PackContent, 'version'>;
@@ -53,7 +53,8 @@ export function writePack(content: UnversionedPackContent, outputDirectory: stri
 
   const packs = [...entries.filter((entry) => entry !== previousEntry), pack.entry];
   packs.sort((first, second) => (first.code < second.code ? -1 : 1));
-  const manifest = { formatVersion: MANIFEST_FORMAT_VERSION, packs };
+  // Parsing puts every entry's keys in the schema's order, so the file does not depend on which pack was built last.
+  const manifest = packManifestSchema.parse({ formatVersion: MANIFEST_FORMAT_VERSION, packs });
   mkdirSync(outputDirectory, { recursive: true });
   writeFileAtomically(getPackPath(content.language, outputDirectory), pack.file);
   writeFileAtomically(getManifestPath(outputDirectory), `${JSON.stringify(manifest, null, 2)}\n`);

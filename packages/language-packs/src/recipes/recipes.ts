@@ -55,11 +55,12 @@ const WORDFREQ = parseNameTable(`
   sr-Latn:sh sv tr uk ur vi`);
 const RELATED_WORDFREQ = parseNameTable('af:nl gl:es ne:hi oc:ca ps:fa');
 const FOREIGN_WORDFREQ = parseNameTable('ca:es eu:es kk:ru mn:ru oc:fr sk:cs uk:ru');
+/** The Ukrainian list is mostly Russian, and the Kazakh one comes from too little text. */
 const SUBTITLE_RANKS = parseNameTable(`
   af:afrikaans ar:arabic bg:bulgarian ca:catalan cs:czech da:danish de:german el:greek eo:esperanto es:spanish
   et:estonian fa:farsi fi:finnish he:hebrew hu:hungarian id:indonesian it:italian  lt:lithuanian
   lv:latvian mk:macedonian nb:norwegian nl:dutch oc:occitan pl:polish pt:portuguese ro:romanian ru:russian
-  sk:slovak sl:slovenian sq:albanian sr-Latn:serbian sv:swedish tr:turkish uk:ukrainian vi:vietnamese`);
+  sk:slovak sl:slovenian sq:albanian sr-Latn:serbian sv:swedish tr:turkish vi:vietnamese`);
 const WORLD_ALPHABETS = parseNameTable('bs eu fil:tl gl hi hr is ms ne sw ur');
 const ID_TRANSLATIONS = parseNameTable(`
   af ar bg bn bs ca cs cy da de el eo es et eu fa fi fil fr gl he hi hr hu id is it kk lt lv mk mn ms mt nb:no
