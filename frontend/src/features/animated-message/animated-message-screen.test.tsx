@@ -5,6 +5,8 @@ import { createTestAppServices, createTestDevice } from '@/test-support/test-dev
 
 import { AnimatedMessageScreen } from './animated-message-screen';
 
+jest.useFakeTimers();
+
 test.each([
   ['   ', 'Type a message first.'],
   ['a'.repeat(61), 'Use at most 60 characters.'],

@@ -5,6 +5,8 @@ import { createTestAppServices, createTestDevice } from '@/test-support/test-dev
 
 import { AvatarEditorScreen } from './avatar-editor-screen';
 
+jest.useFakeTimers();
+
 async function openEditor() {
   await renderScreen(AvatarEditorScreen, createTestAppServices(await createTestDevice()), { params: {} });
   await screen.findByLabelText('Round face');
