@@ -19,7 +19,7 @@ export function OptionsSheet({ onRecentsCleared, onClose }: OptionsSheetProps): 
   const stores = useStoreRegistry();
   const database = useKeyboardDatabase();
   const showToast = useShowToast();
-  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const { requestConfirmation, confirmationContent } = useConfirm();
 
   async function clearRecents(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -40,7 +40,7 @@ export function OptionsSheet({ onRecentsCleared, onClose }: OptionsSheetProps): 
   }
 
   return (
-    <Sheet isVisible title={t('options.title')} onClose={onClose}>
+    <Sheet isVisible title={t('options.title')} onClose={onClose} replacement={confirmationContent}>
       <DefaultToneCard />
       <ListGroup>
         <ListRow
@@ -51,7 +51,6 @@ export function OptionsSheet({ onRecentsCleared, onClose }: OptionsSheetProps): 
           onPress={() => void clearRecents()}
         />
       </ListGroup>
-      {confirmationSheet}
     </Sheet>
   );
 }

@@ -24,7 +24,7 @@ type LanguageOptionsSheetProps = { language: Language; onClose: () => void };
 export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheetProps): ReactElement {
   const { t } = useTranslation('languages');
   const packManager = usePackManager();
-  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const { requestConfirmation, confirmationContent } = useConfirm();
   const { enable, disable, moveTo } = useLanguageActions(language);
   const { isActive, isBundled, wordCount } = useLanguagePack(language.code, undefined);
   const { activeLanguages } = usePersistedState(LANGUAGES_STORE);
@@ -54,7 +54,7 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
   const canDisable = isActive && activeLanguages.length > 1;
   const hasOptions = canDisable || !isActive || !isBundled;
   return (
-    <Sheet isVisible title={language.nativeName} onClose={onClose}>
+    <Sheet isVisible title={language.nativeName} onClose={onClose} replacement={confirmationContent}>
       <KeyboardPreview
         theme={getDefaultTheme(useIsDarkMode())}
         layoutOptions={layoutOptions}
@@ -101,7 +101,6 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
           )}
         </ListGroup>
       )}
-      {confirmationSheet}
     </Sheet>
   );
 }

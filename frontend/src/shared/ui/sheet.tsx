@@ -12,16 +12,22 @@ import { IconButton } from './icon-button';
 import { RADIUS, SPACING } from './tokens';
 import { useColors } from './use-colors';
 
-type SheetProps = {
-  isVisible: boolean;
+export type SheetContent = {
   title: string;
   /** Called by the close button, the backdrop and Android's back button. */
   onClose: () => void;
   children: ReactNode;
 };
 
+type SheetProps = SheetContent & {
+  isVisible: boolean;
+  /** Shown instead of the sheet's own content. iOS freezes when two nested modals close together. */
+  replacement?: SheetContent | null;
+};
+
 /** A bottom sheet on phones, and a centred dialog on wide screens. */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ isVisible, replacement, ...content }: SheetProps): ReactElement {
+  const { title, onClose, children } = replacement ?? content;
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();

@@ -37,8 +37,10 @@ export function SliderField({
         </AppText>
         <AppText color="secondaryText">{valueLabel}</AppText>
       </View>
+      {/* The native slider is not a `View`, so React Native does not convert its `aria-` props. */}
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueLabel }}
         aria-valuenow={Math.round((100 * (value - minimum)) / (maximum - minimum))}
         aria-valuetext={valueLabel}
         value={value}

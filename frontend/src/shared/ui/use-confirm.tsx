@@ -1,13 +1,16 @@
 import { type ReactNode, useCallback, useState } from 'react';
 
-import { type ConfirmRequest, ConfirmSheet } from './confirm-sheet';
+import { ConfirmPrompt, type ConfirmRequest } from './confirm-prompt';
+import { Sheet, type SheetContent } from './sheet';
 
 type PendingRequest = { request: ConfirmRequest; resolve: (isConfirmed: boolean) => void };
 
 type Confirmation = {
   requestConfirmation: (request: ConfirmRequest) => Promise<boolean>;
-  /** Render this in the calling screen or sheet: iOS presents a modal only from the topmost one. */
+  /** A screen renders this. */
   confirmationSheet: ReactNode;
+  /** A sheet takes this as its `replacement`, instead of rendering `confirmationSheet`. */
+  confirmationContent: SheetContent | null;
 };
 
 export function useConfirm(): Confirmation {
@@ -16,14 +19,17 @@ export function useConfirm(): Confirmation {
     (request: ConfirmRequest) => new Promise<boolean>((resolve) => setPending({ request, resolve })),
     [],
   );
-  const confirmationSheet = pending && (
-    <ConfirmSheet
-      request={pending.request}
-      onAnswer={(isConfirmed) => {
-        setPending(null);
-        pending.resolve(isConfirmed);
-      }}
-    />
-  );
-  return { requestConfirmation, confirmationSheet };
+
+  function submitAnswer(isConfirmed: boolean): void {
+    setPending(null);
+    pending?.resolve(isConfirmed);
+  }
+
+  const confirmationContent = pending && {
+    title: pending.request.title,
+    onClose: () => submitAnswer(false),
+    children: <ConfirmPrompt request={pending.request} onAnswer={submitAnswer} />,
+  };
+  const confirmationSheet = confirmationContent && <Sheet isVisible {...confirmationContent} />;
+  return { requestConfirmation, confirmationSheet, confirmationContent };
 }

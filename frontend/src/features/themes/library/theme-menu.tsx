@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import type { IconName } from '@/shared/ui/icon';
-import { Sheet } from '@/shared/ui/sheet';
+import { Sheet, type SheetContent } from '@/shared/ui/sheet';
 import { TintedIcon } from '@/shared/ui/tinted-icon';
 import { SPACING, type Tint } from '@/shared/ui/tokens';
 import { Touchable } from '@/shared/ui/touchable';
@@ -49,6 +49,7 @@ type ThemeMenuProps = {
   isActive: boolean;
   onAction: (action: ThemeAction) => void;
   onClose: () => void;
+  replacement: SheetContent | null;
   /** Sheets that open over the menu. */
   children: ReactNode;
 };
@@ -59,11 +60,12 @@ export function ThemeMenu({
   isActive,
   onAction,
   onClose,
+  replacement,
   children,
 }: ThemeMenuProps): ReactElement {
   const { t } = useTranslation('themes');
   return (
-    <Sheet isVisible title={theme.name} onClose={onClose}>
+    <Sheet isVisible title={theme.name} onClose={onClose} replacement={replacement}>
       <ThemePreview theme={theme} />
       {status !== 'local' && <PublishBanner theme={theme} status={status} />}
       <View style={styles.actions}>

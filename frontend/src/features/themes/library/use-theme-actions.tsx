@@ -15,7 +15,7 @@ import { getImageName, removeUnusedImage } from '../theme-images';
 import { findTheme, removeTheme, THEME_STORE, upsertTheme } from '../theme-store';
 import { ThemeMenu, type ThemeAction } from './theme-menu';
 
-/** Their sheet opens over the menu: iOS cannot present one modal while it dismisses another. */
+/** These keep the menu open: iOS cannot present one modal while it dismisses another. */
 const ACTIONS_WITH_SHEET: readonly ThemeAction[] = ['share', 'withdraw', 'delete'];
 
 type ThemeActions = {
@@ -34,7 +34,7 @@ export function useThemeActions(): ThemeActions {
   const state = usePersistedState(THEME_STORE);
   const publishing = usePublishing();
   const showToast = useShowToast();
-  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const { requestConfirmation, confirmationSheet, confirmationContent } = useConfirm();
   const [menuThemeId, setMenuThemeId] = useState<string>();
   const [isSharing, setIsSharing] = useState(false);
   const menuTheme = findTheme(state, menuThemeId);
@@ -106,9 +106,9 @@ export function useThemeActions(): ThemeActions {
       isActive={menuTheme.id === state.themeId}
       onAction={(action) => runAction(menuTheme, action)}
       onClose={() => setMenuThemeId(undefined)}
+      replacement={confirmationContent}
     >
       {isSharing && <ShareSheet theme={menuTheme} onClose={() => setIsSharing(false)} />}
-      {confirmationSheet}
     </ThemeMenu>
   ) : (
     confirmationSheet

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { Button } from './button';
-import { Sheet } from './sheet';
 import { SPACING } from './tokens';
 
 export type ConfirmRequest = {
@@ -15,12 +14,12 @@ export type ConfirmRequest = {
   isDestructive?: boolean;
 };
 
-type ConfirmSheetProps = { request: ConfirmRequest; onAnswer: (isConfirmed: boolean) => void };
+type ConfirmPromptProps = { request: ConfirmRequest; onAnswer: (isConfirmed: boolean) => void };
 
-export function ConfirmSheet({ request, onAnswer }: ConfirmSheetProps): ReactElement {
+export function ConfirmPrompt({ request, onAnswer }: ConfirmPromptProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isVisible title={request.title} onClose={() => onAnswer(false)}>
+    <>
       <AppText color="secondaryText">{request.message}</AppText>
       <View style={styles.buttons}>
         <Button
@@ -34,7 +33,7 @@ export function ConfirmSheet({ request, onAnswer }: ConfirmSheetProps): ReactEle
           onPress={() => onAnswer(false)}
         />
       </View>
-    </Sheet>
+    </>
   );
 }
 
