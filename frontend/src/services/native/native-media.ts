@@ -12,7 +12,7 @@ const PICKER_DISMISSAL_MS = 600;
 
 /** An iOS picker reports its result before it has closed and sends no later event. A sheet cannot open until then. */
 async function waitForPickerDismissal(): Promise<void> {
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+  if (Platform.OS === 'ios') await new Promise<void>((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
 }
 
 /** The system's photo picker needs no permission. */
