@@ -47,6 +47,16 @@ export class LetterMap {
     return bareKey;
   }
 
+  /** The number of letters that no plain tap gives, such as long-press accents. */
+  countDeliberateLetters(key: string): number {
+    let count = 0;
+    for (let index = 0; index < key.length; index += 1) {
+      const { hasOwnKey, isOptional } = this.getInfo(key[index]);
+      if (!hasOwnKey && !isOptional) count += 1;
+    }
+    return count;
+  }
+
   private getBaseLetter(letter: string): string {
     const unaccentedLetter = letter.normalize('NFD').charAt(0);
     const group = this.spelling.letterEquivalences.find(

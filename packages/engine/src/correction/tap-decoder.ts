@@ -70,10 +70,11 @@ export class TapDecoder {
       const skipCost = skippedKeys.includes(getReadingKey(reading)) ? SKIPPED_COMPLETION_COST : 0;
       return addCost(reading, completionCost + skipCost);
     });
+    const correction = chooseCorrection(model, typed, words);
     const typedReading = createReading(model, typed.entry, Math.min(0, completionCost));
     return {
       readings: [typedReading, ...words, ...completions].sort(compareReadings),
-      correction: chooseCorrection(model, typed, words),
+      correction: correction && this.keepsDeliberateLetters(key, correction) ? correction : null,
     };
   }
 
@@ -105,6 +106,15 @@ export class TapDecoder {
       : findSplits(model, typedEntry.key, keystrokes, letterMap);
     const weighedReadings = weighRestorations(lexicon, letterMap, typedEntry, readings);
     return [...weighedReadings, ...splits].sort(compareReadings);
+  }
+
+  /** An accent from a long-press may be corrected to another accent, but never removed. */
+  private keepsDeliberateLetters(typedKey: string, correction: Reading): boolean {
+    const { letterMap } = this;
+    return (
+      correction.entries.reduce((count, { key }) => count + letterMap.countDeliberateLetters(key), 0) >=
+      letterMap.countDeliberateLetters(typedKey)
+    );
   }
 
   private searchLearnedWords(keystrokes: readonly Keystroke[]): Frontier {

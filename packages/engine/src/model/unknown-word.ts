@@ -6,13 +6,13 @@ const MAX_PREFIX_LENGTH = 4;
 /** In nats. A very frequent base makes a form no likelier, because its real forms are all listed. */
 const MIN_BASE_COST = 9;
 /** In nats. Letter trigrams make every real word look too improbable by about this much. */
-const LETTER_MODEL_BIAS = 1.7;
+const LETTER_MODEL_BIAS = 1.4;
 /**
  * Deriving a word costs nothing extra at this unknown-word rate, and `DERIVATION_SLOPE` nats more for each
  * factor e below it: a language with many unlisted words owes them to inflection and compounding.
  */
-const NEUTRAL_UNKNOWN_WORD_RATE = 0.05;
-const DERIVATION_SLOPE = 3.5;
+const NEUTRAL_UNKNOWN_WORD_RATE = 0.045;
+const DERIVATION_SLOPE = 5.5;
 
 function sumCosts(costs: readonly number[], start: number, end: number): number {
   let sum = 0;

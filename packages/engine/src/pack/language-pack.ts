@@ -17,8 +17,8 @@ import { decodeText, StringTable } from './string-table';
 
 export const EMOJI_SEPARATOR = ' ';
 
-const RATE_SAMPLE_COUNT = 2000;
-const MAX_UNKNOWN_WORD_RATE = 0.12;
+const RATE_SAMPLE_COUNT = 4000;
+const MAX_UNKNOWN_WORD_RATE = 0.08;
 
 export type EmojiKeyword = { readonly keyword: string; readonly emoji: readonly string[] };
 
@@ -28,8 +28,9 @@ export function toWordKey(text: string, language: string): string {
 }
 
 /**
- * Under Zipf's law, the mass beyond a word list is proportional to its length times its median probability.
- * That gives about 1.5% for English and 5 to 10% for inflected languages.
+ * Under Zipf's law, the mass of a language's tail is proportional to a word's rank times its probability. The
+ * upper quartile is used, because lower ranks can be dictionary words without counts. That gives about 2% for
+ * English and 5 to 9% for inflected languages.
  */
 function estimateUnknownWordRate(wordCosts: Uint8Array, wordCount: number): number {
   const stride = Math.ceil(wordCosts.length / RATE_SAMPLE_COUNT);
@@ -37,8 +38,8 @@ function estimateUnknownWordRate(wordCosts: Uint8Array, wordCount: number): numb
   for (let node = 0; node < wordCosts.length; node += stride) {
     if (wordCosts[node] !== NO_COST) samples.push(wordCosts[node]);
   }
-  const medianCost = Uint8Array.from(samples).sort()[samples.length >> 1] ?? 0;
-  return Math.min(MAX_UNKNOWN_WORD_RATE, wordCount * dequantizeProbability(medianCost));
+  const quartileCost = Uint8Array.from(samples).sort()[samples.length >> 2] ?? 0;
+  return Math.min(MAX_UNKNOWN_WORD_RATE, (wordCount / 4) * dequantizeProbability(quartileCost));
 }
 
 /** A language pack, read in place: it retains only its bytes. */

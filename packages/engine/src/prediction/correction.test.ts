@@ -33,6 +33,7 @@ describe('auto-correction', () => {
     ['an unknown word with no near word', 'zorblax'],
     ['a word that a contraction also matches', 'were'],
     ['a compound of words', 'left-over'],
+    ['an accent that was typed on purpose', 'thé'],
     ['a word with digits', 'w8ll'],
     ['a word with inner capitals', 'teH'],
     ['a valid lower-case variant', 'may'],
