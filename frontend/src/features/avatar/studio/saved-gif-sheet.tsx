@@ -24,7 +24,7 @@ export function SavedGifSheet({ gif, onClose }: { gif: AvatarGif; onClose: () =>
   const { files, sharing } = useAppServices();
   const store = usePersistedStore(AVATAR_GIFS_STORE);
   const showToast = useShowToast();
-  const { requestConfirmation, confirmationSheet } = useConfirm();
+  const { requestConfirmation, confirmationContent } = useConfirm();
   const [hasShareFailed, setHasShareFailed] = useState(false);
   const uri = files.getUri(gif.filePath);
 
@@ -46,12 +46,11 @@ export function SavedGifSheet({ gif, onClose }: { gif: AvatarGif; onClose: () =>
   }
 
   return (
-    <Sheet isVisible title={gif.description} onClose={onClose}>
+    <Sheet isVisible title={gif.description} onClose={onClose} replacement={confirmationContent}>
       <Image source={{ uri }} accessibilityLabel={gif.description} style={styles.image} />
       {hasShareFailed && <Banner tone="danger" message={t('gifs.shareFailed')} />}
       <Button icon="share-variant" label={t('common:share')} onPress={shareGif} />
       <Button variant="danger" icon="trash-can-outline" label={t('gifs.delete')} onPress={confirmDeletion} />
-      {confirmationSheet}
     </Sheet>
   );
 }
