@@ -10,7 +10,6 @@ app_only_modules = %w[
   expo-image-manipulator
   expo-image-picker
   expo-keep-awake
-  expo-linking
   expo-secure-store
   expo-sharing
   expo-splash-screen
