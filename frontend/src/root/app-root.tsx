@@ -40,7 +40,8 @@ export function AppRoot({ services, onReady }: AppRootProps): ReactElement {
   }, [isReady, onReady]);
 
   return (
-    <GestureHandlerRootView>
+    // The system's direction follows the phone's language, which the interface may not have.
+    <GestureHandlerRootView style={{ flex: 1, direction: i18n.dir() }}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
