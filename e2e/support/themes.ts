@@ -7,7 +7,7 @@ import { callApi, createModeratorSession, createSession } from './backend';
 import type { Phone } from './phone';
 
 /** Tests share one market, so each names its themes uniquely. */
-export function createThemeName(stem = 'Harbour'): string {
+function createThemeName(stem = 'Harbour'): string {
   return `${stem} ${randomUUID().slice(0, 6)}`;
 }
 

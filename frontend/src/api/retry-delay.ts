@@ -1,5 +1,5 @@
 export const INITIAL_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** Exponential back-off. The delay is randomized within its upper half, so that clients do not retry together. */
 export function computeRetryDelayMs(failureCount: number, retryAfterSeconds = 0): number {

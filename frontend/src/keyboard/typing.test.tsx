@@ -11,7 +11,7 @@ import {
   tapKey,
   typeText,
 } from './test-support/keyboard-touches';
-import { renderKeyboard, settle } from './test-support/render-keyboard';
+import { renderKeyboard, actAndWait } from './test-support/render-keyboard';
 
 describe('keys', () => {
   test('a space corrects the typed word', async () => {
@@ -42,7 +42,7 @@ describe('keys', () => {
     });
     expect([field.getValue(), getSuggestions()]).toEqual(['p', previousSuggestions]);
 
-    await settle();
+    await actAndWait();
     expect(getSuggestions()).toContain('pizza');
   });
 
@@ -50,8 +50,8 @@ describe('keys', () => {
     const { field } = await renderKeyboard();
     const point = { ...getCenter('key-a'), x: 2 };
 
-    await settle(() => sendTouch('onTouchesDown', point));
-    await settle(() => sendTouch('onTouchesUp', point));
+    await actAndWait(() => sendTouch('onTouchesDown', point));
+    await actAndWait(() => sendTouch('onTouchesUp', point));
 
     expect(field.getValue()).toBe('a');
   });
@@ -60,7 +60,7 @@ describe('keys', () => {
     const { field } = await renderKeyboard();
     const [layerKey, firstKey] = [getCenter('key-layer-symbols'), getCenter('key-q')];
 
-    await settle(() => {
+    await actAndWait(() => {
       sendTouch('onTouchesDown', layerKey, 0);
       sendTouch('onTouchesDown', firstKey, 1);
       sendTouch('onTouchesUp', firstKey, 1);
@@ -130,8 +130,8 @@ describe('keys', () => {
     await typeText('cat');
     const finger = await pressKey('backspace');
 
-    await settle(() => host.setFocusedField(null));
-    await settle(() => host.setFocusedField(field));
+    await actAndWait(() => host.setFocusedField(null));
+    await actAndWait(() => host.setFocusedField(field));
     await finger.hold(1000);
 
     expect(field.getValue()).toBe('cat');
@@ -140,7 +140,7 @@ describe('keys', () => {
 
 describe('screen readers', () => {
   function performAction(name: string, actionName: string) {
-    return settle(() =>
+    return actAndWait(() =>
       fireEvent(screen.getByLabelText(name), 'accessibilityAction', { nativeEvent: { actionName } }),
     );
   }
@@ -197,7 +197,7 @@ describe('strip', () => {
     const { app } = await renderKeyboard();
     await typeText('zorb zorb zo');
 
-    await settle(() => fireEvent(screen.getByText('zorb'), 'longPress'));
+    await actAndWait(() => fireEvent(screen.getByText('zorb'), 'longPress'));
     await pressControl('Forget');
 
     expect([getSuggestions().includes('zorb'), await app.listLearnedWords()]).toEqual([false, []]);
@@ -207,7 +207,7 @@ describe('strip', () => {
     await renderKeyboard();
     await typeText('pi');
 
-    await settle(() => fireEvent(screen.getByText('pizza'), 'longPress'));
+    await actAndWait(() => fireEvent(screen.getByText('pizza'), 'longPress'));
 
     expect(screen.getByTestId('keyboard-toast')).toHaveTextContent(/isn’t one of your learned words/);
   });

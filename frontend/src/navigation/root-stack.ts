@@ -1,4 +1,3 @@
-import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { accountScreens } from '@/features/account/routes';
@@ -40,5 +39,3 @@ export const RootStack = createNativeStackNavigator({
     ...typingScreens,
   },
 });
-
-export type RootStackParamList = StaticParamList<typeof RootStack>;

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 import { HttpError } from '../../http/http-error';
 
-export const IMAGE_MAX_PIXELS = 4096 * 4096;
+const IMAGE_MAX_PIXELS = 4096 * 4096;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 85;
 

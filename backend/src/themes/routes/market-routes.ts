@@ -22,7 +22,7 @@ import { getVisibleTheme, themeParamsSchema } from '../theme-access';
 import { getImageUrl, toMarketTheme, toThemeFile } from '../theme-responses';
 
 const RATING_LIMIT: RateLimit = { name: 'theme-rating', maxRequests: 300, windowMs: HOUR_MS };
-export const REPORT_LIMIT: RateLimit = { name: 'theme-report', maxRequests: 20, windowMs: HOUR_MS };
+const REPORT_LIMIT: RateLimit = { name: 'theme-report', maxRequests: 20, windowMs: HOUR_MS };
 
 const cursorSchema = z.object({ topRank: z.int32(), listingOrder: z.int32() });
 

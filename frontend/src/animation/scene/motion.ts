@@ -25,7 +25,7 @@ export function getProgress(phase: number, startPhase: number, endPhase: number)
 }
 
 /** Eases from 0 to 1, and overshoots by a tenth on the way. */
-export function easeOutBack(progress: number): number {
+function easeOutBack(progress: number): number {
   return 1 + 2.7 * (progress - 1) ** 3 + 1.7 * (progress - 1) ** 2;
 }
 

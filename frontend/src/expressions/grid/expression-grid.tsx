@@ -12,6 +12,8 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/shared/clamp';
+
 import type { CellHandlers } from './expression-cell';
 import { findRowIndex, layOutGrid, type GridRow, type GridSection, type GridSize } from './grid-layout';
 import { GridRowView } from './grid-row-view';
@@ -70,7 +72,7 @@ export function ExpressionGrid(props: ExpressionGridProps): ReactElement {
   }
 
   function scrollToOffset(offset: number): void {
-    const reachableOffset = Math.max(0, Math.min(offset, lastRow.top + lastRow.height - size.height));
+    const reachableOffset = clamp(offset, 0, lastRow.top + lastRow.height - size.height);
     scrollViewRef.current?.scrollTo({ y: reachableOffset, animated: false });
     trackOffset(reachableOffset);
   }

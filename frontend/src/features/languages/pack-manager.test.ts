@@ -60,7 +60,7 @@ function servePack({ listing, compressed }, chunks = [compressed.subarray(0, 50)
   server = { listing, chunks };
 }
 
-async function launch() {
+async function launchManager() {
   const services = createTestAppServices(device);
   const stores = await StoreRegistry.load(services.keyValueStorage);
   const selection = stores.getStore(LANGUAGES_STORE);
@@ -81,7 +81,7 @@ beforeEach(async () => {
 });
 
 test('a download is installed and enabled', async () => {
-  const { manager, selection, readPack } = await launch();
+  const { manager, selection, readPack } = await launchManager();
 
   await manager.installPack('es');
 
@@ -90,7 +90,7 @@ test('a download is installed and enabled', async () => {
 });
 
 test('a download reports its progress', async () => {
-  const { manager } = await launch();
+  const { manager } = await launchManager();
   const progressValues = new Set();
   manager.transfers.subscribe(({ es }) => es && progressValues.add(es.progress));
 
@@ -100,7 +100,7 @@ test('a download reports its progress', async () => {
 });
 
 test('a sixth language is installed but not enabled', async () => {
-  const { manager, selection } = await launch();
+  const { manager, selection } = await launchManager();
   const activeLanguages = ['en', 'fr', 'de', 'it', 'pt'];
   await selection.update((state) => ({ ...state, activeLanguages }));
 
@@ -110,7 +110,7 @@ test('a sixth language is installed but not enabled', async () => {
 });
 
 test("an update replaces the older pack's file", async () => {
-  const { manager, services, readPack } = await launch();
+  const { manager, services, readPack } = await launchManager();
   await manager.installPack('es');
   servePack(SPANISH_V2);
 
@@ -148,7 +148,7 @@ test.each([
   ],
   ['full storage', 'noSpace', () => device.state.setState({ isStorageFull: true })],
 ])('%s fails as "%s" and keeps the older pack', async (_, failure, causeFault) => {
-  const { manager, readPack, getTransfer } = await launch();
+  const { manager, readPack, getTransfer } = await launchManager();
   await manager.installPack('es');
   causeFault();
 
@@ -160,13 +160,13 @@ test.each([
 
 test('a download that the app did not finish shows as failed after a restart', async () => {
   servePack(SPANISH_V1, [new Error('process ended')]);
-  await (await launch()).manager.installPack('es');
+  await (await launchManager()).manager.installPack('es');
 
-  expect((await launch()).getTransfer()).toEqual({ status: 'failed', failure: 'interrupted' });
+  expect((await launchManager()).getTransfer()).toEqual({ status: 'failed', failure: 'interrupted' });
 });
 
 test('a cancelled download installs nothing', async () => {
-  const { manager, readPack, getTransfer } = await launch();
+  const { manager, readPack, getTransfer } = await launchManager();
   manager.transfers.subscribe(({ es }) => es?.progress === 1 && manager.cancelTransfer('es'));
 
   await manager.installPack('es');
@@ -176,7 +176,7 @@ test('a cancelled download installs nothing', async () => {
 });
 
 test('removing the only active language enables the bundled one and deletes the file', async () => {
-  const { manager, selection, services } = await launch();
+  const { manager, selection, services } = await launchManager();
   await manager.installPack('es');
   await selection.update((state) => ({ ...state, activeLanguages: ['es'] }));
 
@@ -187,7 +187,7 @@ test('removing the only active language enables the bundled one and deletes the 
 });
 
 test('verification marks a damaged download as failed', async () => {
-  const { manager, selection, services, getTransfer } = await launch();
+  const { manager, selection, services, getTransfer } = await launchManager();
   await manager.installPack('es');
   await services.files.write(selection.getState().installedPacks.es.fileName, SPANISH_V1.bytes.slice(0, 60));
 
@@ -197,7 +197,7 @@ test('verification marks a damaged download as failed', async () => {
 });
 
 test('verification repairs the bundled pack', async () => {
-  const { manager, services, readPack } = await launch();
+  const { manager, services, readPack } = await launchManager();
   await installBundledPack(services);
   const [fileName] = await services.files.list('bundled-packs');
   await services.files.write(fileName, 'damaged');

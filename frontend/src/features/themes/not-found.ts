@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/api-error';
 
 /** True when the API, rather than a proxy in front of it, says that a theme does not exist. */
-export function isNotFoundError(error: unknown): boolean {
+function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'not_found';
 }
 

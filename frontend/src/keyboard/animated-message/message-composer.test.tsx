@@ -5,13 +5,13 @@ import { createTestField } from '@/test-support/test-device';
 
 import { openPanel, selectTab } from '../expressions/test-support/open-panel';
 import { tapKey, typeText } from '../test-support/keyboard-touches';
-import { settle } from '../test-support/render-keyboard';
+import { actAndWait } from '../test-support/render-keyboard';
 
 jest.mock('react-native-svg', () =>
   jest.requireActual('@/animation/test-support/fake-svg').createSvgModule(),
 );
 
-const pressControl = (label: string) => settle(() => fireEvent.press(screen.getByLabelText(label)));
+const pressControl = (label: string) => actAndWait(() => fireEvent.press(screen.getByLabelText(label)));
 
 async function openComposer() {
   resetCapture();
@@ -49,7 +49,7 @@ test('moving to another field during the rendering ends it', async () => {
   const { host } = await openComposer();
   await startSending('hi');
 
-  await settle(() => host.setFocusedField(createTestField({}, ['image/gif'])));
+  await actAndWait(() => host.setFocusedField(createTestField({}, ['image/gif'])));
 
   expect(screen.queryByText('Making your GIF…')).toBeNull();
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { listExpressions } from '@/storage/database/expression-repository';
 
 import { pressControl, typeText } from '../test-support/keyboard-touches';
-import { renderKeyboard, settle } from '../test-support/render-keyboard';
+import { renderKeyboard, actAndWait } from '../test-support/render-keyboard';
 import {
   getCellLabels,
   GRID_SIZE,
@@ -28,7 +28,7 @@ jest.mock('@/expressions/art/art.generated.json', () => {
 });
 
 function scrollGrid(y: number) {
-  return settle(() =>
+  return actAndWait(() =>
     fireEvent.scroll(screen.getByTestId('expression-grid'), { nativeEvent: { contentOffset: { y } } }),
   );
 }

@@ -5,7 +5,7 @@ import { createTestItem, fetchTestCatalogue } from '@/expressions/test-support/t
 
 import { pressControl, typeText } from '../test-support/keyboard-touches';
 import { createPackContent } from '../../../../packages/engine/src/pack/test-support/create-test-pack';
-import { settle } from '../test-support/render-keyboard';
+import { actAndWait } from '../test-support/render-keyboard';
 import {
   getCellLabels,
   layOutGrid,
@@ -64,7 +64,7 @@ test('a late response to an earlier query is dropped', async () => {
   await typeText('s');
   await waitForServer();
 
-  await settle(sendLateResponse);
+  await actAndWait(sendLateResponse);
 
   expect(getCellLabels('gif')).toEqual(['cats gif']);
 });
@@ -113,7 +113,7 @@ test('the GIF tab loads by itself when the network returns', async () => {
   const { device } = await openPanel({ system: { isOnline: false } });
   await selectTab('gif');
 
-  await settle(() => device.state.setState({ isOnline: true }));
+  await actAndWait(() => device.state.setState({ isOnline: true }));
   await waitForServer();
 
   expect(getCellLabels('gif')).toEqual(['featured gif']);

@@ -2,6 +2,7 @@ import { getTones } from '@/expressions/emoji/skin-tones';
 import { TONE_OPTION_SIZE } from '@/expressions/emoji/tone-picker';
 import type { Expression } from '@/expressions/expression';
 import type { CellFrame } from '@/expressions/grid/expression-cell';
+import { clamp } from '@/shared/clamp';
 import { SKIN_TONES, type SkinTone } from '@/storage/models/settings';
 
 import type { PanelProps } from '../panels/panel-props';
@@ -30,8 +31,8 @@ export function getPopupFrame(expression: Expression, cell: CellFrame, panel: Pa
   const hasRoomAbove = cell.top + TONE_OPTION_SIZE / 2 >= height;
   const top = hasRoomAbove ? cell.top - height : cell.top + cell.height;
   return {
-    left: Math.max(PANEL_MARGIN, Math.min(left, panel.width - width - PANEL_MARGIN)),
-    top: Math.max(PANEL_MARGIN, Math.min(top, panel.height - height - PANEL_MARGIN)),
+    left: clamp(left, PANEL_MARGIN, panel.width - width - PANEL_MARGIN),
+    top: clamp(top, PANEL_MARGIN, panel.height - height - PANEL_MARGIN),
     width,
     height,
   };
@@ -40,5 +41,5 @@ export function getPopupFrame(expression: Expression, cell: CellFrame, panel: Pa
 /** Returns the tone whose option lies at `x` in the panel, or the nearest one. */
 export function findToneAt(popup: CellFrame, x: number): SkinTone {
   const index = Math.floor((x - popup.left - POPUP_PADDING) / TONE_OPTION_SIZE);
-  return SKIN_TONES[Math.max(0, Math.min(index, SKIN_TONES.length - 1))];
+  return SKIN_TONES[clamp(index, 0, SKIN_TONES.length - 1)];
 }

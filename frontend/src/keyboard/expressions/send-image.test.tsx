@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestField } from '@/test-support/test-device';
 
 import { pressControl } from '../test-support/keyboard-touches';
-import { settle } from '../test-support/render-keyboard';
+import { actAndWait } from '../test-support/render-keyboard';
 import { getCellLabels, openPanel, pressCell, selectTab, showPanel } from './test-support/open-panel';
 
 const AVATAR_GIF = {
@@ -104,7 +104,7 @@ test('a deleted avatar GIF leaves the recents', async () => {
   await selectTab('avatar');
   await pressCell('Me waving');
 
-  await settle(() => app.configure({ avatarGifs: [] }));
+  await actAndWait(() => app.configure({ avatarGifs: [] }));
 
   expect(getCellLabels('avatar')).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import type { Point } from '@keyloom/engine/geometry';
 import { getDistanceToRectangle, type Rectangle } from '@keyloom/engine/layout';
 
+import { clamp } from '@/shared/clamp';
+
 const MAX_COLUMN_COUNT = 5;
 const EDGE_MARGIN = 3;
 const KEY_GAP = 6;
@@ -18,10 +20,6 @@ export type PopupLayout = {
   /** One cell per option, in the key area's coordinates. The first is nearest to the key. */
   readonly cells: readonly Rectangle[];
 };
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(value, maximum));
-}
 
 function getCenter({ x, y, width, height }: Rectangle): Point {
   return { x: x + width / 2, y: y + height / 2 };

@@ -12,7 +12,7 @@ import {
   tapKey,
   typeText,
 } from '../test-support/keyboard-touches';
-import { renderKeyboard, setKeyboardWidth, settle } from '../test-support/render-keyboard';
+import { renderKeyboard, setKeyboardWidth, actAndWait } from '../test-support/render-keyboard';
 
 const LANDSCAPE = { screenWidth: 844, screenHeight: 390, isDarkMode: false };
 const TABLET = { screenWidth: 1024, screenHeight: 1366, isDarkMode: false };
@@ -25,7 +25,7 @@ describe('height', () => {
     await tapKey('layer-symbols');
     for (const toolId of ['search', 'expressions', 'fonts', 'clipboard', 'languages']) {
       await openTool(toolId);
-      await settle(() => host.setFocusedField(createTestField({ fieldType: 'phone' })));
+      await actAndWait(() => host.setFocusedField(createTestField({ fieldType: 'phone' })));
     }
 
     expect(setHeight).not.toHaveBeenCalled();
@@ -35,7 +35,7 @@ describe('height', () => {
     const { host } = await renderKeyboard({ preferences: { heightScale: 1.3, landscapeHeightScale: 0.7 } });
     expect(host.window.getState().height).toBe(364);
 
-    await settle(() => host.setDisplay(LANDSCAPE));
+    await actAndWait(() => host.setDisplay(LANDSCAPE));
 
     expect(host.window.getState().height).toBe(147);
   });
@@ -44,7 +44,7 @@ describe('height', () => {
     const { host } = await renderKeyboard({ preferences: { heightScale: 0.72 } });
     await openTool('resize');
 
-    await settle(() =>
+    await actAndWait(() =>
       fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
         nativeEvent: { actionName: 'decrement' },
       }),
@@ -97,7 +97,7 @@ describe('modes', () => {
 
   test('a tablet can split the keys into halves', async () => {
     const { host } = await renderKeyboard();
-    await settle(() => host.setDisplay(TABLET));
+    await actAndWait(() => host.setDisplay(TABLET));
     setKeyboardWidth(TABLET.screenWidth);
 
     await openTool('split');
@@ -107,12 +107,12 @@ describe('modes', () => {
 
   test('a touch between the halves of a split layout types nothing', async () => {
     const { host, field } = await renderKeyboard({ preferences: { splitLayout: true } });
-    await settle(() => host.setDisplay(TABLET));
+    await actAndWait(() => host.setDisplay(TABLET));
     setKeyboardWidth(TABLET.screenWidth);
     const point = { x: TABLET.screenWidth / 2, y: 100 };
 
-    await settle(() => sendTouch('onTouchesDown', point));
-    await settle(() => sendTouch('onTouchesUp', point));
+    await actAndWait(() => sendTouch('onTouchesDown', point));
+    await actAndWait(() => sendTouch('onTouchesUp', point));
 
     expect(field.getValue()).toBe('');
   });
@@ -141,7 +141,7 @@ describe('Keyboard Search', () => {
     await openTool('search');
 
     await typeText(query);
-    await settle(() => fireEvent.press(screen.getByTestId('search-result')));
+    await actAndWait(() => fireEvent.press(screen.getByTestId('search-result')));
 
     expect(field.getValue()).toBe(expectedText);
   });

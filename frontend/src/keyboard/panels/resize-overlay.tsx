@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { clamp } from '@/shared/clamp';
 import { MAX_HEIGHT_SCALE, MIN_HEIGHT_SCALE } from '@/storage/database/preference-repository';
 
 import { useKeyboardMetrics, useKeyboardRuntime, useKeyboardStyle } from '../runtime/runtime-context';
@@ -19,7 +20,7 @@ type ResizeOverlayProps = {
 };
 
 function normalizeScale(heightScale: number): number {
-  return Math.min(MAX_HEIGHT_SCALE, Math.max(MIN_HEIGHT_SCALE, Math.round(heightScale * 100) / 100));
+  return clamp(Math.round(heightScale * 100) / 100, MIN_HEIGHT_SCALE, MAX_HEIGHT_SCALE);
 }
 
 /** Covers the keys while the height is adjusted. Each finished drag is saved. */

@@ -12,7 +12,7 @@ import {
   launchKeyboard,
   renderKeyboard,
   setKeyboardWidth,
-  settle,
+  actAndWait,
 } from '../test-support/render-keyboard';
 import { TEST_PACKS } from '../test-support/test-packs';
 
@@ -37,9 +37,9 @@ describe('loading', () => {
   test('a new configuration does not wait for a pack that is still loading', async () => {
     const { app, readBytes } = await renderKeyboard();
     readBytes.mockReturnValue(new Promise(() => undefined));
-    await settle(() => app.configure({ activeLanguages: ['ru'] }));
+    await actAndWait(() => app.configure({ activeLanguages: ['ru'] }));
 
-    await settle(() => app.configure({ settings: { fifthRow: true } }));
+    await actAndWait(() => app.configure({ settings: { fifthRow: true } }));
 
     expect(screen.getByTestId('key-fifth-1')).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('loading', () => {
   test('a setting that the app changes applies to a running keyboard', async () => {
     const { app, field } = await renderKeyboard();
 
-    await settle(() => app.configure({ settings: { autocorrect: false } }));
+    await actAndWait(() => app.configure({ settings: { autocorrect: false } }));
     await typeText('teh ');
 
     expect(field.getValue()).toBe('teh ');
@@ -80,7 +80,7 @@ describe('faults', () => {
     });
 
     await app.files.write('packs/ru.pack', TEST_PACKS.ru);
-    await settle(() => host.setFocusedField(field));
+    await actAndWait(() => host.setFocusedField(field));
     await typeText('при');
 
     expect(getSuggestions()).toContain('привет');
@@ -110,7 +110,7 @@ describe('faults', () => {
     await typeText('teh ');
     expect(screen.getByTestId('keyboard-toast')).toHaveTextContent(/can’t be saved/);
 
-    await settle(undefined, 10_000);
+    await actAndWait(undefined, 10_000);
     await typeText('teh ');
     expect(screen.queryByTestId('keyboard-toast')).not.toBeOnTheScreen();
     expect(field.getValue()).toBe('the the ');
@@ -121,7 +121,7 @@ describe('faults', () => {
     const getKeyCapStyle = jest.spyOn(keyCapStyle, 'getKeyCapStyle').mockImplementation(() => {
       throw new Error('Simulated render error');
     });
-    await settle(() =>
+    await actAndWait(() =>
       screen.getByLabelText('Shift').props.onAccessibilityAction({ nativeEvent: { actionName: 'activate' } }),
     );
     getKeyCapStyle.mockRestore();
@@ -163,7 +163,7 @@ describe('learned words', () => {
     const { app } = await renderKeyboard();
     await typeText('zorb zorb zo');
 
-    await settle(() => deleteWord(app.database, 'zorb'));
+    await actAndWait(() => deleteWord(app.database, 'zorb'));
 
     expect(getSuggestions()).not.toContain('zorb');
   });
@@ -177,7 +177,7 @@ describe('without Full Access', () => {
     await typeText('zorb ');
     expect(await app.listLearnedWords()).toEqual([]);
 
-    await settle(() => device.state.setState({ hasFullAccess: true }));
+    await actAndWait(() => device.state.setState({ hasFullAccess: true }));
 
     expect(await app.listLearnedWords()).toEqual(['zorb']);
   });
@@ -187,7 +187,7 @@ describe('without Full Access', () => {
     await typeText('zorb zorb zo');
     expect(getSuggestions()).toContain('zorb');
 
-    await settle(() => app.configure({ operations: [{ number: 1, type: 'clearLearnedData' }] }));
+    await actAndWait(() => app.configure({ operations: [{ number: 1, type: 'clearLearnedData' }] }));
 
     expect(getSuggestions()).not.toContain('zorb');
   });
@@ -218,8 +218,8 @@ describe('packs in memory', () => {
     const { host, field, readBytes } = await renderKeyboard({ configuration });
     readBytes.mockClear();
 
-    await settle(() => host.setFocusedField(null));
-    await settle(() => host.setFocusedField(field));
+    await actAndWait(() => host.setFocusedField(null));
+    await actAndWait(() => host.setFocusedField(field));
 
     expect(getReadFileNames(readBytes)).toEqual(['packs/id.pack']);
   });
@@ -228,9 +228,9 @@ describe('packs in memory', () => {
     const { host, field, readBytes } = await renderKeyboard();
     readBytes.mockClear();
 
-    await settle(() => host.setFocusedField(null));
-    await settle(() => host.emit({ type: 'memoryWarning' }));
-    await settle(() => host.setFocusedField(field));
+    await actAndWait(() => host.setFocusedField(null));
+    await actAndWait(() => host.emit({ type: 'memoryWarning' }));
+    await actAndWait(() => host.setFocusedField(field));
 
     expect(getReadFileNames(readBytes)).toEqual(['packs/en.pack']);
   });

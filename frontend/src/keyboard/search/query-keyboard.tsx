@@ -1,6 +1,8 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/shared/clamp';
+
 import { KeyArea } from '../keys/key-area';
 import { PanelHeader } from '../panels/panel-header';
 import type { PanelProps } from '../panels/panel-props';
@@ -59,7 +61,7 @@ export function QueryKeyboard({
   const availableHeight = height - stripHeight;
   const hasResultsRow = availableHeight - MIN_RESULTS_HEIGHT >= MIN_KEYS_HEIGHT;
   const resultsHeight = hasResultsRow
-    ? Math.min(MAX_RESULTS_HEIGHT, Math.max(MIN_RESULTS_HEIGHT, availableHeight - PREFERRED_KEYS_HEIGHT))
+    ? clamp(availableHeight - PREFERRED_KEYS_HEIGHT, MIN_RESULTS_HEIGHT, MAX_RESULTS_HEIGHT)
     : 0;
 
   return (

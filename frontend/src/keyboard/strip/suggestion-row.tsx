@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { applyToneToSuggestion } from '@/expressions/emoji/suggested-emoji-tone';
+import { clamp } from '@/shared/clamp';
 
 import {
   useKeyboardMetrics,
@@ -32,7 +33,7 @@ type SuggestionRowProps = {
 };
 
 function getSlotWeight({ text }: Suggestion): number {
-  return Math.min(MAX_SLOT_LENGTH, Math.max(EQUAL_SLOT_LENGTH, text.length));
+  return clamp(text.length, EQUAL_SLOT_LENGTH, MAX_SLOT_LENGTH);
 }
 
 export function SuggestionRow({
@@ -58,7 +59,7 @@ export function SuggestionRow({
   function getFontSize(word: Suggestion): number {
     const textWidth = (wordsWidth * getSlotWeight(word)) / totalWeight - 2 * WORD_PADDING;
     const fittingSize = textWidth / (word.text.length * CHARACTER_WIDTH_EM);
-    return Math.max(MIN_WORD_FONT_SIZE, Math.min(WORD_FONT_SIZE * scale, fittingSize));
+    return clamp(WORD_FONT_SIZE * scale, MIN_WORD_FONT_SIZE, fittingSize);
   }
 
   function selectSuggestion(suggestion: Suggestion): void {

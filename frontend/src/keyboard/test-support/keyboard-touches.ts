@@ -5,7 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { KEY_GESTURE_TEST_ID } from '../touch/create-touch-gesture';
 import { LONG_PRESS_TIMEOUT_MS } from '../touch/touch-thresholds';
-import { settle } from './render-keyboard';
+import { actAndWait } from './render-keyboard';
 
 type TouchHandlerName = 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp';
 
@@ -29,14 +29,14 @@ export async function pressKey(keyId: string) {
   let position = start;
   function moveTo(point: Point) {
     position = point;
-    return settle(() => sendTouch('onTouchesMove', point), 20);
+    return actAndWait(() => sendTouch('onTouchesMove', point), 20);
   }
-  await settle(() => sendTouch('onTouchesDown', start));
+  await actAndWait(() => sendTouch('onTouchesDown', start));
   return {
     moveTo,
     moveBy: (x: number) => moveTo({ ...start, x: start.x + x }),
-    hold: (durationMs = LONG_PRESS_TIMEOUT_MS) => settle(undefined, durationMs),
-    release: () => settle(() => sendTouch('onTouchesUp', position)),
+    hold: (durationMs = LONG_PRESS_TIMEOUT_MS) => actAndWait(undefined, durationMs),
+    release: () => actAndWait(() => sendTouch('onTouchesUp', position)),
   };
 }
 
@@ -50,12 +50,12 @@ export async function typeText(text: string) {
 }
 
 export function pressControl(name: string) {
-  return settle(() => fireEvent.press(screen.getByLabelText(name)));
+  return actAndWait(() => fireEvent.press(screen.getByLabelText(name)));
 }
 
 export async function openTool(toolId: string) {
-  await settle(() => fireEvent.press(screen.getByTestId('tools-button')));
-  await settle(() => fireEvent.press(screen.getByTestId(`tool-${toolId}`)));
+  await actAndWait(() => fireEvent.press(screen.getByTestId('tools-button')));
+  await actAndWait(() => fireEvent.press(screen.getByTestId(`tool-${toolId}`)));
 }
 
 export function getSuggestions(): string[] {

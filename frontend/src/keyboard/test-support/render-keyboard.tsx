@@ -47,7 +47,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 
 afterEach(() => jest.useRealTimers());
 
 /** Runs `action`, then everything that it starts within `durationMs`. */
-export async function settle(action?: () => unknown, durationMs = 1) {
+export async function actAndWait(action?: () => unknown, durationMs = 1) {
   await act(async () => {
     await action?.();
     await jest.advanceTimersByTimeAsync(durationMs);
@@ -86,7 +86,7 @@ export async function launchKeyboard(device: SimulatedDevice, traits: Partial<Fi
   host.setFocusedField(field);
   render(<KeyboardRoot services={services} />);
   setKeyboardWidth(390);
-  await settle();
+  await actAndWait();
   return { host, field, readBytes };
 }
 

@@ -16,7 +16,6 @@ export const languageSelectionSchema = z.object({
   installedPacks: z.record(z.string(), installedPackSchema),
 });
 
-export type InstalledPack = z.infer<typeof installedPackSchema>;
 export type LanguageSelection = z.infer<typeof languageSelectionSchema>;
 
 export const DEFAULT_LANGUAGE_SELECTION: LanguageSelection = {

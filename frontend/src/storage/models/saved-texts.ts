@@ -26,9 +26,6 @@ export const savedTextsSchema = z.object({
   customKeys: z.array(customKeySchema),
 });
 
-export type Shortcut = z.infer<typeof shortcutSchema>;
-export type Snippet = z.infer<typeof snippetSchema>;
-export type CustomKey = z.infer<typeof customKeySchema>;
 export type SavedTexts = z.infer<typeof savedTextsSchema>;
 
 export const NO_SAVED_TEXTS: SavedTexts = { shortcuts: [], snippets: [], customKeys: [] };

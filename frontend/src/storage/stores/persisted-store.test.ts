@@ -6,7 +6,7 @@ import { StoreRegistry } from './store-registry';
 
 const NAMES_STORE = { name: 'names', version: 1, schema: z.array(z.string()), initialState: [] };
 
-async function launch(disk) {
+async function launchStore(disk) {
   const registry = await StoreRegistry.load(createKeyValueStorage(disk));
   return { registry, store: registry.getStore(NAMES_STORE) };
 }
@@ -15,16 +15,16 @@ const append = (name) => (names) => [...names, name];
 
 test('updates made together all survive a restart', async () => {
   const disk = new SimulatedDisk();
-  const { store } = await launch(disk);
+  const { store } = await launchStore(disk);
 
   await Promise.all([store.update(append('a')), store.update(append('b'))]);
 
-  expect((await launch(disk)).store.getState()).toEqual(['a', 'b']);
+  expect((await launchStore(disk)).store.getState()).toEqual(['a', 'b']);
 });
 
 test('a failed save reverts every unsaved update and reports it', async () => {
   const disk = new SimulatedDisk();
-  const { store, registry } = await launch(disk);
+  const { store, registry } = await launchStore(disk);
   await store.update(append('saved'));
   disk.isFull = true;
 
@@ -37,14 +37,14 @@ test('a failed save reverts every unsaved update and reports it', async () => {
 
 test('saving works again after space is freed', async () => {
   const disk = new SimulatedDisk();
-  const { store } = await launch(disk);
+  const { store } = await launchStore(disk);
   disk.isFull = true;
   await store.update(append('a'));
   disk.isFull = false;
 
   await store.update(append('b'));
 
-  expect((await launch(disk)).store.getState()).toEqual(['b']);
+  expect((await launchStore(disk)).store.getState()).toEqual(['b']);
 });
 
 describe.each([
@@ -56,7 +56,7 @@ describe.each([
     const disk = new SimulatedDisk();
     await disk.write('key-value/names', storedJson);
 
-    const { registry } = await launch(disk);
+    const { registry } = await launchStore(disk);
 
     expect(registry.problems.getState().latest).toBe('unreadable');
   });
@@ -65,7 +65,7 @@ describe.each([
     const disk = new SimulatedDisk();
     await disk.write('key-value/names', storedJson);
 
-    await (await launch(disk)).store.update(append('b'));
+    await (await launchStore(disk)).store.update(append('b'));
 
     const copies = disk.listPaths('key-value/unreadable/names/').map((path) => disk.readText(path));
     expect(copies).toEqual([storedJson]);

@@ -17,19 +17,17 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, 'must be an email address')
   .regex(/@.+\./, 'must have a dot in its domain');
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .trim()
   .regex(new RegExp(`^[0-9]{${SIGN_IN_CODE_LENGTH}}$`), `must be ${SIGN_IN_CODE_LENGTH} digits`);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
-export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const codeResponseSchema = z.object({ expiresAt: z.iso.datetime() });
 export type CodeResponse = z.infer<typeof codeResponseSchema>;
 
 export const verificationRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
-export type VerificationRequest = z.infer<typeof verificationRequestSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;

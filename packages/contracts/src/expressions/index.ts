@@ -4,7 +4,7 @@ import { createTextSchema, pageQuerySchema } from '../api';
 
 export const MAXIMUM_EXPRESSION_QUERY_LENGTH = 100;
 
-export const catalogueItemTypeSchema = z.enum(['gif', 'sticker']);
+const catalogueItemTypeSchema = z.enum(['gif', 'sticker']);
 export type CatalogueItemType = z.infer<typeof catalogueItemTypeSchema>;
 
 /** A GIF or sticker. `url` and `previewUrl` are relative to the API address and never change. */

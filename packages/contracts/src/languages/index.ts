@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createPageSchema } from '../api';
 
 /** A downloadable language pack. */
-export const packListingSchema = z.object({
+const packListingSchema = z.object({
   code: z.string(),
   /** The language's name in English. */
   name: z.string(),

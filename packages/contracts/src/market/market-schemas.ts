@@ -92,7 +92,7 @@ export const rejectionRequestSchema = z.object({
   reason: createTextSchema(REASON_MIN_LENGTH, REASON_MAX_LENGTH),
 });
 
-export const moderationItemSchema = marketThemeSchema.extend({
+const moderationItemSchema = marketThemeSchema.extend({
   status: themeStatusSchema,
   /** The background photo without keys over it. */
   imageUrl: z.string().nullable(),

@@ -6,7 +6,7 @@ import { diagnosticsSchema } from './diagnostics';
 export const MAX_SUPPORT_MESSAGE_LENGTH = 4000;
 const MAX_TOPIC_LENGTH = 80;
 
-export const supportMessageSchema = createTextSchema(1, MAX_SUPPORT_MESSAGE_LENGTH);
+const supportMessageSchema = createTextSchema(1, MAX_SUPPORT_MESSAGE_LENGTH);
 
 export const supportSubmissionSchema = z.object({
   // Any text, so that an app release can add topics without a backend release.
@@ -14,15 +14,13 @@ export const supportSubmissionSchema = z.object({
   message: supportMessageSchema,
   diagnostics: diagnosticsSchema.optional(),
 });
-export type SupportSubmission = z.infer<typeof supportSubmissionSchema>;
 
 export const supportReceiptSchema = z.object({ id: z.string() });
-export type SupportReceipt = z.infer<typeof supportReceiptSchema>;
 
 export const replySubmissionSchema = z.object({ message: supportMessageSchema });
 export type ReplySubmission = z.infer<typeof replySubmissionSchema>;
 
-export const supportReplySchema = z.object({
+const supportReplySchema = z.object({
   id: z.string(),
   message: z.string(),
   createdAt: z.iso.datetime(),
@@ -30,7 +28,7 @@ export const supportReplySchema = z.object({
 export type SupportReply = z.infer<typeof supportReplySchema>;
 
 /** A request as its sender sees it. Replies are oldest first. */
-export const supportThreadSchema = z.object({
+const supportThreadSchema = z.object({
   id: z.string(),
   topic: z.string(),
   message: z.string(),

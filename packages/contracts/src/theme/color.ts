@@ -29,7 +29,7 @@ export function applyOpacity(color: string, opacity: number): string {
   return colord(color).alpha(opacity).toHex();
 }
 
-export function getContrast(first: string, second: string): number {
+function getContrast(first: string, second: string): number {
   return colord(first).contrast(second);
 }
 

@@ -23,10 +23,6 @@ for (const alphabet of Object.values(STYLED_ALPHABETS)) {
   );
 }
 
-export function isFontStyle(value: string): value is FontStyle {
-  return FONT_STYLES.some((style) => style === value);
-}
-
 function isMarkStyle(style: FontStyle): style is MarkStyle {
   return style in STYLE_MARKS;
 }

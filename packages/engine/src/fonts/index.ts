@@ -1,8 +1,1 @@
-export {
-  applyFontStyle,
-  FONT_STYLES,
-  getStyledSuffix,
-  isFontStyle,
-  toPlainText,
-  type FontStyle,
-} from './font-styles';
+export { applyFontStyle, FONT_STYLES, getStyledSuffix, toPlainText, type FontStyle } from './font-styles';

@@ -11,7 +11,6 @@ export { createFifthRowPages, type FifthRowOptions } from './fifth-row';
 export type * from './key';
 export {
   computeKeyFrames,
-  FIFTH_ROW_HEIGHT_RATIO,
   findNearestFrame,
   getDistanceToRectangle,
   type KeyFrame,

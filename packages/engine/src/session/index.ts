@@ -1,5 +1,5 @@
 export { applyEdit } from './apply-edit';
 export { createInputSession } from './create-input-session';
-export { getFieldPolicy, type FieldPolicy } from './field-policy';
+export type { FieldPolicy } from './field-policy';
 export * from './host-port';
 export * from './session-types';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { clamp } from '@/shared/clamp';
 import { MIN_TOUCH_SIZE } from '@/shared/ui/tokens';
 
 const THUMB_SIZE = 26;
@@ -24,10 +25,6 @@ type GradientPadProps = {
   testID: string;
 };
 
-function clampToUnit(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
-
 /** A draggable thumb on a gradient. Screen readers use the hex field beside it instead. */
 export function GradientPad({
   colors,
@@ -42,7 +39,7 @@ export function GradientPad({
   const [width, setWidth] = useState(1);
   const margin = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
   const moveThumb = ({ x, y }: PadPosition) =>
-    onMove({ x: clampToUnit(x / width), y: clampToUnit((y - margin) / height) });
+    onMove({ x: clamp(x / width, 0, 1), y: clamp((y - margin) / height, 0, 1) });
   const gesture = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(moveThumb).onUpdate(moveThumb);
   const thumbStyle = {
     left: position.x * width,

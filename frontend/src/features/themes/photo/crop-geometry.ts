@@ -1,6 +1,7 @@
 import { THEME_IMAGE_ASPECT_RATIO } from '@keyloom/contracts/theme';
 
 import type { ImageRenderRequest, PickedImage } from '@/services/images';
+import { clamp } from '@/shared/clamp';
 
 export const MAX_ZOOM = 5;
 
@@ -8,10 +9,6 @@ type ImageSize = Pick<PickedImage, 'width' | 'height'>;
 
 /** The centre is in the image's pixels. At zoom 1 the crop is the largest that fits. */
 export type CropState = { centerX: number; centerY: number; zoom: number };
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 export function getCropWidth(image: ImageSize, zoom: number): number {
   return Math.min(image.width, image.height * THEME_IMAGE_ASPECT_RATIO) / zoom;

@@ -5,12 +5,12 @@ import { SEARCH_DEBOUNCE_MS } from '@/expressions/catalogue/use-catalogue-search
 import { fetchTestCatalogue } from '@/expressions/test-support/test-catalogue';
 
 import { tapKey, typeText } from '../../test-support/keyboard-touches';
-import { renderKeyboard, settle } from '../../test-support/render-keyboard';
+import { renderKeyboard, actAndWait } from '../../test-support/render-keyboard';
 
 export const GRID_SIZE = { width: 382, height: 192 };
 
 export function layOutGrid(size = GRID_SIZE) {
-  return settle(() =>
+  return actAndWait(() =>
     fireEvent(screen.getByTestId('expression-content'), 'layout', { nativeEvent: { layout: size } }),
   );
 }
@@ -30,26 +30,26 @@ export async function openPanel(options?: Parameters<typeof renderKeyboard>[0]) 
 }
 
 export async function selectTab(tab: ExpressionTab) {
-  await settle(() => fireEvent.press(screen.getByTestId(`expression-tab-${tab}`)));
-  await settle();
+  await actAndWait(() => fireEvent.press(screen.getByTestId(`expression-tab-${tab}`)));
+  await actAndWait();
 }
 
 export async function waitForServer() {
-  await settle(undefined, SEARCH_DEBOUNCE_MS);
-  await settle();
+  await actAndWait(undefined, SEARCH_DEBOUNCE_MS);
+  await actAndWait();
 }
 
 export async function typeQuery(query: string) {
-  await settle(() => fireEvent.press(screen.getByTestId('query-field')));
+  await actAndWait(() => fireEvent.press(screen.getByTestId('query-field')));
   await typeText(query);
 }
 
 export function pressCell(label: string) {
-  return settle(() => fireEvent.press(screen.getAllByLabelText(label)[0]));
+  return actAndWait(() => fireEvent.press(screen.getAllByLabelText(label)[0]));
 }
 
 export function longPressCell(label: string) {
-  return settle(() =>
+  return actAndWait(() =>
     fireEvent(screen.getAllByLabelText(label)[0], 'longPress', { nativeEvent: { pageX: 0 } }),
   );
 }
