@@ -33,6 +33,8 @@
       * {
         scrollbar-width: none;
       }
+      [tabindex='-1'],
+      [role='dialog'] > *,
       input,
       textarea {
         outline: none;
