@@ -3,7 +3,7 @@
  * to recorded swipes that `npm run swipe:fit` prints; fit them again after changing a feature or the search.
  * Distances are in key widths. A miss is the distance between a key's centre and the sample aligned with it.
  */
-export const SWIPE_WEIGHTS = {
+const SWIPE_WEIGHTS = {
   /** `ContextModel.getCost` after the previous words. */
   contextCost: 1.05,
   /** The same without context. The weight is negative: what context adds counts more than frequency. */
