@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useUser } from '@/api/api-hooks';
 import { AppText } from '@/shared/ui/app-text';
@@ -20,9 +20,6 @@ import { TOPICS } from './topics';
 import { useDiagnostics } from './use-diagnostics';
 import { useSupportForm } from './use-support-form';
 
-// In a shorter window, a fixed footer above the keyboard would leave no room for the message.
-const FOOTER_MIN_WINDOW_HEIGHT = 500;
-
 export function SupportFormScreen(): ReactElement {
   const { t } = useTranslation('help');
   const user = useUser();
@@ -31,17 +28,12 @@ export function SupportFormScreen(): ReactElement {
   const topic = useController({ control, name: 'topic' });
   const message = useController({ control, name: 'message' });
   const { field: hasDiagnostics } = useController({ control, name: 'hasDiagnostics' });
-  const hasFooter = useWindowDimensions().height >= FOOTER_MIN_WINDOW_HEIGHT;
   const sendButton = (
     <Button label={t('form.send')} icon="send" isLoading={isSubmitting} onPress={submitForm} />
   );
 
   return (
-    <Screen
-      header={<StackHeader title={t('form.title')} />}
-      footer={hasFooter && sendButton}
-      testID="support-form-screen"
-    >
+    <Screen header={<StackHeader title={t('form.title')} />} footer={sendButton} testID="support-form-screen">
       <View style={styles.topicField}>
         <AppText variant="smallLabel">{t('form.topic')}</AppText>
         <View role="radiogroup" aria-label={t('form.topic')} style={styles.chips}>
@@ -80,7 +72,6 @@ export function SupportFormScreen(): ReactElement {
         {hasDiagnostics.value && diagnostics && <DiagnosticsTable diagnostics={diagnostics} />}
       </ListGroup>
       {!user && <SignInBanner />}
-      {!hasFooter && sendButton}
     </Screen>
   );
 }

@@ -63,7 +63,7 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
   texts: { alignItems: 'flex-start', gap: SPACING.xxs },
-  textColumn: { flex: 4 },
+  textColumn: { flex: 4, minWidth: 136 },
   status: { alignItems: 'center', flexDirection: 'row', gap: 5 },
   statusText: { flexShrink: 1 },
   button: { marginTop: SPACING.xxs },

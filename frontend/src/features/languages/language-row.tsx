@@ -10,6 +10,7 @@ import { Icon } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
 import { ListRow } from '@/shared/ui/list-row';
 import { ProgressBar } from '@/shared/ui/progress-bar';
+import { isolateDirection } from '@/shared/ui/text-direction';
 import { SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
@@ -39,7 +40,7 @@ export function LanguageRow({
   const { transfer } = pack;
   const megabytes = Math.max(0.1, Math.round((10 * pack.sizeBytes) / BYTES_PER_MEGABYTE) / 10);
   const details = [
-    language.englishName !== language.nativeName && language.englishName,
+    language.englishName !== language.nativeName && isolateDirection(language.englishName),
     pack.isBundled ? t('row.builtIn') : t('row.size', { megabytes }),
   ];
   return (

@@ -6,7 +6,8 @@ const PRIVATE_DETAIL_PATTERN = /\p{N}|@|:\/\/|[a-z-]\.[a-z]{2}/iu;
 const SENTENCE_END_PATTERN = /[.!?…\n؟۔।]/;
 /** A capital after the first letter, as in a code made of letters. */
 const CODE_PATTERN = /.\p{Lu}/u;
-const MAX_WORD_LENGTH = 30;
+/** A longer run of letters is more likely a token than a word. */
+const MAX_IMPORTED_WORD_LENGTH = 30;
 
 export type Phrase = { language: string; words: string[] };
 export type KnownWords = Pick<LanguagePack, 'language' | 'hasWord'>;
@@ -19,7 +20,7 @@ function splitNormalizedWords(text: string): string[] {
 export function extractNameWords(name: string): string[] {
   const tokens = name.split(/\s+/).filter((token) => !PRIVATE_DETAIL_PATTERN.test(token));
   return splitNormalizedWords(tokens.join(' ')).filter(
-    (word) => word.length > 1 && word.length <= MAX_WORD_LENGTH,
+    (word) => word.length > 1 && word.length <= MAX_IMPORTED_WORD_LENGTH,
   );
 }
 
@@ -41,7 +42,7 @@ export function extractMessagePhrases(message: string, packs: readonly KnownWord
   if (!pack) return [];
 
   const isSafeWord = (word: string): boolean =>
-    word.length <= MAX_WORD_LENGTH && (!CODE_PATTERN.test(word) || pack.hasWord(word));
+    word.length <= MAX_IMPORTED_WORD_LENGTH && (!CODE_PATTERN.test(word) || pack.hasWord(word));
   // A known word's capitals come from the pack, not from the start of a sentence or from shouting.
   const normalizeCase = (word: string): string =>
     pack.hasWord(word) ? toLowerCase(word, pack.language) : word;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from 'react-native';
 
 import { useTextStyle } from './app-fonts';
+import { isolateLeftToRightText } from './text-direction';
 import type { Colors, TextVariant } from './tokens';
 import { useColors } from './use-colors';
 
@@ -17,21 +18,24 @@ export function AppText({
   color = 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const textStyle = useTextStyle(variant);
-  const { i18n } = useTranslation();
+  const direction = useTranslation().i18n.dir();
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[
         textStyle,
-        { color: colors[color], writingDirection: i18n.dir() },
+        { color: colors[color], writingDirection: direction },
         isCentered && { textAlign: 'center' },
         style,
       ]}
       {...textProps}
-    />
+    >
+      {direction === 'rtl' && typeof children === 'string' ? isolateLeftToRightText(children) : children}
+    </Text>
   );
 }

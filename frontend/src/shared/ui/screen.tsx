@@ -1,15 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTHS, SPACING } from './tokens';
 import { useColors } from './use-colors';
 
+// In a shorter window, a fixed footer above the keyboard would leave no room for a field.
+const FIXED_FOOTER_MIN_WINDOW_HEIGHT = 500;
+
 type ScreenProps = {
   /** Stays in view above the content. */
   header?: ReactNode;
-  /** Stays in view below the content, and above the keyboard. */
+  /** Stays in view below the content and above the keyboard, or in a short window ends the content. */
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   isScrollable?: boolean;
@@ -30,6 +33,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isFooterFixed = useWindowDimensions().height >= FIXED_FOOTER_MIN_WINDOW_HEIGHT || !isScrollable;
   const column = [styles.column, { maxWidth: CONTENT_MAX_WIDTHS[width] }];
   const safeArea = {
     paddingTop: insets.top,
@@ -47,11 +51,12 @@ export function Screen({
             contentContainerStyle={[column, styles.scrollContent]}
           >
             {children}
+            {!isFooterFixed && footer}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={[column, styles.bar]}>{footer}</View> : null}
+        {footer && isFooterFixed ? <View style={[column, styles.bar]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );

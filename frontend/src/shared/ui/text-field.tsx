@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTextStyle } from './app-fonts';
@@ -35,6 +36,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const { i18n } = useTranslation();
   const { lineHeight, ...font } = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.border;
@@ -63,6 +65,8 @@ export function TextField({
             styles.input,
             font,
             { color: colors.text },
+            // The placeholder is in the interface's language; typed text sets its own direction.
+            inputProps.value === '' && { writingDirection: i18n.dir() },
             inputProps.multiline && [styles.multiline, { lineHeight }],
             style,
           ]}
