@@ -7,7 +7,10 @@ test('Home', async ({ phone, page }) => {
   await phone.capture('home');
 
   await page.getByTestId('test-field').tap();
-  await new Keyboard(page).typeText('hello wor');
+  const keyboard = new Keyboard(page);
+  await keyboard.waitForPredictions();
+  await keyboard.typeText('time for pizza');
+  await expect(keyboard.root.getByText('🍕')).toBeVisible();
   await phone.capture('home-typing');
 
   await phone.hideKeyboard();

@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactEleme
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
       {icon && <Icon name={icon} color={colors[tone]} size={14} />}
-      <AppText variant="smallLabel" color={tone} style={styles.label}>
+      <AppText variant="smallLabel" color={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -63,7 +63,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} size="small" />}
       {!isLoading && icon && <Icon name={icon} color={colors[content]} size={isCompact ? 18 : 20} />}
-      <AppText variant={isCompact ? 'smallLabel' : 'label'} color={content} isCentered style={styles.label}>
+      <AppText
+        variant={isCompact ? 'smallLabel' : 'label'}
+        color={content}
+        maxFontSizeMultiplier={isCompact ? 1.4 : 2}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

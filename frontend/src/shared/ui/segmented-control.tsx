@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: RADIUS.medium, flexDirection: 'row', padding: SPACING.xxs },
+  track: { borderRadius: RADIUS.medium, flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xxs },
   segment: {
     borderRadius: RADIUS.small,
     flexBasis: 'auto',
