@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -49,5 +49,7 @@ export async function renderScreen(
       </SafeAreaProvider>
     </GestureHandlerRootView>,
   );
+  // The providers render their children once the stored session has been read.
+  await act(async () => {});
   return instance;
 }

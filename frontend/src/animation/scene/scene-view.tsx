@@ -2,6 +2,8 @@ import { memo, useEffect, useId, useState, type ComponentType, type ReactElement
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, Rect, Text, TSpan } from 'react-native-svg';
 
+import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
+
 import { FRAME_COUNT, FRAME_DELAY_MS } from '../gif/gif-format';
 import { SCENE_SIZE, type SceneAnimation, type SceneNode, type ShapeNode, type TextNode } from './scene';
 
@@ -58,7 +60,7 @@ type SceneViewProps = { scene: SceneNode; size: number; svgRef?: Ref<Svg> };
 export function SceneView({ scene, size, svgRef }: SceneViewProps): ReactElement {
   const idPrefix = useId().replace(/\W/g, '');
   return (
-    <View aria-hidden style={styles.scene}>
+    <View aria-hidden style={[styles.scene, LEFT_TO_RIGHT_STYLE]}>
       <Svg ref={svgRef} width={size} height={size} viewBox={`0 0 ${SCENE_SIZE} ${SCENE_SIZE}`}>
         <MemoizedNode node={scene} idPrefix={idPrefix} />
       </Svg>
@@ -80,5 +82,5 @@ export const AnimationView = memo(function AnimationView({ animation, size, isPl
 });
 
 const styles = StyleSheet.create({
-  scene: { direction: 'ltr', pointerEvents: 'none' },
+  scene: { pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { KeyboardIcon, type KeyboardIconName } from '@/keyboard/ui/keyboard-icon';
+import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
 
 import { useExpressionAppearance } from '../appearance';
 
@@ -33,7 +34,7 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       role="tablist"
-      style={styles.bar}
+      style={[styles.bar, LEFT_TO_RIGHT_STYLE]}
       contentContainerStyle={styles.content}
     >
       {categories.map(({ id, title, icon }) => {
@@ -67,7 +68,7 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
 }
 
 const styles = StyleSheet.create({
-  bar: { alignSelf: 'stretch', direction: 'ltr', flex: 1 },
+  bar: { alignSelf: 'stretch', flex: 1 },
   content: { flexGrow: 1 },
   target: { alignItems: 'center', borderRadius: 12, flexGrow: 1, justifyContent: 'center', minWidth: 36 },
   textTarget: { flexGrow: 0, paddingHorizontal: 11 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { KeyboardText } from '@/keyboard/ui/keyboard-text';
+import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
 import { SKIN_TONES, type SkinTone } from '@/storage/models/settings';
 
 import { useExpressionAppearance } from '../appearance';
@@ -46,7 +47,7 @@ type ToneRowProps = {
 export function ToneRow({ emoji, selectedTone, onSelect }: ToneRowProps): ReactElement {
   const { t } = useTranslation('expressions');
   return (
-    <View role="radiogroup" aria-label={t('tonePicker.title')} style={styles.row}>
+    <View role="radiogroup" aria-label={t('tonePicker.title')} style={[styles.row, LEFT_TO_RIGHT_STYLE]}>
       {SKIN_TONES.map((tone) => (
         <ToneOption
           key={tone}
@@ -74,10 +75,15 @@ export function PairTonePicker({ emoji, onSelect }: PairTonePickerProps): ReactE
     { result: applyTone(emoji, 'none'), label: t('tones.none') },
   ];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, LEFT_TO_RIGHT_STYLE]}>
       <View>
         {(['firstPerson', 'secondPerson'] as const).map((person, personIndex) => (
-          <View key={person} role="radiogroup" aria-label={t(`tonePicker.${person}`)} style={styles.row}>
+          <View
+            key={person}
+            role="radiogroup"
+            aria-label={t(`tonePicker.${person}`)}
+            style={[styles.row, LEFT_TO_RIGHT_STYLE]}
+          >
             {PERSON_TONES.map((tone) => (
               <ToneOption
                 key={tone}
@@ -108,7 +114,7 @@ export function PairTonePicker({ emoji, onSelect }: PairTonePickerProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { direction: 'ltr', flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   option: {
     alignItems: 'center',
     borderRadius: 12,

@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { KeyboardIcon } from '@/keyboard/ui/keyboard-icon';
 import { KeyboardText } from '@/keyboard/ui/keyboard-text';
+import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
 import { useCommonServices } from '@/services/services-context';
 
 import { useExpressionAppearance } from '../appearance';
@@ -38,7 +39,7 @@ function TextPreview(props: PreviewProps<TextExpression>): ReactElement {
     <KeyboardText
       numberOfLines={expression.text.split('\n').length}
       ellipsizeMode="clip"
-      style={[styles.text, { color: colors.text, fontSize, lineHeight }]}
+      style={[styles.text, LEFT_TO_RIGHT_STYLE, { color: colors.text, fontSize, lineHeight }]}
     >
       {expression.text}
     </KeyboardText>
@@ -80,7 +81,7 @@ export function ExpressionPreview({
 }
 
 const styles = StyleSheet.create({
-  text: { direction: 'ltr', includeFontPadding: false, textAlign: 'center', writingDirection: 'ltr' },
+  text: { includeFontPadding: false, textAlign: 'center', writingDirection: 'ltr' },
   imageFrame: {
     alignItems: 'center',
     borderRadius: PREVIEW_RADIUS,

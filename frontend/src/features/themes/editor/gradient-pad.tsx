@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
 import { clamp } from '@/shared/clamp';
 import { MIN_TOUCH_SIZE } from '@/shared/ui/tokens';
 
@@ -52,7 +53,7 @@ export function GradientPad({
       <View
         aria-hidden
         testID={testID}
-        style={[styles.pad, { paddingVertical: margin }]}
+        style={[LEFT_TO_RIGHT_STYLE, { paddingVertical: margin }]}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <Svg width="100%" height={height}>
@@ -77,7 +78,6 @@ export function GradientPad({
 }
 
 const styles = StyleSheet.create({
-  pad: { direction: 'ltr' },
   thumb: {
     borderColor: WHITE,
     borderRadius: THUMB_SIZE / 2,
