@@ -4,7 +4,7 @@ type Point = { x: number; y: number };
 
 const SWIPE_STEP_DP = 24;
 /** Chromium treats a lift in motion as a fling, and the next tap then ends the fling instead of clicking. */
-const SWIPE_REST_MS = 150;
+const REST_BEFORE_LIFT_MS = 150;
 const KEY_IDS: Record<string, string> = { ' ': 'space', '\n': 'enter', '\b': 'backspace' };
 
 /** Operates the on-screen keyboard with real touch events. A key's id is its lower-case output or its action. */
@@ -12,6 +12,7 @@ export class Keyboard {
   readonly root: Locator;
   readonly suggestions: Locator;
   private client: CDPSession | undefined;
+  private hasMoved = false;
 
   constructor(private readonly page: Page) {
     this.root = page.getByTestId('keyboard');
@@ -65,9 +66,7 @@ export class Keyboard {
   async swipe(word: string, { lifts = true } = {}) {
     const points = await Promise.all([...word].map((letter) => this.getCenter(this.getKey(letter))));
     await this.drag(points);
-    if (!lifts) return;
-    await this.page.waitForTimeout(SWIPE_REST_MS);
-    await this.release();
+    if (lifts) await this.release();
   }
 
   /** Puts a finger on the first point and moves it through the others, without lifting it. */
@@ -102,11 +101,14 @@ export class Keyboard {
   }
 
   moveTo(point: Point) {
+    this.hasMoved = true;
     return this.sendTouch('touchMove', [point]);
   }
 
-  release() {
-    return this.sendTouch('touchEnd', []);
+  async release() {
+    if (this.hasMoved) await this.page.waitForTimeout(REST_BEFORE_LIFT_MS);
+    this.hasMoved = false;
+    await this.sendTouch('touchEnd', []);
   }
 
   private async sendTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) {
