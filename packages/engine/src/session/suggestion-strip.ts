@@ -29,7 +29,7 @@ export function getWordEmoji(editor: Editor, word: string): readonly string[] {
   return stem ? predictor.getEmoji(stem) : [];
 }
 
-/** The emoji of the first of `words` that has any. */
+/** The emoji of the first word in `words` that has a keyword match. */
 function suggestEmoji(editor: Editor, words: readonly string[]): Suggestion[] {
   if (!editor.options.settings.emojiSuggest || !editor.policy.isProse) return [];
   const emoji = words.map((word) => getWordEmoji(editor, word)).find((list) => list.length > 0) ?? [];
