@@ -1,4 +1,4 @@
-// The samples are what release 1 stored. Never edit one: when a test fails, migrate the old format in its reader.
+// The samples are what each format version stored. Never edit one: when a test fails, migrate the old format in its reader.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -37,10 +37,12 @@ import type { StoreDefinition } from '@/storage/stores/persisted-store';
 import { StoreRegistry } from '@/storage/stores/store-registry';
 import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
 
-const SAMPLE_DIRECTORY = join(__dirname, 'test-support', 'version-1');
+function getSamplePath(fileName: string, version = 1): string {
+  return join(__dirname, 'test-support', `version-${version}`, fileName);
+}
 
-function readSample(fileName: string): string {
-  return readFileSync(join(SAMPLE_DIRECTORY, fileName), 'utf8');
+function readSample(fileName: string, version = 1): string {
+  return readFileSync(getSamplePath(fileName, version), 'utf8');
 }
 
 describe('persisted stores', () => {
@@ -123,20 +125,23 @@ describe('JSON documents', () => {
   });
 });
 
-describe('the keyboard database', () => {
+describe.each([
+  { version: 1, blockedWords: [] },
+  { version: 2, blockedWords: ['London'] },
+])('the keyboard database of version $version', ({ version, blockedWords }) => {
   let database: KeyboardDatabase;
 
   beforeEach(async () => {
     const services = createTestAppServices(await createTestDevice());
     const connection = await services.database.open('shared');
     await connection.execute('BEGIN');
-    await connection.execute(readSample('keyboard-database.sql'));
+    await connection.execute(readSample('keyboard-database.sql', version));
     await connection.execute('COMMIT');
     await connection.close();
     database = new KeyboardDatabase(services.database);
   });
 
-  test('keeps the learned words, bigrams and touch offsets', async () => {
+  test('keeps the learned words, bigrams, touch offsets and blocked words', async () => {
     expect(await loadVocabulary(database, 'en')).toEqual({
       words: [
         { word: 'Café', count: 4, lastUsed: 1799055000000, isAccepted: true },
@@ -144,6 +149,7 @@ describe('the keyboard database', () => {
       ],
       bigrams: [{ prev: 'the', next: 'café', count: 3 }],
       touchOffsets: [{ letter: 'e', sampleCount: 12, sumX: 1.5, sumY: -0.75 }],
+      blockedWords,
     });
   });
 
@@ -198,7 +204,7 @@ describe('the keyboard database', () => {
 });
 
 describe('a language pack', () => {
-  const openSamplePack = () => openPack(new Uint8Array(readFileSync(join(SAMPLE_DIRECTORY, 'en.pack'))));
+  const openSamplePack = () => openPack(new Uint8Array(readFileSync(getSamplePath('en.pack'))));
 
   test('keeps its metadata', () => {
     expect(openSamplePack()).toMatchObject({

@@ -36,6 +36,7 @@ export class WordCounter {
       words: [...this.words.values()],
       bigrams: [...this.bigrams.values()],
       touchOffsets: [],
+      blockedWords: [],
       forgottenWords: [],
     };
   }

@@ -3,7 +3,8 @@ import { readCounter, writeCounter } from './counters';
 import type { KeyboardDatabase } from './keyboard-database';
 
 const OPERATION_STATEMENTS: Record<DataOperationType, string> = {
-  clearLearnedData: 'DELETE FROM learned_word; DELETE FROM bigram; DELETE FROM touch_offset;',
+  clearLearnedData:
+    'DELETE FROM learned_word; DELETE FROM bigram; DELETE FROM touch_offset; DELETE FROM blocked_word;',
   removeContactWords: `DELETE FROM learned_word WHERE source = 'contacts'; DELETE FROM bigram WHERE source = 'contacts';`,
   removeSmsWords: `DELETE FROM learned_word WHERE source = 'sms'; DELETE FROM bigram WHERE source = 'sms';`,
   clearRecents: `DELETE FROM expression WHERE list = 'recent';`,

@@ -26,6 +26,7 @@ const MERGED_TABLES = [
     columns: ['language', 'letter', 'sample_count', 'sum_x', 'sum_y'],
     conflictAction: TOUCH_OFFSET_CONFLICT_ACTION,
   },
+  { table: 'blocked_word', columns: ['language', 'word'], conflictAction: 'NOTHING' },
   {
     table: 'expression',
     columns: ['list', 'type', 'value', 'used_at'],

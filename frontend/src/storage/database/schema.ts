@@ -42,6 +42,7 @@ const MIGRATIONS = [
    CREATE TABLE clip (text TEXT PRIMARY KEY, copied_at INTEGER NOT NULL, is_pinned INTEGER NOT NULL);
    CREATE TABLE preference (name TEXT PRIMARY KEY, json TEXT NOT NULL) WITHOUT ROWID;
    CREATE TABLE counter (name TEXT PRIMARY KEY, value INTEGER NOT NULL) WITHOUT ROWID;`,
+  `CREATE TABLE blocked_word (language TEXT NOT NULL, word TEXT NOT NULL, PRIMARY KEY (language, word)) WITHOUT ROWID;`,
 ];
 
 export async function readSchemaVersion(connection: SqlConnection): Promise<number> {

@@ -44,6 +44,9 @@ const ADD_TOUCH_OFFSETS = `
   SELECT ?, value ->> 'letter', value ->> 'sampleCount', value ->> 'sumX', value ->> 'sumY'
   FROM json_each(?) WHERE true ON CONFLICT DO ${TOUCH_OFFSET_CONFLICT_ACTION}`;
 
+const ADD_BLOCKED_WORDS =
+  'INSERT OR IGNORE INTO blocked_word (language, word) SELECT ?, value FROM json_each(?)';
+
 const DELETE_EMPTY_ROWS = `
   DELETE FROM learned_word WHERE count <= 0 AND NOT is_accepted;
   DELETE FROM bigram WHERE count <= 0;`;
@@ -83,6 +86,7 @@ export function loadVocabulary(database: KeyboardDatabase, language: string): Pr
       'touch_offset',
       language,
     ),
+    blockedWords: await selectJsonRows<string>(connection, 'word', 'blocked_word', language),
   }));
 }
 
@@ -100,7 +104,7 @@ async function addVocabularyRows(
   connection: SqlConnection,
   language: string,
   source: WordSource,
-  { words, bigrams, touchOffsets }: VocabularyRows,
+  { words, bigrams, touchOffsets, blockedWords }: VocabularyRows,
 ): Promise<void> {
   const wordValues = words.map(({ word, count, lastUsed, isAccepted }) => [
     word,
@@ -113,6 +117,7 @@ async function addVocabularyRows(
   await connection.run(ADD_WORDS, [language, source, JSON.stringify(wordValues)]);
   await connection.run(ADD_BIGRAMS, [language, source, JSON.stringify(bigrams)]);
   await connection.run(ADD_TOUCH_OFFSETS, [language, JSON.stringify(touchOffsets)]);
+  await connection.run(ADD_BLOCKED_WORDS, [language, JSON.stringify(blockedWords)]);
   if ([...words, ...bigrams].some((row) => row.count <= 0)) await connection.execute(DELETE_EMPTY_ROWS);
 }
 

@@ -41,7 +41,7 @@ function isProtected(lexicon: Lexicon, { text, entry, casing }: TypedInput): boo
   return (
     entry.learnedWord?.isAccepted === true ||
     casing === 'mixed' ||
-    lexicon.isOffensive(entry) ||
+    lexicon.isSuppressed(entry) ||
     DIGIT_PATTERN.test(text) ||
     lexicon.isSecondaryWord(text) ||
     (entry.node === NO_NODE && isCompound(lexicon, entry.key))
@@ -79,11 +79,11 @@ export function chooseCorrection(
   readings: readonly Reading[],
 ): Reading | null {
   const { lexicon } = model;
-  // An offensive word is not a target, but as the best reading it prevents a correction to the next best.
+  // A suppressed word is not a target, but as the best reading it prevents a correction to the next best.
   const reading = readings.find(
     (candidate) =>
       getReadingKey(candidate) !== typed.entry.key &&
-      (candidate.isCorrectionTarget || lexicon.isOffensive(candidate.entries[0])),
+      (candidate.isCorrectionTarget || lexicon.isSuppressed(candidate.entries[0])),
   );
   if (!reading?.isCorrectionTarget || reading.cost >= getCostLimit(model, typed, reading)) return null;
   if (isProtected(lexicon, typed)) return null;

@@ -29,7 +29,7 @@ export function repairCasing(
   casing: Casing,
 ): string {
   const isProtected =
-    entry.learnedWord?.isAccepted || lexicon.isOffensive(entry) || lexicon.isSecondaryWord(typedText);
+    entry.learnedWord?.isAccepted || lexicon.isSuppressed(entry) || lexicon.isSecondaryWord(typedText);
   if (entry.node === NO_NODE || isProtected || casing === 'upper' || casing === 'mixed') return typedText;
   if (lexicon.pack.hasFlag(entry.node, WORD_FLAGS.lowerCaseVariant)) return typedText;
   const text = applyCasing(lexicon.getText(entry), casing, lexicon.pack.language);

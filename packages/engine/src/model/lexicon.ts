@@ -46,8 +46,9 @@ export class Lexicon {
     return node === NO_NODE ? (learnedWord?.text ?? key) : this.pack.getWordText(node, key);
   }
 
-  isOffensive({ node }: LexiconEntry): boolean {
-    return this.pack.hasFlag(node, WORD_FLAGS.offensive);
+  /** An offensive or blocked word stays as typed, and no other input is corrected to it. */
+  isSuppressed({ key, node }: LexiconEntry): boolean {
+    return this.pack.hasFlag(node, WORD_FLAGS.offensive) || this.vocabulary.isBlocked(key);
   }
 
   isValid({ node, learnedWord }: LexiconEntry): boolean {
@@ -55,12 +56,13 @@ export class Lexicon {
   }
 
   isSuggestible(entry: LexiconEntry): boolean {
-    if (this.isOffensive(entry)) return entry.learnedWord?.isAccepted === true;
+    if (this.vocabulary.isBlocked(entry.key)) return false;
+    if (this.pack.hasFlag(entry.node, WORD_FLAGS.offensive)) return entry.learnedWord?.isAccepted === true;
     return entry.node !== NO_NODE || hasUses(entry.learnedWord, MIN_SUGGESTION_COUNT);
   }
 
   isCorrectionTarget(entry: LexiconEntry): boolean {
-    if (this.isOffensive(entry)) return false;
+    if (this.isSuppressed(entry)) return false;
     if (hasUses(entry.learnedWord, MIN_VALID_COUNT)) return true;
     return entry.node !== NO_NODE && !this.pack.hasFlag(entry.node, WORD_FLAGS.completionOnly);
   }

@@ -12,6 +12,7 @@ import {
 import type { LetterGeometry, Point } from '../geometry';
 import { ContextModel, type Lexicon, type WordContext } from '../model';
 import { SwipeDecoder } from '../swipe';
+import { NO_NODE } from '../trie';
 import { countTouches, countWords, getStoredText, isLearnableWord, MAX_WORD_LENGTH } from './learning';
 import type {
   CommittedWord,
@@ -106,7 +107,11 @@ export class PackPredictor implements Predictor {
   }
 
   forgetWord(word: string): void {
-    this.lexicon.vocabulary.forgetWord(this.lexicon.toKey(word));
+    const { lexicon } = this;
+    const entry = lexicon.getEntry(lexicon.toKey(word));
+    lexicon.vocabulary.forgetWord(entry.key);
+    // Any other word is gone already. Blocking it would keep a copy, and stop a learned typo from being corrected.
+    if (entry.node !== NO_NODE) lexicon.vocabulary.blockWord(lexicon.getText(entry));
   }
 
   private countUse(committedWord: CommittedWord, increment: 1 | -1): void {

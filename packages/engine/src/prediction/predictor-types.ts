@@ -62,6 +62,6 @@ export type Predictor = {
   unlearnWord(committedWord: CommittedWord): void;
   /** Records an undone correction or a tap on the typed word: it is offered and never corrected again. */
   acceptWord(word: string, timeMs: number): void;
-  /** Removes a learned word and its pairs. */
+  /** Removes what was learned about a word. A word of the pack is also blocked: it is no longer offered. */
   forgetWord(word: string): void;
 };

@@ -40,6 +40,12 @@ test('a forgotten suggestion leaves the strip', () => {
   expect(session.getSuggestions()).not.toContain('zorblax');
 });
 
+test("a forgotten alternative leaves a swipe's strip", () => {
+  const session = createTestSession().swipeWord();
+  session.dispatch({ type: 'forgetSuggestion', suggestion: session.findSuggestion('god') });
+  expect(session.getSuggestions()).toEqual(['food', 'good']);
+});
+
 test('each finished word is reported once, as corrected', () => {
   const session = createTestSession()
     .typeText('teh cat, don')

@@ -52,5 +52,11 @@ export function forgetWord(editor: Editor, word: string): void {
   const [, stem] = splitElision(word, editor.options.language);
   editor.acceptedWords.delete(foldCase(word));
   editor.options.predictor.forgetWord(stem || word);
+  const { lastAction } = editor;
+  if (lastAction.type === 'swipe') {
+    const [insertedWord, ...alternatives] = lastAction.candidates;
+    const candidates = [insertedWord, ...alternatives.filter((alternative) => alternative !== word)];
+    editor.lastAction = { ...lastAction, candidates };
+  }
   notifyVocabularyChanged(editor);
 }

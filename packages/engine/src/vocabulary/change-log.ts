@@ -7,6 +7,7 @@ export class ChangeLog {
   private readonly bigrams = new Map<string, LearnedBigramRow>();
   private readonly touchOffsets = new Map<string, TouchOffsetRow>();
   private readonly forgottenWords = new Set<string>();
+  private readonly blockedWords = new Set<string>();
 
   addWord(key: string, increment: LearnedWordRow): void {
     const pending = this.words.get(increment.word)?.row;
@@ -45,11 +46,16 @@ export class ChangeLog {
     }
   }
 
+  blockWord(text: string): void {
+    this.blockedWords.add(text);
+  }
+
   getChanges(): VocabularyChanges {
     return {
       words: [...this.words.values()].map(({ row }) => row),
       bigrams: [...this.bigrams.values()],
       touchOffsets: [...this.touchOffsets.values()],
+      blockedWords: [...this.blockedWords],
       forgottenWords: [...this.forgottenWords],
     };
   }

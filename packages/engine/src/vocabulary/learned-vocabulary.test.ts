@@ -5,7 +5,7 @@ import { LearnedVocabulary, RECENT_WORD_COUNT, type LearnedWordRow } from '.';
 
 function loadWords(...rows: Partial<LearnedWordRow>[]): LearnedVocabulary {
   const words = rows.map((row) => ({ word: 'stew', count: 1, lastUsed: 0, isAccepted: false, ...row }));
-  return new LearnedVocabulary('en', { words, bigrams: [], touchOffsets: [] });
+  return new LearnedVocabulary('en', { words, bigrams: [], touchOffsets: [], blockedWords: [] });
 }
 
 test('rows that differ in case merge under the most frequent casing', () => {
@@ -62,6 +62,7 @@ test('forgetting a word drops its pending increments', () => {
     words: [],
     bigrams: [],
     touchOffsets: [],
+    blockedWords: [],
     forgottenWords: ['stew'],
   });
 });

@@ -14,7 +14,7 @@ export const TRIE_COUNT_SCALE = 1e7;
 /** In the trie, a recent use counts this many times more, so that searches find it among equal counts. */
 const RECENT_USE_WEIGHT = 3;
 
-const NO_ROWS: VocabularyRows = { words: [], bigrams: [], touchOffsets: [] };
+const NO_ROWS: VocabularyRows = { words: [], bigrams: [], touchOffsets: [], blockedWords: [] };
 
 type WordRecord = { text: string; count: number; recentCount: number; isAccepted: boolean };
 export type LearnedWord = Readonly<WordRecord>;
@@ -33,7 +33,7 @@ function selectRecentRows(rows: readonly LearnedWordRow[]): LearnedWordRow[] {
     .sort((first, second) => first.lastUsed - second.lastUsed);
 }
 
-/** One language's learned words, pairs and touch offsets. Keys are those of `toWordKey`. */
+/** One language's learned words, pairs, touch offsets and blocked words. Keys are those of `toWordKey`. */
 export class LearnedVocabulary {
   /** Increases with every change, so that cached searches can be dropped. */
   revision = 0;
@@ -44,6 +44,7 @@ export class LearnedVocabulary {
   private readonly learnedTrie: LearnedTrie;
   private readonly bigrams: LearnedBigrams;
   private readonly touchOffsets = new TouchOffsets();
+  private readonly blockedKeys = new Set<string>();
   private changeLog = new ChangeLog();
 
   constructor(
@@ -53,6 +54,7 @@ export class LearnedVocabulary {
     for (const row of rows.words) this.loadWord(row);
     this.bigrams = new LearnedBigrams(rows.bigrams);
     for (const row of rows.touchOffsets) this.touchOffsets.addSamples(row);
+    for (const text of rows.blockedWords) this.blockedKeys.add(toWordKey(text, language));
     for (const { word } of selectRecentRows(rows.words)) {
       const key = toWordKey(word, language);
       const record = this.words.get(key);
@@ -71,6 +73,10 @@ export class LearnedVocabulary {
 
   getWord(key: string): LearnedWord | undefined {
     return this.words.get(key);
+  }
+
+  isBlocked(key: string): boolean {
+    return this.blockedKeys.has(key);
   }
 
   getSuccessors(prev: string): LearnedSuccessors | undefined {
@@ -112,6 +118,12 @@ export class LearnedVocabulary {
     while (this.recentKeys.includes(key)) this.recentKeys.splice(this.recentKeys.indexOf(key), 1);
     this.bigrams.removeWord(key);
     this.changeLog.forgetWord(key);
+    this.revision += 1;
+  }
+
+  blockWord(text: string): void {
+    this.blockedKeys.add(toWordKey(text, this.language));
+    this.changeLog.blockWord(text);
     this.revision += 1;
   }
 

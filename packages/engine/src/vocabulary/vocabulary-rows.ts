@@ -23,11 +23,14 @@ export type VocabularyRows = {
   readonly words: readonly LearnedWordRow[];
   readonly bigrams: readonly LearnedBigramRow[];
   readonly touchOffsets: readonly TouchOffsetRow[];
+  /** Pack words that the user removed from the suggestions, in their mid-sentence casing. */
+  readonly blockedWords: readonly string[];
 };
 
 /**
  * What changed since the last report. First delete `forgottenWords` (lower case; match any casing) with
  * their bigrams. Then add every count and sum, which may be zero or negative, to the stored row, keep the
  * greater `lastUsed`, and combine `isAccepted` with OR. A row left with no count and no flag is deleted.
+ * `blockedWords` are added to the stored ones.
  */
 export type VocabularyChanges = VocabularyRows & { readonly forgottenWords: readonly string[] };

@@ -7,6 +7,7 @@ export function createChanges(text: string) {
       .slice(1)
       .map((next, index) => ({ prev: words[index].toLowerCase(), next: next.toLowerCase(), count: 1 })),
     touchOffsets: [],
+    blockedWords: [],
     forgottenWords: [],
   };
 }
