@@ -82,6 +82,14 @@ test.each([
   expect(createTestSession().typeText(keys).selectSuggestion('🍕').getText()).toBe(expectedText);
 });
 
+test.each(['with you', 'with you '])('the emoji of the phrase %j follows its last word', (keys) => {
+  expect(createTestSession().typeText(keys).selectSuggestion('🫂').getText()).toBe('with you 🫂');
+});
+
+test('punctuation between two words breaks their phrase', () => {
+  expect(createTestSession().typeText('with, you ').getStrip().emoji).toEqual([]);
+});
+
 test('the setting turns emoji suggestions off', () => {
   expect(
     createTestSession({ settings: { emojiSuggest: false } })

@@ -2,6 +2,7 @@ import { splitWords } from '../text';
 import { getWordContext, normalizeText } from './cursor-context';
 import type { Editor } from './editor';
 import { splitElision } from './elision';
+import { getLastToken } from './punctuation';
 import type { Suggestion, SuggestionStrip } from './session-types';
 import { getShortcutExpansion } from './shortcuts';
 import { getLeadingSpace } from './word-insertion';
@@ -23,16 +24,24 @@ function arrangeWords(ranked: readonly Suggestion[]): Suggestion[] {
   return [second, best, third].filter(Boolean);
 }
 
-export function getWordEmoji(editor: Editor, word: string): readonly string[] {
+/** The emoji of the phrase that `word` ends, such as "thank you", or else of `word` alone. */
+export function getWordEmoji(
+  editor: Editor,
+  word: string,
+  textBeforeWord = editor.getCursor().textBeforeWord,
+): readonly string[] {
   const { predictor, language } = editor.options;
   const [, stem] = splitElision(word, language);
-  return stem ? predictor.getEmoji(stem) : [];
+  if (!stem) return [];
+  const phraseEmoji = predictor.getEmoji(`${getLastToken(textBeforeWord.trimEnd())} ${word}`);
+  return phraseEmoji.length > 0 ? phraseEmoji : predictor.getEmoji(stem);
 }
 
 /** The emoji of the first word in `words` that has a keyword match. */
-function suggestEmoji(editor: Editor, words: readonly string[]): Suggestion[] {
+function suggestEmoji(editor: Editor, words: readonly string[], textBeforeWord?: string): Suggestion[] {
   if (!editor.options.settings.emojiSuggest || !editor.policy.isProse) return [];
-  const emoji = words.map((word) => getWordEmoji(editor, word)).find((list) => list.length > 0) ?? [];
+  const emoji =
+    words.map((word) => getWordEmoji(editor, word, textBeforeWord)).find((list) => list.length > 0) ?? [];
   return emoji.slice(0, MAX_EMOJI_COUNT).map((text) => createSuggestion(text, 'emoji'));
 }
 
@@ -83,12 +92,11 @@ function createNextWordStrip(editor: Editor): SuggestionStrip {
   const textBefore = editor.getCursor().textBefore + getLeadingSpace(editor);
   const context = getWordContext(textBefore, language);
   const candidates = settings.prediction ? predictNextWords(editor, context) : [];
-  const lastWords = splitWords(textBefore)
-    .slice(-1)
-    .filter((word) => textBefore.endsWith(`${word} `));
+  const [lastWord = ''] = splitWords(textBefore).slice(-1);
+  const lastWords = textBefore.endsWith(`${lastWord} `) ? [lastWord] : [];
   return createWordStrip(
     candidates.map((word) => editor.applyShift(word, textBefore)),
-    suggestEmoji(editor, lastWords),
+    suggestEmoji(editor, lastWords, textBefore.slice(0, -`${lastWord} `.length)),
   );
 }
 

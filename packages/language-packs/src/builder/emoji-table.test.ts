@@ -30,3 +30,10 @@ test('a function word has no emoji', () => {
 test('preferred emoji come before the ranked ones', () => {
   expect(buildTable({ preferredEmoji: ['dog puppy 🐶'] }).get('dog')).toEqual(['🐶', '🐕', '🦮']);
 });
+
+test('a preferred phrase is one keyword', () => {
+  const table = buildTable({ preferredEmoji: ['good_dog 🐶'] });
+
+  expect(table.get('good dog')).toEqual(['🐶']);
+  expect(table.has('good')).toBe(false);
+});

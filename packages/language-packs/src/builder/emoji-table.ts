@@ -20,6 +20,7 @@ const COMMON_WORD_PROBABILITY = 1e-4;
 const COMMON_WORD_MINIMUM_SCORE = 2.4;
 /** Ranks 🤷 before its gendered variants. */
 const SEQUENCE_PENALTY = 1;
+const PHRASE_SEPARATOR = '_';
 const EXCLUDED_EMOJI = new Set(['🖕']);
 
 function getPopularity(emoji: string): number {
@@ -76,8 +77,11 @@ export function buildEmojiTable(
     );
   }
   for (const line of inputs.preferredEmoji) {
-    const preferredEmoji = line.split(' ').filter(containsEmoji);
-    for (const key of tokenizer.splitWords(tokenizer.getKey(line))) {
+    const tokens = tokenizer.getKey(line).split(' ');
+    const preferredEmoji = tokens.filter(containsEmoji);
+    for (const token of tokens.filter((other) => !preferredEmoji.includes(other))) {
+      const words = tokenizer.splitWords(token.replace(PHRASE_SEPARATOR, ' '));
+      const key = words.filter((word) => !tokenizer.isElision(word)).join(' ');
       table.set(key, [...new Set([...preferredEmoji, ...(table.get(key) ?? [])])]);
     }
   }

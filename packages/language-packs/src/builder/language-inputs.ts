@@ -32,7 +32,7 @@ export type LanguageInputs = {
   readonly messageText: string;
   readonly operatorText: string;
   readonly emojiAnnotations: readonly EmojiAnnotation[];
-  /** Lines of keywords followed by their best emoji, such as "dog puppy 🐶 🐕". */
+  /** Lines of keywords followed by their best emoji, such as "dog puppy 🐶 🐕" or "thank_you 🙏". */
   readonly preferredEmoji: readonly string[];
   /** Valid words that the sources lack, rank too low or case wrongly. A word's first casing is its usual one. */
   readonly addedWords: readonly string[];

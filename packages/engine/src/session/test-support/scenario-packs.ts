@@ -17,7 +17,10 @@ export const SCENARIO_PACKS: Readonly<Record<string, LanguagePack>> = {
       { history: ['good'], successors: [['morning', 0.4]] },
       { history: ['see'], successors: [['you', 0.4]] },
     ],
-    emojiByKeyword: new Map([['pizza', ['🍕', '😋', '🇮🇹']]]),
+    emojiByKeyword: new Map([
+      ['pizza', ['🍕', '😋', '🇮🇹']],
+      ['with you', ['🫂']],
+    ]),
   }),
   fr: createTestPack({
     language: 'fr',
