@@ -35,6 +35,10 @@ function createCursorCondition({ sort, after }: ThemeListQuery) {
   return sql<SqlBool>`(top_rank, listing_order) > (${after.topRank}, ${after.listingOrder})`;
 }
 
+function createPrefixCondition(prefix: string) {
+  return sql<SqlBool>`strpos(search_text, ${` ${prefix}`}) > 0`;
+}
+
 function createSortOrder({ sort }: ThemeListQuery, table: string) {
   const listingOrder = sql.ref(`${table}.listingOrder`);
   return sort === 'new' ? sql`${listingOrder} DESC` : sql`${sql.ref(`${table}.topRank`)}, ${listingOrder}`;
@@ -133,22 +137,23 @@ export class PostgresThemeRepository implements ThemeRepository {
     return this.database.selectFrom('themes').selectAll().select(CREATOR_NAME);
   }
 
-  /** Walks the first term's index entries in sort order, and checks the other terms on each entry. */
+  /** Walks the index entries of each prefix of the first term in sort order, and checks the other terms on each. */
   private searchThemes(query: ThemeListQuery): Promise<ThemeSummary[]> {
     const [firstTerm, ...otherTerms] = query.terms;
     const matches = this.database
       .selectFrom('themeTerms')
       .select('themeId')
-      .where('term', '=', firstTerm)
-      .where(({ and }) => and(otherTerms.map((term) => sql<SqlBool>`strpos(search_text, ${` ${term}`}) > 0`)))
+      .where(({ and, or }) => and(otherTerms.map((term) => or(term.map(createPrefixCondition)))))
       .where(createCursorCondition(query))
       .orderBy(createSortOrder(query, 'themeTerms'))
       .limit(query.limit);
+    const idArrays = firstTerm.map((prefix) => sql`ARRAY${matches.where('term', '=', prefix)}`);
     return this.database
       .selectFrom('themes')
       .select([...SUMMARY_COLUMNS, CREATOR_NAME])
-      .where(sql<SqlBool>`id = ANY(ARRAY${matches})`)
+      .where(sql<SqlBool>`id = ANY(${sql.join(idArrays, sql` || `)})`)
       .orderBy(createSortOrder(query, 'themes'))
+      .limit(query.limit)
       .execute();
   }
 }

@@ -2,6 +2,9 @@ import { getThemeFacets, type MarketQuery } from '@keyloom/contracts/market';
 import type { ThemeAppearance } from '@keyloom/contracts/theme';
 import { foldForSearch } from '@keyloom/engine/text';
 
+import { findKeywords, isGenericWord } from './keyword-synonyms';
+import type { SearchTerm } from './theme-repository';
+
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|\p{Extended_Pictographic}/gu;
 /** Compatibility folding can expand one character into many, and index entries have a size limit. */
 const WORD_MAX_LENGTH = 30;
@@ -20,9 +23,19 @@ export function createSearchText(name: string, appearance: ThemeAppearance): str
   return ['', ...new Set([...extractWords(name), ...keywords, ...facets])].join(' ');
 }
 
+/** A word matches a theme's name, or else every keyword that it means. */
+function getWordTerms(word: string): SearchTerm[] {
+  const keywords = findKeywords(word);
+  return keywords.length === 0 ? [[word]] : keywords.map((keyword) => [word, keyword]);
+}
+
 /** Returns the terms of a query, longest word first, or null if `q` has text but nothing searchable. */
-export function getSearchTerms({ q = '', color, style }: MarketQuery): string[] | null {
+export function getSearchTerms({ q = '', color, style }: MarketQuery): SearchTerm[] | null {
   const words = extractWords(q).sort((first, second) => second.length - first.length);
   if (q !== '' && words.length === 0) return null;
-  return [...words, ...[color, style].flatMap((facet) => (facet ? [`#${facet}`] : []))];
+  const searchedWords = words.every(isGenericWord) ? words : words.filter((word) => !isGenericWord(word));
+  return [
+    ...searchedWords.flatMap(getWordTerms),
+    ...[color, style].flatMap((facet) => (facet ? [[`#${facet}`]] : [])),
+  ];
 }

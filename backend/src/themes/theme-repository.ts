@@ -43,11 +43,14 @@ export type ThemeSummary = Pick<
   | 'listingOrder'
 >;
 
+/** Word prefixes or facets, of which one must match. */
+export type SearchTerm = readonly string[];
+
 export interface ThemeListQuery {
   /** `top` ascends by `topRank` and then `listingOrder`; `new` descends by `listingOrder`. */
   sort: 'top' | 'new';
-  /** Word prefixes and facets that must all match, the most selective first. */
-  terms: readonly string[];
+  /** All must match. The most selective comes first. */
+  terms: readonly SearchTerm[];
   after?: { topRank: number; listingOrder: number };
   limit: number;
 }

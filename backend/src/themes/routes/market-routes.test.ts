@@ -100,6 +100,29 @@ describe.each(STORAGE_KINDS)('market routes on %s', (storageKind) => {
     expect(await listThemeNames(getBackend(), { q })).toEqual(expectedNames);
   });
 
+  test.each([
+    ['azul', ['Navy', 'Powder', 'Azul Profundo']],
+    ['bleu foncé', ['Navy']],
+    ['Тёмно-синяя', ['Navy']],
+    ['الأزرق', ['Navy', 'Powder']],
+    ['شین', ['Azul Profundo']],
+    ['oscu', ['Navy', 'Azul Profundo', 'Ink']],
+    ['black keyboard theme', ['Ink']],
+  ])('the colour words %j find %j', async (q, expectedNames) => {
+    const backgrounds = {
+      Navy: '#10205a',
+      Powder: '#b8d4ff',
+      'Azul Profundo': '#0b3d1c',
+      Ink: '#000000',
+      Paper: '#ffffff',
+    };
+    for (const [name, value] of Object.entries(backgrounds)) {
+      await publishTheme(getBackend(), createUpload({ name, background: { type: 'color', value } }));
+    }
+
+    expect(await listThemeNames(getBackend(), { q })).toEqual(expectedNames);
+  });
+
   test('colour and style filters combine', async () => {
     const backgrounds = { Navy: '#10205a', Forest: '#0b3d1c', Powder: '#b8d4ff' };
     for (const [name, value] of Object.entries(backgrounds)) {

@@ -73,7 +73,8 @@ export class InMemoryThemeRepository implements ThemeRepository, ThemeFeedbackRe
     const compare = COMPARATORS[sort];
     return this.selectThemes(
       ({ status, searchText }) =>
-        status === 'published' && terms.every((term) => searchText.includes(` ${term}`)),
+        status === 'published' &&
+        terms.every((term) => term.some((prefix) => searchText.includes(` ${prefix}`))),
     )
       .filter((theme) => !after || compare(theme, after) > 0)
       .sort(compare)
