@@ -20,16 +20,25 @@ function assertReleaseApiUrl(apiUrl: string | undefined): void {
   );
 }
 
-function readSmsSetting(value = 'true'): boolean {
+function readBooleanSetting(name: string, value: string): boolean {
   if (value === 'true' || value === 'false') return value === 'true';
-  throw new Error(`KEYLOOM_READ_SMS must be "true" or "false", received "${value}"`);
+  throw new Error(`${name} must be "true" or "false", received "${value}"`);
+}
+
+/** The address under which the app opens theme links, or null. Phones verify only https:// domains. */
+function getThemeLinkUrl(): URL | null {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  const isEnabled = readBooleanSetting('KEYLOOM_APP_LINKS', process.env.KEYLOOM_APP_LINKS ?? 'false');
+  return isEnabled && apiUrl?.startsWith('https://') ? new URL(`${apiUrl.replace(/\/+$/, '')}/s/`) : null;
 }
 
 /** docs/native-hosts.md describes the environment variables. */
 export default function createConfig(): ExpoConfig {
   if (process.env.NODE_ENV === 'production') assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
   const applicationId = process.env.KEYLOOM_APPLICATION_ID ?? 'app.keyloom.mobile';
-  const smsPermissions = readSmsSetting(process.env.KEYLOOM_READ_SMS) ? ['android.permission.READ_SMS'] : [];
+  const readsSms = readBooleanSetting('KEYLOOM_READ_SMS', process.env.KEYLOOM_READ_SMS ?? 'true');
+  const smsPermissions = readsSms ? ['android.permission.READ_SMS'] : [];
+  const linkUrl = getThemeLinkUrl();
 
   return {
     name: 'Keyloom',
@@ -51,10 +60,21 @@ export default function createConfig(): ExpoConfig {
       },
       permissions: ['android.permission.READ_CONTACTS', ...smsPermissions],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+      ...(linkUrl && {
+        intentFilters: [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkUrl.hostname, pathPrefix: linkUrl.pathname },
+          },
+        ],
+      }),
     },
     ios: {
       bundleIdentifier: applicationId,
       appleTeamId: process.env.KEYLOOM_APPLE_TEAM_ID,
+      ...(linkUrl && { associatedDomains: [`applinks:${linkUrl.hostname}`] }),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.security.application-groups': [`group.${applicationId}`] },

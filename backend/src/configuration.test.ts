@@ -38,6 +38,8 @@ test.each([
   ['PORT', '70000'],
   ['MODERATOR_EMAILS', 'moderator'],
   ['TRUSTED_PROXIES', '*'],
+  ['KEYLOOM_ANDROID_FINGERPRINTS', '14:6D:E9'],
+  ['KEYLOOM_APPLE_TEAM_ID', 'Example Inc.'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => parseConfiguration({ ...ENVIRONMENT, [name]: value })).toThrow(name);
 });

@@ -45,6 +45,18 @@ const environmentSchema = z.object({
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], { error: 'must list IP addresses or CIDR ranges' }),
   ),
   CLIENT_RATE_LIMIT_MULTIPLIER: z.coerce.number({ error: 'must be a number' }).int().min(1).default(1),
+  KEYLOOM_APPLICATION_ID: z.string().trim().default('app.keyloom.mobile'),
+  KEYLOOM_ANDROID_FINGERPRINTS: createListSchema(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must list SHA-256 fingerprints such as 14:6D:…:E5'),
+  ),
+  KEYLOOM_APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .regex(/^[A-Z0-9]{10}$/, 'must have 10 capital letters or digits')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
@@ -69,6 +81,11 @@ export function parseConfiguration(environment: Record<string, string | undefine
       moderatorEmails: variables.MODERATOR_EMAILS,
       trustedProxies: variables.TRUSTED_PROXIES,
       clientRateLimitMultiplier: variables.CLIENT_RATE_LIMIT_MULTIPLIER,
+      appLinks: {
+        applicationId: variables.KEYLOOM_APPLICATION_ID,
+        androidCertificateFingerprints: variables.KEYLOOM_ANDROID_FINGERPRINTS,
+        appleTeamId: variables.KEYLOOM_APPLE_TEAM_ID,
+      },
     },
   };
 }

@@ -24,6 +24,12 @@ export interface AppSettings {
   trustedProxies: readonly string[];
   /** Scales every per-client rate limit, for deployments where many users share an address. */
   clientRateLimitMultiplier: number;
+  /** The signed apps that may open theme links directly. */
+  appLinks?: {
+    applicationId: string;
+    androidCertificateFingerprints: readonly string[];
+    appleTeamId?: string;
+  };
 }
 
 /** What an entry point hands to the app. */

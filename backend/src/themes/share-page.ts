@@ -2,6 +2,7 @@ import { createAppLink, type MarketTheme } from '@keyloom/contracts/market';
 
 import { escapeHtml } from '../http/escape-html';
 import { PREVIEW_HEIGHT, PREVIEW_WIDTH } from './images/render-preview';
+import type { SharePageTexts } from './share-page-texts';
 
 const PAGE_STYLE = `
   * { box-sizing: border-box; margin: 0; }
@@ -15,13 +16,13 @@ const PAGE_STYLE = `
   a { padding: 14px; border-radius: 16px; background: #c9f36a; color: #151b3b; font-weight: 700; text-decoration: none; }
 `;
 
-function renderPage(title: string, metadataHtml: string, contentHtml: string): string {
+function renderPage(texts: SharePageTexts, title: string, metadataHtml: string, contentHtml: string): string {
   return `<!doctype html>
-<html lang="en">
+<html lang="${texts.language}" dir="${texts.direction}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)}</title>
+<title>${escapeHtml(title)} · Keyloom</title>
 ${metadataHtml}
 <style>${PAGE_STYLE}</style>
 </head>
@@ -29,28 +30,30 @@ ${metadataHtml}
 </html>`;
 }
 
-export function renderSharePage(theme: MarketTheme, publicUrl: string): string {
+export function renderSharePage(theme: MarketTheme, publicUrl: string, texts: SharePageTexts): string {
   const name = escapeHtml(theme.name);
-  const byline = theme.creatorName
-    ? `A keyboard theme by ${theme.creatorName}`
-    : 'A keyboard theme shared with you';
+  const byline = escapeHtml(
+    theme.creatorName ? `${texts.byline} ${theme.creatorName}` : texts.anonymousByline,
+  );
   return renderPage(
-    `${theme.name} · Keyloom`,
+    texts,
+    theme.name,
     `<meta property="og:title" content="${name}">
-<meta property="og:description" content="${escapeHtml(byline)}">
+<meta property="og:description" content="${byline}">
 <meta property="og:image" content="${escapeHtml(publicUrl + theme.previewUrl)}">
 <meta name="twitter:card" content="summary_large_image">`,
-    `<img src="..${theme.previewUrl}" width="${PREVIEW_WIDTH}" height="${PREVIEW_HEIGHT}" alt="A keyboard in the theme ${name}">
-<div><h1 dir="auto">${name}</h1><p>${escapeHtml(byline)}</p></div>
-<a href="${createAppLink(theme.remoteId)}">Open in Keyloom</a>
-<p>Open this link on a phone with Keyloom to try, install or report the theme.</p>`,
+    `<img src="..${theme.previewUrl}" width="${PREVIEW_WIDTH}" height="${PREVIEW_HEIGHT}" alt="${texts.preview}">
+<div><h1 dir="auto">${name}</h1><p>${byline}</p></div>
+<a href="${createAppLink(theme.remoteId)}">${texts.open}</a>
+<p>${texts.hint}</p>`,
   );
 }
 
-export function renderMissingThemePage(): string {
+export function renderMissingThemePage(texts: SharePageTexts): string {
   return renderPage(
-    'Theme not available · Keyloom',
+    texts,
+    texts.missingTitle,
     '',
-    '<h1>This theme is no longer available</h1><p>Its link was turned off. Ask the sender for a new one.</p>',
+    `<h1>${texts.missingTitle}</h1><p>${texts.missingMessage}</p>`,
   );
 }

@@ -4,6 +4,7 @@ import type { App, RouteContext } from '../http/route-context';
 import { generateLaunchCollection } from './collection/launch-collection';
 import { PostgresThemeFeedbackRepository } from './postgres-theme-feedback-repository';
 import { PostgresThemeRepository } from './postgres-theme-repository';
+import { registerAppLinkRoutes } from './routes/app-link-routes';
 import { registerImageRoutes } from './routes/image-routes';
 import { registerMarketRoutes } from './routes/market-routes';
 import { registerModerationRoutes } from './routes/moderation-routes';
@@ -30,6 +31,7 @@ export function registerThemeRoutes(app: App, context: RouteContext): void {
   registerMarketRoutes(app, context);
   registerPublishingRoutes(app, context);
   registerShareRoutes(app, context);
+  registerAppLinkRoutes(app, context);
   registerImageRoutes(app, context);
   registerModerationRoutes(app, context);
 }

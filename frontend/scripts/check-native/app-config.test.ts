@@ -22,3 +22,23 @@ test('an unknown KEYLOOM_READ_SMS value is refused', () => {
 
   expect(createConfig).toThrow('KEYLOOM_READ_SMS must be "true" or "false", received "no"');
 });
+
+test("KEYLOOM_APP_LINKS=true claims the backend's theme links", () => {
+  vi.stubEnv('KEYLOOM_APP_LINKS', 'true');
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'https://Example.com/keyloom/');
+
+  expect(createConfig()).toMatchObject({
+    android: {
+      intentFilters: [
+        { autoVerify: true, data: { scheme: 'https', host: 'example.com', pathPrefix: '/keyloom/s/' } },
+      ],
+    },
+    ios: { associatedDomains: ['applinks:example.com'] },
+  });
+});
+
+test('a build needs no Associated Domains capability by default', () => {
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'https://api.example.com');
+
+  expect(createConfig().ios?.associatedDomains).toBeUndefined();
+});

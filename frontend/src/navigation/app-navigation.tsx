@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnboardingComplete } from '@/features/onboarding/onboarding-store';
-import { useAppServices } from '@/services/services-context';
 import { useColors, useIsDarkMode } from '@/shared/ui/use-colors';
 
+import { getLinkState, LINK_PREFIXES } from './link-state';
 import { navigationRef } from './navigation-ref';
 import { RootStack } from './root-stack';
 
@@ -15,7 +15,6 @@ const DOCUMENT_TITLE = { enabled: false };
 
 export function AppNavigation(): ReactElement {
   const { i18n } = useTranslation();
-  const { apiBaseUrl } = useAppServices();
   const { background, primary } = useColors();
   const baseTheme = useIsDarkMode() ? DarkTheme : DefaultTheme;
   // A link opens its screen above this one, so that Back has a destination.
@@ -25,7 +24,7 @@ export function AppNavigation(): ReactElement {
       ref={navigationRef}
       direction={i18n.dir()}
       documentTitle={DOCUMENT_TITLE}
-      linking={{ prefixes: ['keyloom://', apiBaseUrl], config: { initialRouteName } }}
+      linking={{ prefixes: LINK_PREFIXES, getStateFromPath: getLinkState, config: { initialRouteName } }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}
     />
   );

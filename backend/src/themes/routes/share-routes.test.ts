@@ -46,6 +46,27 @@ describe.each(STORAGE_KINDS)('share routes on %s', (storageKind) => {
     );
   });
 
+  test.each(['.', '/', ').', '%20thanks'])('a link that ends in %j leads to its page', async (suffix) => {
+    const { remoteId, url } = await shareTheme(getBackend());
+
+    expect((await getBackend().app.inject(`/s/${remoteId}${suffix}`)).headers.location).toBe(url);
+  });
+
+  test.each(['/s/', '/s/…', `/s/${'a'.repeat(200)}`])('the damaged link %s gets a page', async (url) => {
+    const response = await getBackend().app.inject(url);
+
+    expect(response.body).toContain('<h1>This theme is no longer available</h1>');
+  });
+
+  test("the page is in the first of the browser's languages that has a translation", async () => {
+    const { remoteId } = await shareTheme(getBackend());
+    const headers = { 'accept-language': 'de-DE, es-MX;q=0.9, en;q=0.8' };
+
+    const response = await getBackend().app.inject({ url: `/s/${remoteId}`, headers });
+
+    expect(response.body).toContain('Abrir en Keyloom');
+  });
+
   test('markup in a name stays text on the page', async () => {
     const { remoteId } = await shareTheme(getBackend(), createUpload({ name: '"><b>Bold</b> & co' }));
 

@@ -1,4 +1,11 @@
-import { createWebLink, shareLinkSchema, themeUploadSchema } from '@keyloom/contracts/market';
+import {
+  createWebLink,
+  findLinkedThemeId,
+  shareLinkSchema,
+  THEME_LINK_PATH,
+  themeUploadSchema,
+} from '@keyloom/contracts/market';
+import { z } from 'zod';
 
 import { getBearerToken } from '../../account/guards';
 import { HOUR_MS } from '../../durations';
@@ -6,6 +13,7 @@ import { computeSha256 } from '../../hashing';
 import type { App, RouteContext } from '../../http/route-context';
 import type { RateLimit } from '../../rate-limits/rate-limiter';
 import { renderMissingThemePage, renderSharePage } from '../share-page';
+import { getSharePageTexts } from '../share-page-texts';
 import { createSecret, storeUpload, UPLOAD_BODY_LIMIT_BYTES } from '../store-upload';
 import { createThemeNotFoundError, isVisibleTo, themeParamsSchema } from '../theme-access';
 import { toMarketTheme } from '../theme-responses';
@@ -62,14 +70,19 @@ export function registerShareRoutes(app: App, context: RouteContext): void {
     },
   );
 
+  // The wildcard takes whatever a messenger appended to the id, such as a full stop or a slash.
   app.get(
-    '/s/:id',
-    { schema: { summary: "Show a theme's page", params: themeParamsSchema } },
-    async (request, reply) => {
-      const theme = await themes.findTheme(request.params.id);
+    `${THEME_LINK_PATH}*`,
+    { schema: { summary: "Show a theme's page", params: z.object({ '*': z.string() }) } },
+    async ({ params, headers }, reply) => {
+      const id = findLinkedThemeId(THEME_LINK_PATH + params['*']);
       reply.headers(PAGE_HEADERS);
-      if (!theme || !isVisibleTo(theme, null)) return reply.code(404).send(renderMissingThemePage());
-      return renderSharePage(toMarketTheme(theme), settings.publicUrl);
+      if (id !== null && id !== params['*']) return reply.redirect(createWebLink(settings.publicUrl, id));
+
+      const theme = id === null ? undefined : await themes.findTheme(id);
+      const texts = getSharePageTexts(headers['accept-language']);
+      if (!theme || !isVisibleTo(theme, null)) return reply.code(404).send(renderMissingThemePage(texts));
+      return renderSharePage(toMarketTheme(theme), settings.publicUrl, texts);
     },
   );
 }
