@@ -6,15 +6,19 @@ import { Phone } from './phone';
 
 export { expect };
 
-export const test = baseTest.extend<{ phone: Phone }>({
+export type PhoneOptions = { fontScale: number };
+
+export const test = baseTest.extend<PhoneOptions & { phone: Phone }>({
+  fontScale: [1, { option: true }],
+
   // The API's fault switch selects clients by user agent, so each test has its own.
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   userAgent: ({}, provide) => provide(`Mozilla/5.0 (Linux; Android 15) Chrome Mobile test-${randomUUID()}`),
 
-  phone: async ({ page, locale }, provide, testInfo) => {
+  phone: async ({ page, locale, fontScale }, provide, testInfo) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
-    await provide(new Phone(page, locale ?? 'en-US', testInfo.project.name));
+    await provide(new Phone(page, { name: testInfo.project.name, locale: locale ?? 'en-US', fontScale }));
     expect(uncaughtErrors).toEqual([]);
   },
 });

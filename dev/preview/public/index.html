@@ -30,6 +30,10 @@
         top: 100%;
         user-select: none;
       }
+      [data-scaled-text] {
+        font-size: var(--scaled-font-size) !important;
+        line-height: var(--scaled-line-height) !important;
+      }
       * {
         scrollbar-width: none;
       }

@@ -6,6 +6,8 @@ export type SystemState = {
   /** Read when a process starts, like `locales`. */
   platform: 'android' | 'ios';
   locales: string[];
+  /** The text size setting: 2 is 200%. */
+  fontScale: number;
   isOnline: boolean;
   isStorageFull: boolean;
   isKeyboardEnabled: boolean;
@@ -27,6 +29,7 @@ export type SystemState = {
 export const DEFAULT_SYSTEM_STATE: SystemState = {
   platform: 'android',
   locales: ['en-US'],
+  fontScale: 1,
   isOnline: true,
   isStorageFull: false,
   isKeyboardEnabled: true,

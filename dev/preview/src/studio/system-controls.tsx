@@ -14,6 +14,7 @@ const SWITCH_LABELS = {
   acceptsImages: 'Chat accepts images',
   isStorageFull: 'Storage full',
 };
+const TEXT_SIZES = ['85%', '100%', '130%', '160%', '200%'];
 const VISIBLE_CALL_COUNT = 6;
 
 type SystemControlsProps = { device: SimulatedDevice; onRestart: () => void };
@@ -47,6 +48,12 @@ export function SystemControls({ device, onRestart }: SystemControlsProps): Reac
         options={Object.keys(APP_RESOURCES)}
         value={state.locales[0].split('-')[0]}
         onChange={(locale) => restartWith({ locales: [locale] })}
+      />
+      <Choice
+        label="Text size"
+        options={TEXT_SIZES}
+        value={`${Math.round(100 * state.fontScale)}%`}
+        onChange={(textSize) => setState({ fontScale: parseInt(textSize, 10) / 100 })}
       />
       <Choice
         label="Permission prompts"

@@ -7,16 +7,18 @@ import { APP_RESOURCES } from '@/i18n/app-resources';
 import { createI18n } from '@/i18n/create-i18n';
 import { KeyboardRoot } from '@/keyboard/keyboard-root';
 
+import { inspectScreen } from '../inspector/inspect-screen';
 import { createBrowserDevice, type PhoneSetup } from '../services/browser-device';
 import { BROWSER_MEDIA_SERVICES } from '../services/browser-media';
 import { createBrowserInputHost } from './browser-input-host';
+import { followFontScale } from './font-scale';
 import { ForegroundApp } from './foreground-app';
 import { mountRoot } from './mount-root';
 
 declare global {
   interface Window {
     /** The simulated phone, for the studio's side panel and for end-to-end tests. */
-    phone?: { device: SimulatedDevice; host: SimulatedTextInputHost };
+    phone?: { device: SimulatedDevice; host: SimulatedTextInputHost; inspectScreen: () => string[] };
     /** Set by end-to-end tests, which run one build against their own server. */
     phoneSetup?: PhoneSetup;
   }
@@ -40,11 +42,13 @@ export async function startPhone(): Promise<void> {
   const host = createBrowserInputHost(device, document.querySelector('#keyboard') as HTMLElement);
   const appServices = createAppServices(device, BROWSER_MEDIA_SERVICES);
   const keyboardServices = { ...createCommonServices(device, 'keyboard'), textInputHost: host };
-  const direction = createI18n(APP_RESOURCES, appServices.device.locales).dir();
+  const i18n = createI18n(APP_RESOURCES, appServices.device.locales);
+  const direction = i18n.dir();
   document.body.dir = direction;
   followAppLinks(device);
+  followFontScale(device);
 
   mountRoot('root', () => <ForegroundApp device={device} services={appServices} direction={direction} />);
   mountRoot('keyboard', () => <KeyboardRoot services={keyboardServices} />);
-  window.phone = { device, host };
+  window.phone = { device, host, inspectScreen: () => inspectScreen(i18n.store.data[i18n.language]) };
 }
