@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../http/pagination';
 import { Catalogue } from './catalogue/catalogue';
 import type { ExpressionRepository } from './expression-repository';
-import { findKeywordTable } from './keyword-tables';
+import { findEmojiKeywords } from './emoji-keywords';
 
 const offsetSchema = z.number().int().nonnegative();
 
@@ -25,8 +25,8 @@ export class CatalogueService {
 
   async searchPage({ q, language, type, cursor, limit }: CatalogueQuery): Promise<CataloguePage> {
     const offset = decodeCursor(cursor, offsetSchema) ?? 0;
-    const keywordTable = q && language ? findKeywordTable(language) : undefined;
-    const matches = (await this.getCatalogue()).searchItems(q, keywordTable);
+    const emojiKeywords = q && language ? findEmojiKeywords(language) : undefined;
+    const matches = (await this.getCatalogue()).searchItems(q, emojiKeywords);
     const filterMatches = (itemType: CatalogueItemType) =>
       (type ?? itemType) === itemType ? matches.filter((item) => item.type === itemType) : [];
     const gifs = filterMatches('gif');

@@ -1,5 +1,6 @@
 import {
   buildKeywordIndex,
+  EMOJI_WEIGHT,
   getEmojiKey,
   splitTerms,
   type KeywordIndex,
@@ -35,10 +36,10 @@ const POPULAR_EMOJI_KEYS = new Set(POPULAR_EMOJI.split(/\s+/).map(getEmojiKey));
 const CHAT_KEYWORDS: Record<string, string> = {
   '❤️': 'love',
   '😂': 'lol laugh haha funny',
-  '😊': 'happy smile',
+  '😊': 'happy smile smiley welcome',
   '😢': 'sad',
   '😭': 'cry sad',
-  '👍': 'yes ok like good',
+  '👍': 'yes yeah ok like good',
   '🙏': 'thanks thank please sorry',
   '🥺': 'sorry please',
   '👋': 'hi hello bye',
@@ -51,6 +52,13 @@ const CHAT_KEYWORDS: Record<string, string> = {
   '🙌': 'yay',
   '👎': 'no nope',
   '❌': 'no wrong',
+  '🤨': 'wtf sus',
+  '👩': 'mom mum mother',
+  '👨': 'dad father',
+  '🎨': 'colour',
+  '⭐': 'favourite favorite',
+  '🇺🇸': 'us usa america',
+  '🇬🇧': 'uk britain',
 };
 
 const WEIGHTS = { chatKeyword: 15, singleWordName: 12, shortcode: 11, tag: 7, popularityBonus: 4 };
@@ -82,14 +90,16 @@ function createRecord({ emoji, label, version, skins }: SourceEmoji): EmojiRecor
 function getSearchTexts({ emoji, label, hexcode, tags = [] }: SourceEmoji): WeightedText[] {
   const bonus = POPULAR_EMOJI_KEYS.has(getEmojiKey(emoji)) ? WEIGHTS.popularityBonus : 0;
   const name = label.replace(/^flag: | face$/, '');
-  // A flag's shortcode can be a common word, such as "it".
+  // A flag's country code can be a common word, such as "it" or "so".
+  const wordTags = label.startsWith('flag: ') ? tags.filter((tag) => tag.length > 2) : tags;
   const singleWordShortcodes = [shortcodes[hexcode] ?? []].flat().filter((code) => /^[a-z]{3,}$/.test(code));
   const nameWeight = Math.max(WEIGHTS.tag + 1, WEIGHTS.singleWordName - 2 * (splitTerms(name).length - 1));
   return [
     { text: CHAT_KEYWORDS[emoji] ?? '', weight: WEIGHTS.chatKeyword },
+    { text: emoji, weight: EMOJI_WEIGHT },
     { text: name, weight: nameWeight + bonus },
     { text: singleWordShortcodes.join(' '), weight: WEIGHTS.shortcode + bonus },
-    { text: [label, ...tags].join(' '), weight: WEIGHTS.tag + bonus },
+    { text: [label, ...wordTags].join(' '), weight: WEIGHTS.tag + bonus },
   ];
 }
 

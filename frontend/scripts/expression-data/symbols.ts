@@ -19,7 +19,16 @@ const CODE_POINTS: Partial<Record<ArtCategoryId, string>> = {
   lines: '2500-259F',
 };
 
+/** Other languages' keywords reach a symbol through the emoji of the first word here that its name contains. */
+// prettier-ignore
+const EMOJI_BY_WORD = Object.entries({
+  heart: '❤️', star: '⭐', arrow: '➡️', note: '🎵', chess: '♟️', die: '🎲', check: '✅', cross: '✝️', snowflake: '❄️',
+  florette: '🌸', sun: '☀️', moon: '🌙', circle: '⚪', square: '⬜', triangle: '🔺', euro: '💶', dollar: '💵',
+});
+
 const TEXT_PRESENTATION_SELECTOR = '\ufe0e';
+
+type SymbolPiece = { text: string; label: string; emoji?: string };
 
 function expandRange(range: string): string[] {
   const [first, last = first] = range.split('-').map((codePoint) => parseInt(codePoint, 16));
@@ -27,16 +36,22 @@ function expandRange(range: string): string[] {
 }
 
 /** Symbols that can also be emoji get U+FE0E, so that they keep the look of text. */
-export function listSymbols(): { id: ArtCategoryId; symbols: { text: string; label: string }[] }[] {
+function createSymbol(character: string): SymbolPiece {
+  const label = unicodeName(character).toLowerCase();
+  return {
+    text: /\p{Emoji}/u.test(character) ? character + TEXT_PRESENTATION_SELECTOR : character,
+    label,
+    emoji: EMOJI_BY_WORD.find(([word]) => label.split(' ').includes(word))?.[1],
+  };
+}
+
+export function listSymbols(): { id: ArtCategoryId; symbols: SymbolPiece[] }[] {
   return Object.entries(CODE_POINTS).map(([id, ranges]) => ({
     id: id as ArtCategoryId,
     symbols: ranges
       .split(' ')
       .flatMap(expandRange)
       .filter((character) => !/\p{Emoji_Presentation}/u.test(character))
-      .map((character) => ({
-        text: /\p{Emoji}/u.test(character) ? character + TEXT_PRESENTATION_SELECTOR : character,
-        label: unicodeName(character).toLowerCase(),
-      })),
+      .map(createSymbol),
   }));
 }

@@ -12,6 +12,8 @@ export type ArtExpression = {
   label: string;
   text: string;
   kind: ArtKind;
+  /** What a picture or a face means. */
+  emoji?: string;
   /** A picture's width in emoji. */
   columnCount?: number;
 };

@@ -1,4 +1,4 @@
-import { splitTerms } from '@keyloom/contracts/keyword-search';
+import { EMOJI_WEIGHT, splitTerms } from '@keyloom/contracts/keyword-search';
 
 import { IMAGE_SIZES, type Design } from '../rendering/design';
 import artworkList from './artwork.generated.json';
@@ -26,9 +26,9 @@ function createEntry(design: Design, tags = '', topic = ''): CatalogueEntry {
   if (!artwork) throw new RangeError(`artwork "${artworkName}" is not in artwork.generated.json`);
   const { type, caption } = design;
   const size = IMAGE_SIZES[type].full;
+  const shownEmoji = design.artworks.flatMap((name) => artworksByName.get(name)?.emoji ?? []);
   return {
     design,
-    emoji: design.artworks.flatMap((name) => artworksByName.get(name)?.emoji ?? []),
     item: createCatalogueItem(type, {
       id: [type, ...splitTerms(caption ?? ''), artworkName].join('-'),
       title: caption ?? artwork.label,
@@ -40,7 +40,9 @@ function createEntry(design: Design, tags = '', topic = ''): CatalogueEntry {
       caption ? weighTitle(caption) : weighTitle(artwork.label, UNCAPTIONED_TITLE_WEIGHT),
       { text: tags, weight: TEXT_WEIGHTS.tags },
       { text: topic, weight: TEXT_WEIGHTS.topic },
-      { text: `${artwork.label} ${artwork.emoji}`, weight: TEXT_WEIGHTS.artworkLabel },
+      { text: artwork.emoji, weight: EMOJI_WEIGHT },
+      { text: shownEmoji.join(' '), weight: TEXT_WEIGHTS.tags },
+      { text: artwork.label, weight: TEXT_WEIGHTS.artworkLabel },
       { text: artwork.tags, weight: TEXT_WEIGHTS.artworkTags },
     ],
   };

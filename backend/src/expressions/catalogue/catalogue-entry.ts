@@ -6,8 +6,6 @@ import type { Design } from '../rendering/design';
 export interface CatalogueEntry {
   item: CatalogueItem;
   searchTexts: WeightedText[];
-  /** The emoji that the picture shows. Other languages' keywords reach the entry through them. */
-  emoji: string[];
   /** Absent for an imported GIF, whose images are stored and never rendered. */
   design?: Design;
 }

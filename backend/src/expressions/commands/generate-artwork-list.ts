@@ -1,7 +1,7 @@
 // Writes artwork.generated.json: the Fluent Emoji artwork that makes a good sticker, with its CLDR keywords.
 import { writeFileSync } from 'node:fs';
 
-import { removeDiacritics } from '@keyloom/contracts/keyword-search';
+import { foldTerm } from '@keyloom/contracts/keyword-search';
 import emojiData from 'emojibase-data/en/data.json';
 import emojiGroups from 'emojibase-data/meta/groups.json';
 
@@ -31,7 +31,7 @@ const ARTWORK_NAMES_BY_EMOJI: Record<string, string> = {
 };
 
 function getArtworkName(label: string): string {
-  return removeDiacritics(label.toLowerCase())
+  return foldTerm(label.toLowerCase())
     .replace(/[’.()]/g, '')
     .replace(/[^a-z0-9]+/g, '-');
 }

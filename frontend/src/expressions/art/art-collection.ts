@@ -1,4 +1,4 @@
-import { createIndexLookup, rankDocuments, type KeywordIndex } from '@keyloom/contracts/keyword-search';
+import { rankDocuments, type EmojiKeywordIndex, type KeywordIndex } from '@keyloom/contracts/keyword-search';
 
 import type { ArtExpression } from '../expression';
 import type { ArtCategoryId, ArtData } from './art-data';
@@ -12,8 +12,9 @@ export class ArtCollection {
   constructor(systemVersion: number) {
     const data: ArtData = require('./art.generated.json');
     this.categories = data.map(({ id, kind, records }) => {
-      const pieces = records.map(([text, label, version = 0, columnCount]): ArtExpression | undefined =>
-        version <= systemVersion ? { type: 'art', label, text, kind, columnCount } : undefined,
+      const pieces = records.map(
+        ([text, label, emoji, version = 0, columnCount]): ArtExpression | undefined =>
+          version <= systemVersion ? { type: 'art', label, text, kind, emoji, columnCount } : undefined,
       );
       this.documents.push(...pieces);
       return { id, pieces: pieces.filter((piece) => piece !== undefined) };
@@ -24,9 +25,9 @@ export class ArtCollection {
     return this.documents.find((piece) => piece?.text === text);
   }
 
-  searchArt(query: string): ArtExpression[] {
+  searchArt(query: string, emojiKeywords?: EmojiKeywordIndex): ArtExpression[] {
     const index: KeywordIndex = require('./art-index.generated.json');
-    return rankDocuments(query, [createIndexLookup(index)])
+    return rankDocuments(query, index, emojiKeywords)
       .map((documentIndex) => this.documents[documentIndex])
       .filter((piece) => piece !== undefined);
   }

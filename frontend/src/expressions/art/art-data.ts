@@ -15,8 +15,8 @@ export type ArtCategoryId =
   | 'punctuation'
   | 'lines';
 
-/** Only pictures have the Emoji version that they need and their width in emoji. */
-export type ArtRecord = [text: string, label: string, version?: number, columnCount?: number];
+/** Pictures and faces have an emoji of their meaning; pictures also the Emoji version that they need and their width. */
+export type ArtRecord = [text: string, label: string, emoji?: string, version?: number, columnCount?: number];
 
 /** The format of art.generated.json. */
 export type ArtData = { id: ArtCategoryId; kind: ArtKind; records: ArtRecord[] }[];

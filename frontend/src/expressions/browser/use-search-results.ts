@@ -1,6 +1,6 @@
 import {
   buildKeywordIndex,
-  createIndexLookup,
+  indexEmojiKeywords,
   rankDocuments,
   type EmojiKeywordTable,
 } from '@keyloom/contracts/keyword-search';
@@ -38,9 +38,7 @@ function searchAvatarGifs(gifs: readonly AvatarGif[], query: string): Expression
   const index = buildKeywordIndex(
     gifs.map((gif) => [{ text: `${gif.description} ${gif.animation}`, weight: 1 }]),
   );
-  return rankDocuments(query, [createIndexLookup(index)]).map((gifIndex) =>
-    createAvatarExpression(gifs[gifIndex]),
-  );
+  return rankDocuments(query, index).map((gifIndex) => createAvatarExpression(gifs[gifIndex]));
 }
 
 /** Matches on the device are returned at once; GIFs and stickers follow when the server responds. */
@@ -61,17 +59,22 @@ export function useSearchResults({
     isEnabled: type !== undefined || view === 'results',
   });
 
+  const isSearching = query !== '';
+  const emojiKeywords = useMemo(
+    () => (isSearching && keywordTable ? indexEmojiKeywords(keywordTable) : undefined),
+    [isSearching, keywordTable],
+  );
   const deviceMatches = useMemo(() => {
     if (query === '') return { emoji: [], art: [], avatar: [] };
     return {
       emoji: content
         .getEmoji()
-        .searchEmoji(query, keywordTable)
+        .searchEmoji(query, emojiKeywords)
         .map((emoji) => applyTonePreferences(emoji, tonePreferences)),
-      art: content.getArt().searchArt(query),
+      art: content.getArt().searchArt(query, emojiKeywords),
       avatar: searchAvatarGifs(avatarGifs, query),
     };
-  }, [content, avatarGifs, tonePreferences, query, keywordTable]);
+  }, [content, avatarGifs, tonePreferences, query, emojiKeywords]);
 
   const matches = useMemo(
     () => ({

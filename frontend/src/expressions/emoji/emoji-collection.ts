@@ -1,14 +1,11 @@
 import {
-  createEmojiKeywordLookup,
-  createIndexLookup,
   getEmojiKey,
   rankDocuments,
-  type EmojiKeywordTable,
+  type EmojiKeywordIndex,
   type KeywordIndex,
 } from '@keyloom/contracts/keyword-search';
 
 import type { EmojiCategoryId, EmojiData, EmojiExpression, EmojiRecord } from './emoji-data';
-import { removeToneModifiers } from './tone-modifiers';
 
 function createEmoji(record: EmojiRecord, systemVersion: number): EmojiExpression | undefined {
   const [text, label, version, toneVersion, pairVariants] = record;
@@ -23,7 +20,7 @@ export class EmojiCollection {
   readonly categories: readonly { id: EmojiCategoryId; emoji: readonly EmojiExpression[] }[];
   /** In the search index's order. An emoji that the device cannot draw is undefined. */
   private readonly documents: (EmojiExpression | undefined)[] = [];
-  private readonly documentIndexesByKey = new Map<string, [number]>();
+  private readonly emojiByKey = new Map<string, EmojiExpression>();
 
   constructor(systemVersion: number) {
     const data: EmojiData = require('./emoji.generated.json');
@@ -32,27 +29,25 @@ export class EmojiCollection {
       this.documents.push(...emoji);
       return { id, emoji: emoji.filter((item) => item !== undefined) };
     });
-    this.documents.forEach((emoji, documentIndex) => {
-      if (!emoji) return;
-      for (const text of [emoji.baseText, ...(emoji.pairVariants ?? [])]) {
-        this.documentIndexesByKey.set(getEmojiKey(removeToneModifiers(text)), [documentIndex]);
+    for (const emoji of this.documents) {
+      if (!emoji) continue;
+      // The variants of one pair emoji have at most two sequences: for equal tones and for different ones.
+      for (const text of [emoji.baseText, ...(emoji.pairVariants?.slice(0, 2) ?? [])]) {
+        this.emojiByKey.set(getEmojiKey(text), emoji);
       }
-    });
+    }
   }
 
   /** Identifies `text` in any skin tone, and keeps that tone. */
   findEmoji(text: string): EmojiExpression | undefined {
-    const documentIndexes = this.documentIndexesByKey.get(getEmojiKey(removeToneModifiers(text)));
-    const emoji = documentIndexes && this.documents[documentIndexes[0]];
+    const emoji = this.emojiByKey.get(getEmojiKey(text));
     return emoji && { ...emoji, text };
   }
 
-  /** Matches English keywords, and those of `keywordTable`'s language. */
-  searchEmoji(query: string, keywordTable?: EmojiKeywordTable | null): EmojiExpression[] {
+  /** Matches English keywords, emoji, and `emojiKeywords`. */
+  searchEmoji(query: string, emojiKeywords?: EmojiKeywordIndex): EmojiExpression[] {
     const index: KeywordIndex = require('./emoji-index.generated.json');
-    const lookups = [createIndexLookup(index)];
-    if (keywordTable) lookups.push(createEmojiKeywordLookup(keywordTable, this.documentIndexesByKey));
-    return rankDocuments(query, lookups)
+    return rankDocuments(query, index, emojiKeywords)
       .map((documentIndex) => this.documents[documentIndex])
       .filter((emoji) => emoji !== undefined);
   }

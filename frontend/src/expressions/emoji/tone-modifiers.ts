@@ -12,7 +12,3 @@ export function insertToneModifier(emoji: string, toneIndex: number): string {
 export function getToneIndexes(emoji: string): number[] {
   return (emoji.match(TONE_MODIFIER) ?? []).map((modifier) => modifier.codePointAt(0)! - LIGHT_TONE_MODIFIER);
 }
-
-export function removeToneModifiers(emoji: string): string {
-  return emoji.replace(TONE_MODIFIER, '');
-}

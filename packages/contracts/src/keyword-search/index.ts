@@ -1,10 +1,4 @@
-export { createEmojiKeywordLookup, getEmojiKey, type EmojiKeywordTable } from './emoji-keyword-lookup';
-export {
-  buildKeywordIndex,
-  createIndexLookup,
-  type KeywordIndex,
-  type KeywordLookup,
-  type WeightedText,
-} from './keyword-index';
+export { indexEmojiKeywords, type EmojiKeywordIndex, type EmojiKeywordTable } from './emoji-keywords';
+export { buildKeywordIndex, EMOJI_WEIGHT, type KeywordIndex, type WeightedText } from './keyword-index';
 export { rankDocuments } from './rank-documents';
-export { removeDiacritics, splitTerms } from './terms';
+export { foldTerm, getEmojiKey, splitTerms } from './terms';

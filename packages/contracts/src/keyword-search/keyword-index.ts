@@ -1,8 +1,11 @@
-import { removeDiacritics, splitTerms } from './terms';
+import { foldTerm, splitTerms } from './terms';
 
 /** A posting is one integer: `documentIndex << WEIGHT_BITS | weight`. */
 export const WEIGHT_BITS = 4;
 export const MAXIMUM_WEIGHT = (1 << WEIGHT_BITS) - 1;
+
+/** The weight of the emoji that stands for a document. Other languages' keywords reach the document through it. */
+export const EMOJI_WEIGHT = 13;
 
 export interface WeightedText {
   text: string;
@@ -12,20 +15,12 @@ export interface WeightedText {
 
 /** An inverted index. It is plain JSON, so it can be built ahead of time. */
 export interface KeywordIndex {
-  /** Sorted by UTF-16 code unit. */
+  /** Folded, and sorted by UTF-16 code unit. */
   keywords: string[];
   postings: number[][];
 }
 
-export interface KeywordMatch {
-  keyword: string;
-  postings: readonly number[];
-}
-
-/** Returns the keywords that start with `prefix`. */
-export type KeywordLookup = (prefix: string) => KeywordMatch[];
-
-export function createPosting(documentIndex: number, weight: number): number {
+function createPosting(documentIndex: number, weight: number): number {
   return (documentIndex << WEIGHT_BITS) | Math.min(weight, MAXIMUM_WEIGHT);
 }
 
@@ -35,7 +30,7 @@ export function buildKeywordIndex(documents: readonly (readonly WeightedText[])[
   documents.forEach((texts, documentIndex) => {
     const weights = new Map<string, number>();
     for (const { text, weight } of texts) {
-      for (const keyword of splitTerms(text).map(removeDiacritics)) {
+      for (const keyword of splitTerms(text).map(foldTerm)) {
         weights.set(keyword, Math.max(weight, weights.get(keyword) ?? 0));
       }
     }
@@ -49,7 +44,8 @@ export function buildKeywordIndex(documents: readonly (readonly WeightedText[])[
   return { keywords, postings: keywords.map((keyword) => postingsByKeyword.get(keyword) ?? []) };
 }
 
-function findLowerBound(keywords: readonly string[], target: string): number {
+/** Returns the index of the first of the sorted `keywords` that is not less than `target`. */
+export function findLowerBound(keywords: readonly string[], target: string): number {
   let low = 0;
   let high = keywords.length;
   while (low < high) {
@@ -58,16 +54,4 @@ function findLowerBound(keywords: readonly string[], target: string): number {
     else high = middle;
   }
   return low;
-}
-
-export function createIndexLookup({ keywords, postings }: KeywordIndex): KeywordLookup {
-  return (prefix) => {
-    const foldedPrefix = removeDiacritics(prefix);
-    const endIndex = findLowerBound(keywords, `${foldedPrefix}\uffff`);
-    const matches: KeywordMatch[] = [];
-    for (let index = findLowerBound(keywords, foldedPrefix); index < endIndex; index += 1) {
-      matches.push({ keyword: keywords[index], postings: postings[index] });
-    }
-    return matches;
-  };
 }

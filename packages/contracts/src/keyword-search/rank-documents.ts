@@ -1,52 +1,51 @@
-import { MAXIMUM_WEIGHT, WEIGHT_BITS, type KeywordLookup } from './keyword-index';
-import { getBaseForms, isOneEditApart, splitTerms } from './terms';
+import type { EmojiKeywordIndex } from './emoji-keywords';
+import type { KeywordIndex } from './keyword-index';
+import { TermMatcher, type Scores } from './term-matcher';
+import { splitQuery } from './terms';
 
 const MAXIMUM_TERM_COUNT = 8;
-const MINIMUM_TYPO_TERM_LENGTH = 4;
-
-// Match quality, relative to 1 for an identical keyword.
-const INFLECTION_QUALITY = 0.85;
-const TYPO_QUALITY = 0.5;
-const MINIMUM_PREFIX_QUALITY = 0.3;
-const PREFIX_COVERAGE_QUALITY = 0.25;
-
+/** Articles and single letters, which say little beside other terms. */
+const STOP_WORD = /^(?:an|the|\p{L})$/u;
+/** Shorter parts form words by chance, as "je t" forms "jet". */
+const MINIMUM_COMPOUND_PART_LENGTH = 3;
+const MAXIMUM_COMPOUND_LENGTH = 24;
+/** A phrase counts once for each of its two words. */
+const PHRASE_QUALITY = 2;
 /** A document that matches only some terms is dropped below this share of the best score. */
 const PARTIAL_MATCH_THRESHOLD = 0.2;
 
-type Scores = Map<number, number>;
-
-function addPostings(scores: Scores, postings: readonly number[], quality: number): void {
-  for (let index = 0; index < postings.length; index += 1) {
-    const documentIndex = postings[index] >> WEIGHT_BITS;
-    const score = (postings[index] & MAXIMUM_WEIGHT) * quality;
-    if (score > (scores.get(documentIndex) ?? 0)) scores.set(documentIndex, score);
+/** Scores "goodmorning" as two terms. Returns no scores unless both parts are keywords. */
+function scoreCompound(matcher: TermMatcher, term: string): Scores[] {
+  if (term.length > MAXIMUM_COMPOUND_LENGTH) return [];
+  for (
+    let offset = term.length - MINIMUM_COMPOUND_PART_LENGTH;
+    offset >= MINIMUM_COMPOUND_PART_LENGTH;
+    offset -= 1
+  ) {
+    const parts = [term.slice(0, offset), term.slice(offset)];
+    if (parts.every((part) => matcher.scoreKeyword(part).size > 0)) return scoreTerms(matcher, parts);
   }
+  return [];
 }
 
-function getPrefixQuality(term: string, keyword: string): number {
-  const suffix = keyword.slice(term.length);
-  if (suffix === '') return 1;
-  if (suffix === 's' || suffix === 'ing') return INFLECTION_QUALITY;
-  return MINIMUM_PREFIX_QUALITY + (PREFIX_COVERAGE_QUALITY * term.length) / keyword.length;
+/** Scores two terms as one keyword: a phrase ("te quiero") or a compound ("face palm"). */
+function scorePair(matcher: TermMatcher, pair: readonly string[]): Scores {
+  const scores = matcher.scoreKeyword(pair.join(' '), PHRASE_QUALITY);
+  const canBeCompound = pair.every(({ length }) => length >= MINIMUM_COMPOUND_PART_LENGTH);
+  return scores.size === 0 && canBeCompound ? matcher.scoreKeyword(pair.join(''), PHRASE_QUALITY) : scores;
 }
 
-function scoreTerm(term: string, lookups: readonly KeywordLookup[]): Scores {
-  const scores: Scores = new Map();
-  const findMatches = (prefix: string) => lookups.flatMap((lookup) => lookup(prefix));
-  for (const { keyword, postings } of findMatches(term)) {
-    addPostings(scores, postings, getPrefixQuality(term, keyword));
-  }
-  for (const baseForm of getBaseForms(term)) {
-    for (const { keyword, postings } of findMatches(baseForm)) {
-      if (keyword.length === baseForm.length) addPostings(scores, postings, INFLECTION_QUALITY);
-    }
-  }
-  if (scores.size === 0 && term.length >= MINIMUM_TYPO_TERM_LENGTH) {
-    for (const { keyword, postings } of findMatches(term[0])) {
-      if (isOneEditApart(term, keyword)) addPostings(scores, postings, TYPO_QUALITY);
-    }
-  }
-  return scores;
+/** Returns the scores of each term and each pair of adjacent terms that matches. */
+function scoreTerms(matcher: TermMatcher, terms: readonly string[]): Scores[] {
+  const significantTerms = terms.filter((term) => !STOP_WORD.test(term));
+  const termScores = (significantTerms.length > 0 ? significantTerms : terms).flatMap((term) => {
+    const scores = matcher.scoreTerm(term, term === terms[terms.length - 1]);
+    return scores.size > 0 ? [scores] : scoreCompound(matcher, term);
+  });
+  const pairScores = terms
+    .slice(1)
+    .map((term, previousIndex) => scorePair(matcher, [terms[previousIndex], term]));
+  return [...termScores, ...pairScores.filter(({ size }) => size > 0)];
 }
 
 /** Sums the terms' scores, favouring rare terms and documents that match many terms. */
@@ -76,11 +75,15 @@ function combineScores(termScores: readonly Scores[]): Scores {
 
 /**
  * Returns the indexes of the documents that match `query`, most relevant first and in index order on a tie.
- * A term matches as a word, a prefix or an inflection, and failing those with one typo after its first letter.
+ * With `emojiKeywords`, a keyword also matches the documents whose texts contain one of its emoji.
  */
-export function rankDocuments(query: string, lookups: readonly KeywordLookup[]): number[] {
-  const terms = [...new Set(splitTerms(query))].slice(0, MAXIMUM_TERM_COUNT);
-  const termScores = terms.map((term) => scoreTerm(term, lookups));
+export function rankDocuments(
+  query: string,
+  index: KeywordIndex,
+  emojiKeywords?: EmojiKeywordIndex,
+): number[] {
+  const terms = [...new Set(splitQuery(query))].slice(0, MAXIMUM_TERM_COUNT);
+  const termScores = scoreTerms(new TermMatcher(index, emojiKeywords), terms);
   const scores = termScores.length === 1 ? termScores[0] : combineScores(termScores);
   const ranking: { documentIndex: number; score: number }[] = [];
   scores.forEach((score, documentIndex) => ranking.push({ documentIndex, score }));

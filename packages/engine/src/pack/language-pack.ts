@@ -20,8 +20,6 @@ export const EMOJI_SEPARATOR = ' ';
 const RATE_SAMPLE_COUNT = 4000;
 const MAX_UNKNOWN_WORD_RATE = 0.08;
 
-export type EmojiKeyword = { readonly keyword: string; readonly emoji: readonly string[] };
-
 /** The form under which packs and the learned vocabulary store a word: lower case, NFC, U+0027 apostrophes. */
 export function toWordKey(text: string, language: string): string {
   return toLowerCase(text, language).normalize('NFC').replace(/’/g, "'");
@@ -100,11 +98,8 @@ export class LanguagePack {
     return this.emoji.getValue(toWordKey(keyword, this.language))?.split(EMOJI_SEPARATOR) ?? [];
   }
 
-  /** The keywords that start with `prefix`, in code unit order. Case is ignored; accents are not. */
-  findEmojiKeywords(prefix: string, limit: number): EmojiKeyword[] {
-    return this.emoji
-      .findByPrefix(toWordKey(prefix, this.language), limit)
-      .map(({ key, value }) => ({ keyword: key, emoji: value.split(EMOJI_SEPARATOR) }));
+  listEmojiKeywords(): string[] {
+    return this.emoji.listKeys();
   }
 }
 

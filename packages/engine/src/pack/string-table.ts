@@ -4,8 +4,6 @@ export function decodeText(codeUnits: Uint16Array, start: number, end: number): 
   return text;
 }
 
-export type StringEntry = { readonly key: string; readonly value: string };
-
 /**
  * A read-only map of strings, sorted by key. `text` holds each key followed by its value in UTF-16, and
  * `offsets` the start of each, then the end of the last.
@@ -25,18 +23,8 @@ export class StringTable {
     return index < this.entryCount && this.readKey(index) === key ? this.readValue(index) : undefined;
   }
 
-  findByPrefix(prefix: string, limit: number): StringEntry[] {
-    const entries: StringEntry[] = [];
-    for (
-      let index = this.findLowerBound(prefix);
-      index < this.entryCount && entries.length < limit;
-      index += 1
-    ) {
-      const key = this.readKey(index);
-      if (!key.startsWith(prefix)) break;
-      entries.push({ key, value: this.readValue(index) });
-    }
-    return entries;
+  listKeys(): string[] {
+    return Array.from({ length: this.entryCount }, (_, index) => this.readKey(index));
   }
 
   private readKey(index: number): string {
