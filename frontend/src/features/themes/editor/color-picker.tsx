@@ -26,8 +26,9 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement
   const [draggedHsv, setDraggedHsv] = useState<HsvColor>(() => colord(value).toHsv());
   const hsv = colord(draggedHsv).toHex() === value ? draggedHsv : colord(value).toHsv();
   // Typed text is shown until another control changes the colour.
-  const [entry, setEntry] = useState({ text: '', value: '', isFinished: false });
-  const text = entry.value === value ? entry.text : value.toUpperCase();
+  const [entry, setEntry] = useState({ text: '', value: '', valueBeforeTyping: '', isFinished: false });
+  const isEntryShown = entry.value === value;
+  const text = isEntryShown ? entry.text : value.toUpperCase();
   const isComplete = entry.isFinished || text.replace('#', '').length >= HEX_DIGIT_COUNT;
 
   function changeHsv(changes: Partial<HsvColor>): void {
@@ -36,9 +37,11 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement
   }
 
   function changeText(newText: string): void {
-    const color = parseHexColor(newText);
-    setEntry({ text: newText, value: color ?? value, isFinished: false });
-    if (color) onChange(color);
+    // Three digits are a colour too, which must not stay when the longer text turns out invalid.
+    const valueBeforeTyping = isEntryShown && !entry.isFinished ? entry.valueBeforeTyping : value;
+    const color = parseHexColor(newText) ?? valueBeforeTyping;
+    setEntry({ text: newText, value: color, valueBeforeTyping, isFinished: false });
+    onChange(color);
   }
 
   return (

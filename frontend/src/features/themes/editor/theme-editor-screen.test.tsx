@@ -73,6 +73,7 @@ test('an invalid hex code shows an error and keeps the colour', async () => {
   const store = await openDaylightInEditor();
   fireEvent.press(screen.getByLabelText('Background colour: pick any colour'));
 
+  fireEvent.changeText(screen.getByLabelText('Hex code'), '#123');
   fireEvent.changeText(screen.getByLabelText('Hex code'), '#12345z');
 
   expect(screen.getByText(/Use six digits/)).toBeTruthy();
