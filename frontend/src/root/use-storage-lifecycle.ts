@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { removeOrphanedImages } from '@/features/themes/theme-images';
 import { useShowToast } from '@/shared/ui/toast';
 import { applyOperations } from '@/storage/database/data-operations';
 import { installBundledPack } from '@/storage/pack-files';
@@ -27,11 +28,13 @@ export function useStorageLifecycle({ services, stores, database }: AppInstance)
   useEffect(() => startConfigurationSync({ services, stores }), [services, stores]);
 
   useEffect(() => {
-    // Finishes a deletion that the last launch saved but did not apply.
+    // Finishes what the last launch left incomplete, such as a deletion that was saved but not applied.
     const operations = stores.getStore(OPERATIONS_STORE).getState();
-    Promise.all([applyOperations(database, operations), installBundledPack(services)]).catch(() =>
-      stores.reportProblem('saveFailed'),
-    );
+    Promise.all([
+      applyOperations(database, operations),
+      installBundledPack(services),
+      removeOrphanedImages(services.files, stores),
+    ]).catch(() => stores.reportProblem('saveFailed'));
   }, [services, stores, database]);
 
   useEffect(() => {

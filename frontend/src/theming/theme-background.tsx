@@ -6,6 +6,7 @@ import {
   renderDesignSvg,
   type ThemeAppearance,
   type ThemeDesign,
+  WHITE,
 } from '@keyloom/contracts/theme';
 import { memo, useId, useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -49,7 +50,7 @@ export const ThemeBackground = memo(function ThemeBackground({
             source={{ uri: imageUri }}
             resizeMode="cover"
             fadeDuration={0}
-            style={styles.layer}
+            style={[styles.layer, background.value.endsWith('.png') && styles.transparentImage]}
             testID="theme-image"
           />
           <View style={[styles.layer, { backgroundColor: applyOpacity(BLACK, background.dimming / 100) }]} />
@@ -60,6 +61,8 @@ export const ThemeBackground = memo(function ThemeBackground({
 });
 
 const styles = StyleSheet.create({
+  // The backend flattens an upload onto the same colour.
+  transparentImage: { backgroundColor: WHITE },
   layer: {
     position: 'absolute',
     top: 0,

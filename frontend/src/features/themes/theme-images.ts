@@ -5,11 +5,15 @@ import { fromByteArray } from 'base64-js';
 import { ApiError } from '@/api/api-error';
 import type { AppServices } from '@/services';
 import type { FileStore } from '@/services/file-store';
+import type { StoreRegistry } from '@/storage/stores/store-registry';
 
-import type { ThemeState } from './theme-store';
+import { THEME_STORE, type ThemeState } from './theme-store';
 
 /** Allows for a 2 MB image on a slow mobile connection. */
 export const IMAGE_TRANSFER_TIMEOUT_MS = 60_000;
+
+const IMAGE_DIRECTORY = 'themes';
+const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png' };
 
 export function getImageName({ background }: Pick<ThemeAppearance, 'background'>): string | undefined {
   return background.type === 'image' ? background.value : undefined;
@@ -20,13 +24,14 @@ export function getImageUri(files: FileStore, theme: ThemeAppearance): string | 
   return imageName && files.getUri(imageName);
 }
 
-/** Writes a JPEG under a new name, and returns the name. Files are never rewritten, so URIs can be cached. */
+/** Writes an image under a new name, and returns the name. Files are never rewritten, so URIs can be cached. */
 export async function writeThemeImage(
   { files, crypto }: AppServices,
-  jpegBytes: Uint8Array,
+  bytes: Uint8Array,
+  format: keyof typeof FILE_EXTENSIONS,
 ): Promise<string> {
-  const imageName = `themes/${crypto.createUuid()}.jpg`;
-  await files.write(imageName, jpegBytes);
+  const imageName = `${IMAGE_DIRECTORY}/${crypto.createUuid()}.${FILE_EXTENSIONS[format]}`;
+  await files.write(imageName, bytes);
   return imageName;
 }
 
@@ -40,6 +45,14 @@ export async function removeUnusedImage(
   await files
     .remove(imageName)
     .catch((error: unknown) => console.warn(`Removing ${imageName} failed`, error));
+}
+
+/** Removes the images of edits and installations that the end of an earlier process interrupted. */
+export async function removeOrphanedImages(files: FileStore, stores: StoreRegistry): Promise<void> {
+  for (const imageName of await files.list(IMAGE_DIRECTORY)) {
+    if (stores.hadStoredText(imageName)) continue;
+    await removeUnusedImage(files, stores.getStore(THEME_STORE).getState(), imageName);
+  }
 }
 
 /** Rejects as the API does for a bad image when the file is missing, since a retry cannot succeed either. */

@@ -1,20 +1,12 @@
-import { DEFAULT_DARK_THEME, SYSTEM_THEME_ID, type Theme } from '@keyloom/contracts/theme';
+import { SYSTEM_THEME_ID, type Theme } from '@keyloom/contracts/theme';
 import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
 
+import { IMAGE_NAME, PHOTO_THEME } from './test-support/photo-theme';
 import { THEME_STORE } from './theme-store';
 import { ThemesScreen } from './themes-screen';
-
-const IMAGE_NAME = 'themes/beach.jpg';
-const PHOTO_THEME: Theme = {
-  ...DEFAULT_DARK_THEME,
-  id: 'beach',
-  name: 'Beach',
-  origin: 'own',
-  background: { type: 'image', value: IMAGE_NAME, sampleColors: ['#102040'], dimming: 0 },
-};
 
 async function renderLibrary(themes: Theme[]) {
   const services = createTestAppServices(await createTestDevice());

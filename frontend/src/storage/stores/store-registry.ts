@@ -36,6 +36,11 @@ export class StoreRegistry {
     return this.stores.get(definition.name) as PersistedStore<State>;
   }
 
+  /** Whether `text` was anywhere in storage at launch, including unreadable values and their kept copies. */
+  hadStoredText(text: string): boolean {
+    return Object.values(this.storedEntries).some((json) => json.includes(text));
+  }
+
   reportProblem(problem: StorageProblem): void {
     // Deferred, because a store can be created while React renders.
     void Promise.resolve().then(() => this.problems.setState({ latest: problem }));

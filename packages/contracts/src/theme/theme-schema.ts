@@ -76,7 +76,7 @@ const imageBackgroundSchema = z.object({
   value: z
     .string()
     .max(100)
-    .regex(/^([\w-]+\/)?[\w-]+\.jpg$/, 'must be a relative .jpg file name'),
+    .regex(/^([\w-]+\/)?[\w-]+\.(jpg|png)$/, 'must be a relative .jpg or .png file name'),
   /** Mean colours of the image's regions, so that contrast is computed without decoding the image. */
   sampleColors: z.array(hexColorSchema).min(1).max(12),
   /** Opacity of the black overlay, in percent. */

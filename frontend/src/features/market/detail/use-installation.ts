@@ -38,7 +38,7 @@ export function useInstallation({ remoteId, status }: ThemeDetail): Installation
   async function downloadBackground({ background }: ThemeFile): Promise<ThemeAppearance['background']> {
     if (background.type === 'color') return background;
     const bytes = await api.requestBytes({ path: `${path}/image`, timeoutMs: IMAGE_TRANSFER_TIMEOUT_MS });
-    return { ...background, value: await writeThemeImage(services, bytes) };
+    return { ...background, value: await writeThemeImage(services, bytes, 'jpeg') };
   }
 
   async function downloadTheme(): Promise<Theme> {

@@ -1,4 +1,4 @@
-import { applyOpacity, BLACK, THEME_IMAGE_ASPECT_RATIO, WHITE } from '@keyloom/contracts/theme';
+import { applyOpacity, THEME_IMAGE_ASPECT_RATIO, WHITE } from '@keyloom/contracts/theme';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     aspectRatio: THEME_IMAGE_ASPECT_RATIO,
-    backgroundColor: BLACK,
+    backgroundColor: WHITE,
     borderRadius: RADIUS.medium,
     justifyContent: 'center',
     overflow: 'hidden',
