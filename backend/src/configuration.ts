@@ -1,6 +1,6 @@
-import { emailSchema } from '@keyloom/contracts/account';
 import { z } from 'zod';
 
+import { storedEmailSchema } from './account/email-address';
 import type { AppSettings } from './dependencies';
 
 export interface Configuration {
@@ -40,7 +40,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://api.example.com'),
   HOST: z.string().trim().default('127.0.0.1'),
   PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535).default(3000),
-  MODERATOR_EMAILS: createListSchema(emailSchema),
+  MODERATOR_EMAILS: createListSchema(storedEmailSchema),
   TRUSTED_PROXIES: createListSchema(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], { error: 'must list IP addresses or CIDR ranges' }),
   ),

@@ -6,12 +6,17 @@ import type { AppDependencies, AppSettings } from '../dependencies';
 import { addMilliseconds, DAY_MS } from '../durations';
 import { computeSha256 } from '../hashing';
 import type { Account } from './account-repository';
+import { formatStoredEmail } from './email-address';
 
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 
 function createUser(account: Account, settings: AppSettings): User {
-  return { ...account, isModerator: settings.moderatorEmails.includes(account.email) };
+  return {
+    ...account,
+    email: formatStoredEmail(account.email),
+    isModerator: settings.moderatorEmails.includes(account.email),
+  };
 }
 
 /** Starts a session for a verified `email`, and creates its account on the first sign-in. */

@@ -41,6 +41,14 @@ describe.each(STORAGE_KINDS)('sign-in routes on %s', (storageKind) => {
     expect(response.json().user.id).toBe(user.id);
   });
 
+  test('both spellings of an internationalized domain select the same account', async () => {
+    const { user } = await getBackend().signIn('writer@xn--mnchen-3ya.example');
+
+    const response = await verify(await receiveCode('writer@München.example'), 'writer@münchen.example');
+
+    expect(response.json().user).toMatchObject({ id: user.id, email: 'writer@münchen.example' });
+  });
+
   test('an incorrect code is refused', async () => {
     const response = await verify(createIncorrectCode(await receiveCode()));
 

@@ -8,6 +8,7 @@ import {
 import { DAY_MS, MINUTE_MS } from '../durations';
 import type { App, RouteContext } from '../http/route-context';
 import type { RateLimit } from '../rate-limits/rate-limiter';
+import { storedEmailSchema } from './email-address';
 import { getBearerToken } from './guards';
 import { endSession } from './sessions';
 import { sendSignInCode, verifySignInCode } from './sign-in-service';
@@ -28,7 +29,7 @@ export function registerSignInRoutes(app: App, context: RouteContext): void {
     {
       schema: {
         summary: 'Mail a sign-in code',
-        body: codeRequestSchema,
+        body: codeRequestSchema.extend({ email: storedEmailSchema }),
         response: { 200: codeResponseSchema },
       },
     },
@@ -47,7 +48,7 @@ export function registerSignInRoutes(app: App, context: RouteContext): void {
     {
       schema: {
         summary: 'Exchange a sign-in code for a session',
-        body: verificationRequestSchema,
+        body: verificationRequestSchema.extend({ email: storedEmailSchema }),
         response: { 200: sessionSchema },
       },
     },

@@ -43,11 +43,14 @@ test('a code delivered over SMTP signs the user in', async () => {
   expect(response.statusCode).toBe(200);
 });
 
-test('an address with punctuation is one unchanged recipient', async () => {
-  await requestCode(backend.app, "o'neil+keys@example.com");
+test.each(["o'neil+keys@example.com", 'ana@münchen.example', 'анна@почта.example'])(
+  'address %s is one unchanged recipient',
+  async (email) => {
+    await requestCode(backend.app, email);
 
-  expect(mailCatcher.messages[0].to).toEqual(["o'neil+keys@example.com"]);
-});
+    expect(mailCatcher.messages[0].to).toEqual([email]);
+  },
+);
 
 test('an SMTP outage gives a 503', async () => {
   proxy.interrupt();

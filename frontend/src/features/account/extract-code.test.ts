@@ -4,6 +4,7 @@ test.each([
   ['a partial code', '04', '04'],
   ['a code with spaces', ' 048 213\n', '048213'],
   ['a sentence with other numbers', 'For 10 minutes, 048213 is your Keyloom code', '048213'],
+  ['a sentence with a spaced code', 'For 10 minutes, use 048 213.', '048213'],
   ['Arabic-Indic digits', '٠٤٨٢١٣', '048213'],
   ['Pashto digits', '۰۴۸۲۱۳', '048213'],
   ['a seventh digit', '0482139', '048213'],

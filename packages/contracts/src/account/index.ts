@@ -1,2 +1,3 @@
+export * from './email';
 export * from './sign-in';
 export * from './user';
