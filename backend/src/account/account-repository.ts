@@ -13,6 +13,7 @@ export interface StoredSession {
 export interface AccountRepository {
   /** Returns the account that has `candidate.email`, and stores `candidate` if there is none. */
   findOrCreateAccount(candidate: Account): Promise<Account>;
+  hasAccount(userId: string): Promise<boolean>;
   updateDisplayName(userId: string, displayName: string): Promise<void>;
   /** Also deletes every record that belongs to the account. */
   deleteAccount(userId: string): Promise<void>;

@@ -91,4 +91,31 @@ describe.each(STORAGE_KINDS)('account routes on %s', (storageKind) => {
 
     expect(newSession.user.id).not.toBe(user.id);
   });
+
+  function deleteAccount(userId: string, headers: { authorization: string }) {
+    return getBackend().app.inject({ method: 'DELETE', url: '/account', query: { userId }, headers });
+  }
+
+  test('a repeated deletion of the same userId succeeds', async () => {
+    const { headers, user } = await getBackend().signIn('writer@example.com');
+    await deleteAccount(user.id, headers);
+
+    expect((await deleteAccount(user.id, headers)).statusCode).toBe(204);
+  });
+
+  test('an expired session cannot delete its account', async () => {
+    const { headers, user } = await getBackend().signIn('writer@example.com');
+    getBackend().advanceTime(SESSION_LIFETIME_MS);
+
+    expect((await deleteAccount(user.id, headers)).statusCode).toBe(401);
+  });
+
+  test("a deletion of another account's userId deletes neither account", async () => {
+    const writer = await getBackend().signIn('writer@example.com');
+    const reader = await getBackend().signIn('reader@example.com');
+
+    expect((await deleteAccount(reader.user.id, writer.headers)).statusCode).toBe(403);
+    expect((await getAccount(writer.headers)).statusCode).toBe(200);
+    expect((await getAccount(reader.headers)).statusCode).toBe(200);
+  });
 });

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../database/database';
 import type { Account, AccountRepository, StoredSession } from './account-repository';
 
@@ -18,12 +20,26 @@ export class PostgresAccountRepository implements AccountRepository {
     );
   }
 
+  async hasAccount(userId: string): Promise<boolean> {
+    return (
+      (await this.database.selectFrom('users').select('id').where('id', '=', userId).execute()).length > 0
+    );
+  }
+
   async updateDisplayName(userId: string, displayName: string): Promise<void> {
     await this.database.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
   }
 
-  async deleteAccount(userId: string): Promise<void> {
-    await this.database.deleteFrom('users').where('id', '=', userId).execute();
+  deleteAccount(userId: string): Promise<void> {
+    return this.database.transaction().execute(async (transaction) => {
+      // The cascade changes these themes in no fixed order, in which two deletions would deadlock.
+      await sql`
+        SELECT FROM themes WHERE id IN (
+          SELECT theme_id FROM theme_ratings WHERE user_id = ${userId}
+          UNION SELECT id FROM themes WHERE creator_id = ${userId}
+        ) ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
+      await transaction.deleteFrom('users').where('id', '=', userId).execute();
+    });
   }
 
   async createSession(session: StoredSession): Promise<void> {

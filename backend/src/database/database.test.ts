@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { SIGN_IN_LIMITS } from '../account/sign-in-routes';
@@ -7,20 +8,22 @@ import { getSignInCode, requestCode, submitSupportRequest, verifyCode } from '..
 import { startTcpProxy } from '../test-support/tcp-proxy';
 import { createTestBackend, setUpTestDatabase, type TestBackend } from '../test-support/test-backend';
 import { createEmptyTestDatabase } from '../test-support/test-database';
-import { createDatabase, type Database } from './database';
+import { publishThemes, rateTheme, readTheme } from '../themes/test-support/theme-requests';
+import { createDatabase, type Database, REQUEST_OPERATION_TIMEOUT_MS } from './database';
 import { applyMigrations } from './migrations';
 import { createPostgresRepositories } from './postgres-repositories';
 
 const EMAIL = 'writer@example.com';
 
-function connectDatabase(databaseUrl: string): Database {
-  const database = createDatabase(databaseUrl);
+function connectDatabase(databaseUrl: string, operationTimeoutMs?: number): Database {
+  const database = createDatabase(databaseUrl, { operationTimeoutMs });
   onTestFinished(() => database.destroy());
   return database;
 }
 
-function createInstance(databaseUrl: string): TestBackend {
-  return createTestBackend({ repositories: createPostgresRepositories(connectDatabase(databaseUrl)) });
+function createInstance(databaseUrl: string, operationTimeoutMs?: number): TestBackend {
+  const database = connectDatabase(databaseUrl, operationTimeoutMs);
+  return createTestBackend({ repositories: createPostgresRepositories(database) });
 }
 
 test('instances that start together apply each migration once', async () => {
@@ -72,29 +75,57 @@ describe('on a migrated database', () => {
     expect(acceptedCount).toBe(SIGN_IN_LIMITS.codesPerEmail.maxRequests);
   });
 
-  async function createInterruptedInstance() {
-    const proxy = await startTcpProxy(getTestDatabase().url);
-    onTestFinished(proxy.close);
-    const instance = createInstance(proxy.url);
-    const { headers } = await instance.signIn(EMAIL);
-    proxy.interrupt();
-    return { app: instance.app, headers, proxy };
-  }
+  test('accounts that rated the same themes in different orders can be deleted concurrently', async () => {
+    const instance = createInstance(getTestDatabase().url);
+    const themeIds = await publishThemes(instance, ['Dawn', 'Noon', 'Dusk', 'Night']);
+    const sessions = await Promise.all(
+      [1, 2, 3, 4, 5, 6].map((index) => instance.signIn(`${index}@example.com`)),
+    );
+    for (const { user } of sessions) {
+      for (const id of themeIds.reverse()) await rateTheme(instance, id, user.email, 5);
+    }
 
-  test.each(['/health', '/account'])('GET %s gives a 503 during a database outage', async (url) => {
-    const { app, headers } = await createInterruptedInstance();
+    const responses = await Promise.all(
+      sessions.map(({ headers }) => instance.app.inject({ method: 'DELETE', url: '/account', headers })),
+    );
 
-    const response = await app.inject({ url, headers });
-
-    expect([response.statusCode, response.json().code]).toEqual([503, 'database_unavailable']);
+    expect(responses.map((response) => response.statusCode)).toEqual(sessions.map(() => 204));
+    expect((await readTheme(instance, themeIds[0])).ratingCount).toBe(0);
   });
 
-  test('an instance recovers from a database outage without a restart', async () => {
-    const { app, proxy } = await createInterruptedInstance();
-    await submitSupportRequest(app);
+  async function createProxiedInstance() {
+    const proxy = await startTcpProxy(getTestDatabase().url);
+    onTestFinished(proxy.close);
+    const instance = createInstance(proxy.url, REQUEST_OPERATION_TIMEOUT_MS);
+    return { app: instance.app, headers: (await instance.signIn(EMAIL)).headers, proxy };
+  }
 
-    proxy.restore();
+  test.each(['interrupt', 'stall'] as const)(
+    'after a database %s, routes give a 503 and then recover',
+    async (fault) => {
+      const { app, headers, proxy } = await createProxiedInstance();
 
-    expect((await submitSupportRequest(app)).statusCode).toBe(201);
+      proxy[fault]();
+      const responses = await Promise.all(['/health', '/account'].map((url) => app.inject({ url, headers })));
+      proxy.restore();
+
+      for (const response of responses) {
+        expect([response.statusCode, response.json().code]).toEqual([503, 'database_unavailable']);
+      }
+      expect((await submitSupportRequest(app)).statusCode).toBe(201);
+    },
+  );
+
+  test('a write that waits for a lock gives a 503', async () => {
+    const { app } = createInstance(getTestDatabase().url, 200);
+
+    const response = await getTestDatabase()
+      .database.transaction()
+      .execute(async (transaction) => {
+        await sql`LOCK TABLE support_requests`.execute(transaction);
+        return submitSupportRequest(app);
+      });
+
+    expect([response.statusCode, response.json().code]).toEqual([503, 'database_unavailable']);
   });
 });

@@ -13,6 +13,8 @@ function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
 
   const { statusCode = 500, code } = error;
+  // Fastify's message would repeat the whole path.
+  if (statusCode === 414) return new HttpError(414, 'uri_too_long', 'A path parameter is too long.');
   if (statusCode >= 400 && statusCode < 500) {
     return new HttpError(statusCode, CODES_BY_STATUS[statusCode] ?? 'invalid_request', error.message);
   }

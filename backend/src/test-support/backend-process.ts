@@ -2,6 +2,8 @@ import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
+import { MODERATOR_EMAIL } from './test-backend';
+
 const ENTRY_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 
 export interface BackendProcess {
@@ -21,6 +23,8 @@ export function createEnvironment(databaseUrl: string, smtpUrl: string): Record<
     MAIL_FROM: 'no-reply@example.com',
     PUBLIC_URL: 'https://api.example.com',
     PORT: '0',
+    MODERATOR_EMAILS: MODERATOR_EMAIL,
+    TRUSTED_PROXIES: '127.0.0.1',
     CLIENT_RATE_LIMIT_MULTIPLIER: '1000',
   };
 }

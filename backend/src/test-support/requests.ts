@@ -19,3 +19,14 @@ export function submitSupportRequest(app: App, options: InjectOptions = {}): Pro
   const payload = { topic: 'typing', message: 'Swipe does not work.' };
   return app.inject({ method: 'POST', url: '/support', payload, ...options });
 }
+
+/** Every documented route. A parameter in `path` has the form `{name}`. */
+export async function listRoutes(app: App): Promise<{ method: InjectOptions['method']; path: string }[]> {
+  const { paths } = (await app.inject('/openapi.json')).json<{ paths: Record<string, object> }>();
+  return Object.entries(paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map((method) => ({
+      method: method.toUpperCase() as InjectOptions['method'],
+      path,
+    })),
+  );
+}

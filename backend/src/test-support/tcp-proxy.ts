@@ -6,6 +6,8 @@ export interface TcpProxy {
   url: string;
   /** Closes open connections, and resets new ones until `restore`. */
   interrupt(): void;
+  /** Drops all data without closing a connection. Connections that open before `restore` stay stalled. */
+  stall(): void;
   restore(): void;
   close(): void;
 }
@@ -16,10 +18,10 @@ const POSTGRESQL_PORT = 5432;
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const { hostname, port } = new URL(targetUrl);
   const clients = new Set<Socket>();
-  let isInterrupted = false;
+  let state: 'forwarding' | 'interrupted' | 'stalled' = 'forwarding';
 
   const server = createServer({ noDelay: true }, (client) => {
-    if (isInterrupted) return void client.resetAndDestroy();
+    if (state === 'interrupted') return void client.resetAndDestroy();
     const target = connect({ host: hostname, port: Number(port || POSTGRESQL_PORT), noDelay: true });
     const closeSockets = () => {
       clients.delete(client);
@@ -28,7 +30,8 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     };
     for (const socket of [client, target]) socket.on('error', closeSockets).on('close', closeSockets);
     clients.add(client);
-    client.pipe(target).pipe(client);
+    if (state === 'stalled') client.resume();
+    else client.pipe(target).pipe(client);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -36,15 +39,19 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   function interrupt(): void {
-    isInterrupted = true;
+    state = 'interrupted';
     for (const client of clients) client.destroy();
   }
 
   return {
     url: url.href,
     interrupt,
+    stall() {
+      state = 'stalled';
+      for (const client of clients) client.unpipe().resume();
+    },
     restore() {
-      isInterrupted = false;
+      state = 'forwarding';
     },
     close() {
       interrupt();

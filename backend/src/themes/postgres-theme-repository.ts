@@ -65,21 +65,24 @@ export class PostgresThemeRepository implements ThemeRepository {
 
   createTheme(theme: NewTheme, image: Uint8Array | null): Promise<string> {
     return this.database.transaction().execute(async (transaction) => {
-      // The update changes nothing, but makes RETURNING give the existing row's id.
-      const { id } = await transaction
+      const { numInsertedOrUpdatedRows } = await transaction
         .insertInto('themes')
         .values(theme)
-        .onConflict((conflict) =>
-          conflict
-            .columns(['creatorId', 'submissionKey'])
-            .doUpdateSet({ submissionKey: theme.submissionKey }),
-        )
-        .returning('id')
+        .onConflict((conflict) => conflict.doNothing())
         .executeTakeFirstOrThrow();
-      if (id === theme.id && image) {
-        await transaction.insertInto('themeImages').values({ themeId: id, content: image }).execute();
+      if (!numInsertedOrUpdatedRows) {
+        const earlierSubmission = await transaction
+          .selectFrom('themes')
+          .select('id')
+          .where('creatorId', '=', theme.creatorId)
+          .where('submissionKey', '=', theme.submissionKey)
+          .executeTakeFirst();
+        return earlierSubmission?.id ?? theme.id;
       }
-      return id;
+      if (image) {
+        await transaction.insertInto('themeImages').values({ themeId: theme.id, content: image }).execute();
+      }
+      return theme.id;
     });
   }
 

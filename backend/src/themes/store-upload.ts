@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import type { ThemeUpload } from '@keyloom/contracts/market';
 import { THEME_IMAGE_MAX_BYTES, type ThemeAppearance } from '@keyloom/contracts/theme';
 
@@ -10,14 +8,8 @@ import type { NewTheme } from './theme-repository';
 
 /** The largest image in base64, with room for the other fields. */
 export const UPLOAD_BODY_LIMIT_BYTES = THEME_IMAGE_MAX_BYTES * 1.5;
-const SECRET_BYTE_COUNT = 16;
 
-type Ownership = Pick<NewTheme, 'status' | 'creatorId' | 'submissionKey' | 'revokeTokenHash'>;
-
-/** Returns 128 random bits. Hexadecimal survives the link detection and formatting of chat apps. */
-export function createSecret(): string {
-  return randomBytes(SECRET_BYTE_COUNT).toString('hex');
-}
+type Ownership = Pick<NewTheme, 'id' | 'status' | 'creatorId' | 'submissionKey' | 'revokeTokenHash'>;
 
 /** Drops the file name on the creator's phone, and a design that the image covers. */
 function normalizeAppearance(appearance: ThemeAppearance): ThemeAppearance {
@@ -40,7 +32,6 @@ export async function storeUpload(
   const searchText = createSearchText(name, appearance);
   const theme = {
     ...ownership,
-    id: createSecret(),
     name,
     appearance,
     searchText,

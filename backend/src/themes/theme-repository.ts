@@ -59,7 +59,7 @@ export interface ThemeRepository {
   hasThemes(): Promise<boolean>;
   /** Stores all of `themes` or none, in listing order. Existing ids are skipped. */
   createThemes(themes: readonly NewTheme[]): Promise<void>;
-  /** Returns the id of the stored theme: an earlier one if its creator already used `submissionKey`. */
+  /** Returns the id of the stored theme: an earlier one if it has `id`, or the creator's `submissionKey`. */
   createTheme(theme: NewTheme, image: Uint8Array | null): Promise<string>;
   findTheme(id: string): Promise<StoredTheme | undefined>;
   findImage(id: string): Promise<Uint8Array | undefined>;

@@ -204,4 +204,14 @@ describe.each(STORAGE_KINDS)('market routes on %s', (storageKind) => {
 
     expect((await readTheme(getBackend(), id)).downloads).toBe(2);
   });
+
+  test('a report without a body is filed', async () => {
+    const id = await publishTheme(getBackend());
+
+    await sendRequest(getBackend(), null, 'POST', `/themes/${id}/report`);
+
+    expect(await getBackend().dependencies.repositories.themeFeedback.listReports(1)).toMatchObject([
+      { themeId: id, reason: 'other' },
+    ]);
+  });
 });

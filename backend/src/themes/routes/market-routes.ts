@@ -114,7 +114,13 @@ export function registerMarketRoutes(app: App, context: RouteContext): void {
 
   app.post(
     '/themes/:id/report',
-    { schema: { summary: 'Report a theme', params: themeParamsSchema, body: reportRequestSchema } },
+    {
+      schema: {
+        summary: 'Report a theme',
+        params: themeParamsSchema,
+        body: z.preprocess((body) => body ?? {}, reportRequestSchema),
+      },
+    },
     async (request, reply) => {
       await rateLimiter.limitClient(REPORT_LIMIT, request);
       const { id } = await getVisibleTheme(themes, request.params.id, null);

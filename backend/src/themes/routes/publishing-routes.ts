@@ -7,6 +7,7 @@ import { computeSha256 } from '../../hashing';
 import { HttpError } from '../../http/http-error';
 import type { App, RouteContext } from '../../http/route-context';
 import type { RateLimit } from '../../rate-limits/rate-limiter';
+import { createSecret } from '../secrets';
 import { storeUpload, UPLOAD_BODY_LIMIT_BYTES } from '../store-upload';
 import { getVisibleTheme, themeParamsSchema } from '../theme-access';
 import { toSubmission } from '../theme-responses';
@@ -33,6 +34,7 @@ export function registerPublishingRoutes(app: App, context: RouteContext): void 
       const user = getUser(request);
       await rateLimiter.limitSubject(PUBLISH_LIMIT, user.id);
       const id = await storeUpload(context, request.body, {
+        id: createSecret(),
         status: 'pending',
         creatorId: user.id,
         submissionKey: request.headers[IDEMPOTENCY_KEY_HEADER] ?? computeSha256(JSON.stringify(request.body)),

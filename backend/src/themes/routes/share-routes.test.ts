@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { setUpTestBackend, STORAGE_KINDS } from '../../test-support/test-backend';
@@ -22,6 +24,31 @@ describe.each(STORAGE_KINDS)('share routes on %s', (storageKind) => {
     const { url } = await shareTheme(getBackend());
 
     expect(url).toMatch(/^https:\/\/api\.example\.com\/s\/[0-9a-f]{32}$/);
+  });
+
+  async function shareWithKey(key: string, payload = createUpload()) {
+    const headers = { 'idempotency-key': key };
+    return (await getBackend().app.inject({ method: 'POST', url: '/shares', headers, payload })).json();
+  }
+
+  test('a repeated share returns the same link and revoke token', async () => {
+    const key = randomUUID();
+    const link = await shareWithKey(key);
+
+    expect(await shareWithKey(key)).toEqual(link);
+  });
+
+  test('the same key with a changed theme gives a new link', async () => {
+    const key = randomUUID();
+    const { url } = await shareWithKey(key);
+
+    expect((await shareWithKey(key, createUpload({ name: 'Dawn' }))).url).not.toBe(url);
+  });
+
+  test('the same theme without a key gives a new link', async () => {
+    const { url } = await shareTheme(getBackend());
+
+    expect((await shareTheme(getBackend())).url).not.toBe(url);
   });
 
   test('a shared theme can be downloaded without a session', async () => {

@@ -1,3 +1,4 @@
+import { IDEMPOTENCY_KEY_HEADER, idempotencyHeadersSchema } from '@keyloom/contracts/api';
 import {
   createWebLink,
   findLinkedThemeId,
@@ -12,9 +13,10 @@ import { HOUR_MS } from '../../durations';
 import { computeSha256 } from '../../hashing';
 import type { App, RouteContext } from '../../http/route-context';
 import type { RateLimit } from '../../rate-limits/rate-limiter';
+import { createSecret, deriveSecret } from '../secrets';
 import { renderMissingThemePage, renderSharePage } from '../share-page';
 import { getSharePageTexts } from '../share-page-texts';
-import { createSecret, storeUpload, UPLOAD_BODY_LIMIT_BYTES } from '../store-upload';
+import { storeUpload, UPLOAD_BODY_LIMIT_BYTES } from '../store-upload';
 import { createThemeNotFoundError, isVisibleTo, themeParamsSchema } from '../theme-access';
 import { toMarketTheme } from '../theme-responses';
 
@@ -40,13 +42,17 @@ export function registerShareRoutes(app: App, context: RouteContext): void {
       bodyLimit: UPLOAD_BODY_LIMIT_BYTES,
       schema: {
         summary: 'Create an unlisted link',
+        headers: idempotencyHeadersSchema,
         body: themeUploadSchema,
         response: { 201: shareLinkSchema },
       },
     },
     async (request, reply) => {
-      const revokeToken = createSecret();
+      // Only the token's hash is stored, so a repeated request can get the same token only by deriving it.
+      const key = request.headers[IDEMPOTENCY_KEY_HEADER] ?? createSecret();
+      const revokeToken = deriveSecret(key, JSON.stringify(request.body));
       const remoteId = await storeUpload(context, request.body, {
+        id: deriveSecret(revokeToken, 'id'),
         status: 'unlisted',
         creatorId: null,
         submissionKey: null,

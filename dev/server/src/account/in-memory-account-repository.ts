@@ -23,6 +23,10 @@ export class InMemoryAccountRepository implements AccountRepository {
     return account;
   }
 
+  async hasAccount(userId: string): Promise<boolean> {
+    return this.accounts.has(userId);
+  }
+
   async updateDisplayName(userId: string, displayName: string): Promise<void> {
     const account = this.accounts.get(userId);
     if (account) this.accounts.set(userId, { ...account, displayName });

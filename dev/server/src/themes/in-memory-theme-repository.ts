@@ -56,7 +56,7 @@ export class InMemoryThemeRepository implements ThemeRepository, ThemeFeedbackRe
         record.theme.submissionKey === theme.submissionKey,
     );
     if (earlier) return earlier.theme.id;
-    this.addRecord(theme, image);
+    if (!this.records.has(theme.id)) this.addRecord(theme, image);
     return theme.id;
   }
 

@@ -49,7 +49,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, string> {
   const stores = useStoreRegistry();
   return useMutation({
     mutationFn: async (userId: string) => {
-      await api.sendRequest({ method: 'DELETE', path: ACCOUNT_PATH });
+      await api.sendRequest({ method: 'DELETE', path: ACCOUNT_PATH, query: { userId } });
       await sessions.removeSession(sessions.getSession()?.token);
       await queue.dropUserItems(userId);
       await removeUserRequests(stores, userId);

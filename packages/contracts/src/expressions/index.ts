@@ -26,7 +26,7 @@ export const catalogueQuerySchema = z.object({
   q: createTextSchema(0, MAXIMUM_EXPRESSION_QUERY_LENGTH)
     .default('')
     .describe('Search text. Featured items are returned when it is empty.'),
-  language: z.string().max(16).optional().describe('Code of a language to match besides English.'),
+  language: createTextSchema(0, 16).optional().describe('Code of a language to match besides English.'),
   type: catalogueItemTypeSchema.optional().describe('Returns only this type.'),
   cursor: pageQuerySchema.shape.cursor,
   limit: z.coerce.number().int().min(1).max(60).default(24).describe('Items of each type in a page.'),

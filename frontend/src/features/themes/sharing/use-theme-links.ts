@@ -1,6 +1,7 @@
 import { shareLinkSchema } from '@keyloom/contracts/market';
 import { themeAppearanceSchema, type Theme } from '@keyloom/contracts/theme';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useBackendConnection } from '@/api/api-hooks';
 import { useAppServices } from '@/services/services-context';
@@ -24,10 +25,12 @@ function getFingerprint(theme: Theme): string {
 
 /** Links are anonymous: these requests never carry the session's token. */
 export function useThemeLinks(): ThemeLinks {
-  const { files } = useAppServices();
+  const { files, crypto } = useAppServices();
   const { anonymousApi } = useBackendConnection();
   const store = usePersistedStore(THEME_LINKS_STORE);
   const links = usePersistedState(THEME_LINKS_STORE);
+  // A failed request may have reached the server, so the key changes only after a success.
+  const [idempotencyKey, setIdempotencyKey] = useState(() => crypto.createUuid());
 
   const creation = useMutation({
     mutationFn: async (theme: Theme) => {
@@ -35,9 +38,11 @@ export function useThemeLinks(): ThemeLinks {
         method: 'POST',
         path: '/shares',
         body: await createThemeUpload(files, theme),
+        idempotencyKey,
         schema: shareLinkSchema,
         timeoutMs: IMAGE_TRANSFER_TIMEOUT_MS,
       });
+      setIdempotencyKey(crypto.createUuid());
       await store.update((others) => [
         { ...link, name: theme.name, fingerprint: getFingerprint(theme) },
         ...others,
