@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { themeFileSchema } from '@keyloom/contracts/market';
 import { openPack } from '@keyloom/engine/pack';
 import { createPredictor } from '@keyloom/engine/prediction';
+import { createVocabulary } from '@keyloom/engine/test-support';
 import { LearnedVocabulary } from '@keyloom/engine/vocabulary';
 
 import { QUEUE_STORE } from '@/api/queue-store';
@@ -24,12 +25,13 @@ import { THEME_LINKS_STORE, THEME_STORE } from '@/features/themes/theme-store';
 import { parseSettingsFile } from '@/features/typing/backup/settings-file';
 import { CUSTOM_LAYOUTS_STORE } from '@/features/typing/custom-layouts-store';
 import { SETTINGS_STORE } from '@/features/typing/settings-store';
+import { listBlockedWords } from '@/storage/database/blocked-word-repository';
 import { listClips } from '@/storage/database/clip-repository';
 import { applyOperations } from '@/storage/database/data-operations';
 import { listExpressions, loadEmojiTones } from '@/storage/database/expression-repository';
 import { KeyboardDatabase } from '@/storage/database/keyboard-database';
 import { loadPreferences } from '@/storage/database/preference-repository';
-import { loadVocabulary } from '@/storage/database/vocabulary-repository';
+import { openVocabulary } from '@/storage/database/test-support/open-vocabulary';
 import { listWords } from '@/storage/database/word-list-repository';
 import { readKeyboardConfiguration } from '@/storage/keyboard-configuration';
 import { OPERATIONS_STORE } from '@/storage/stores/operations-store';
@@ -127,7 +129,7 @@ describe('JSON documents', () => {
 
 describe.each([
   { version: 1, blockedWords: [] },
-  { version: 2, blockedWords: ['London'] },
+  { version: 2, blockedWords: [{ language: 'en', word: 'London' }] },
 ])('the keyboard database of version $version', ({ version, blockedWords }) => {
   let database: KeyboardDatabase;
 
@@ -141,16 +143,29 @@ describe.each([
     database = new KeyboardDatabase(services.database);
   });
 
-  test('keeps the learned words, bigrams, touch offsets and blocked words', async () => {
-    expect(await loadVocabulary(database, 'en')).toEqual({
-      words: [
-        { word: 'Café', count: 4, lastUsed: 1799055000000, isAccepted: true },
-        { word: 'Okafor', count: 1, lastUsed: 1799055060000, isAccepted: false },
-      ],
-      bigrams: [{ prev: 'the', next: 'café', count: 3 }],
+  test('keeps the learned words', async () => {
+    const vocabulary = await openVocabulary(database);
+
+    expect([vocabulary.getWord('café'), vocabulary.getWord('okafor')]).toEqual([
+      { text: 'Café', count: 4, recentCount: 1, isAccepted: true },
+      { text: 'Okafor', count: 1, recentCount: 1, isAccepted: false },
+    ]);
+  });
+
+  test('keeps the bigrams', async () => {
+    expect((await openVocabulary(database)).getSuccessors('the')?.getCount('café')).toBe(3);
+  });
+
+  test('keeps the touch offsets', async () => {
+    const expected = createVocabulary('en', {
       touchOffsets: [{ letter: 'e', sampleCount: 12, sumX: 1.5, sumY: -0.75 }],
-      blockedWords,
     });
+
+    expect((await openVocabulary(database)).getTouchOffset('e')).toEqual(expected.getTouchOffset('e'));
+  });
+
+  test('keeps the blocked words', async () => {
+    expect(await listBlockedWords(database)).toEqual(blockedWords);
   });
 
   test("keeps a word's search key and source", async () => {

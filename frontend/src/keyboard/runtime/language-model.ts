@@ -5,7 +5,7 @@ import { LearnedVocabulary } from '@keyloom/engine/vocabulary';
 
 import type { KeyboardServices } from '@/services';
 import type { KeyboardDatabase } from '@/storage/database/keyboard-database';
-import { loadVocabulary } from '@/storage/database/vocabulary-repository';
+import { loadVocabulary } from '@/storage/database/vocabulary-loader';
 import type { LanguageSelection } from '@/storage/models/language-selection';
 import { readPackBytes, unpackPack } from '@/storage/pack-files';
 
@@ -49,7 +49,8 @@ async function tryOpenPack(
 /** Builds language models. It holds only the packs and the vocabulary of the latest request. */
 export class LanguageModelLoader {
   private readonly packs = new Map<string, LanguagePack>();
-  private cachedVocabulary: { languageCode: string; vocabulary: LearnedVocabulary } | null = null;
+  /** The latest vocabulary that was loaded whole. */
+  private cachedVocabulary: LearnedVocabulary | null = null;
   private latestModel: { packs: readonly LanguagePack[]; model: LanguageModel } | null = null;
 
   constructor(
@@ -58,8 +59,8 @@ export class LanguageModelLoader {
   ) {}
 
   /**
-   * Reports the model as soon as the language's own pack is open, and again with the secondary packs.
-   * A model keeps its identity while its packs and vocabulary are unchanged.
+   * Reports the model as soon as the language's own pack is open, and again with its learned words and the secondary
+   * packs. A model keeps its identity while its packs and vocabulary are unchanged.
    */
   async loadModel(request: ModelRequest, onModel: (model: LanguageModel) => void): Promise<void> {
     const { language, secondaryLanguages, installedPacks } = request;
@@ -69,11 +70,12 @@ export class LanguageModelLoader {
     for (const key of this.packs.keys()) {
       if (!requiredKeys.includes(key)) this.packs.delete(key);
     }
-    const [vocabulary] = await Promise.all([
-      this.getVocabulary(request),
-      this.loadPack(language.code, installedPacks),
-    ]);
+    await this.loadPack(language.code, installedPacks);
+    if (this.cachedVocabulary?.language !== language.code) this.cachedVocabulary = null;
+    const vocabulary = this.cachedVocabulary ?? new LearnedVocabulary(language.code);
+    // Nothing is awaited between these two calls, so each typed word is either in the stored rows or in `vocabulary`.
     onModel(this.buildModel(request, vocabulary));
+    if (!this.cachedVocabulary) await this.fillVocabulary(request.database, vocabulary);
     for (const { code } of secondaryLanguages) await this.loadPack(code, installedPacks);
     onModel(this.buildModel(request, vocabulary));
   }
@@ -124,15 +126,14 @@ export class LanguageModelLoader {
   }
 
   /** Without a readable database the pack still predicts, and the next load tries the database again. */
-  private async getVocabulary({ language, database }: ModelRequest): Promise<LearnedVocabulary> {
-    if (this.cachedVocabulary?.languageCode === language.code) return this.cachedVocabulary.vocabulary;
+  private async fillVocabulary(database: KeyboardDatabase, vocabulary: LearnedVocabulary): Promise<void> {
     try {
-      const vocabulary = new LearnedVocabulary(language.code, await loadVocabulary(database, language.code));
-      this.cachedVocabulary = { languageCode: language.code, vocabulary };
-      return vocabulary;
+      await loadVocabulary(database, vocabulary);
+      this.cachedVocabulary = vocabulary;
     } catch (error) {
       this.onDatabaseError(error);
-      return new LearnedVocabulary(language.code);
     }
+    // A new identity makes the strip compute its suggestions again.
+    this.latestModel &&= { ...this.latestModel, model: { ...this.latestModel.model } };
   }
 }

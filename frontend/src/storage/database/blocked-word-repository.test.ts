@@ -4,8 +4,9 @@ import { listBlockedWords, unblockWord } from './blocked-word-repository';
 import { applyOperations } from './data-operations';
 import { KeyboardDatabase } from './keyboard-database';
 import { mergePrivateDatabase } from './private-merge';
+import { openVocabulary } from './test-support/open-vocabulary';
 import { createChanges } from './test-support/vocabulary-changes';
-import { loadVocabulary, saveVocabularyChanges } from './vocabulary-repository';
+import { saveVocabularyChanges } from './vocabulary-repository';
 
 let device, database;
 
@@ -20,9 +21,9 @@ const blockWords = (language, blockedWords, target = database) =>
 test('a word is blocked in its own language only', async () => {
   await blockWords('en', ['die']);
 
-  const vocabularies = [await loadVocabulary(database, 'en'), await loadVocabulary(database, 'de')];
+  const vocabularies = [await openVocabulary(database, 'en'), await openVocabulary(database, 'de')];
 
-  expect(vocabularies.map(({ blockedWords }) => blockedWords)).toEqual([['die'], []]);
+  expect(vocabularies.map((vocabulary) => vocabulary.isBlocked('die'))).toEqual([true, false]);
 });
 
 test('the list is alphabetical and has each word once', async () => {

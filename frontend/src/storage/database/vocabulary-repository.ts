@@ -1,11 +1,5 @@
 import { foldForSearch, toLowerCase } from '@keyloom/engine/text';
-import type {
-  LearnedBigramRow,
-  LearnedWordRow,
-  TouchOffsetRow,
-  VocabularyChanges,
-  VocabularyRows,
-} from '@keyloom/engine/vocabulary';
+import type { LearnedWordRow, VocabularyChanges, VocabularyRows } from '@keyloom/engine/vocabulary';
 
 import type { SqlConnection } from '@/services/sql-database';
 
@@ -28,16 +22,20 @@ export const TOUCH_OFFSET_CONFLICT_ACTION = `UPDATE SET
   sum_x = sum_x + excluded.sum_x,
   sum_y = sum_y + excluded.sum_y`;
 
-// Rows go in as one JSON array: one native call, however many rows there are. SQLite's parser needs the WHERE.
+/** Touches run between batches. Computing the search keys is what takes the time. */
+const WORD_BATCH_SIZE = 500;
+
+// Rows go in as one JSON array, which is one native call. SQLite's parser needs the WHERE.
 const ADD_WORDS = `
   INSERT INTO learned_word (language, source, word, lower_word, search_key, count, last_used, is_accepted)
   SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
   FROM json_each(?) WHERE true ON CONFLICT DO ${WORD_CONFLICT_ACTION}`;
 
+// Inserting in the order of the primary key halves the time of a large import.
 const ADD_BIGRAMS = `
   INSERT INTO bigram (language, source, prev, next, count)
-  SELECT ?, ?, value ->> 'prev', value ->> 'next', value ->> 'count'
-  FROM json_each(?) WHERE true ON CONFLICT DO ${BIGRAM_CONFLICT_ACTION}`;
+  SELECT ?, ?, value ->> 0 AS prev, value ->> 1 AS next, value ->> 2
+  FROM json_each(?) ORDER BY prev, next ON CONFLICT DO ${BIGRAM_CONFLICT_ACTION}`;
 
 const ADD_TOUCH_OFFSETS = `
   INSERT INTO touch_offset (language, letter, sample_count, sum_x, sum_y)
@@ -51,53 +49,14 @@ const DELETE_EMPTY_ROWS = `
   DELETE FROM learned_word WHERE count <= 0 AND NOT is_accepted;
   DELETE FROM bigram WHERE count <= 0;`;
 
-/** Selects the rows as one JSON text, which crosses the native boundary faster than one object per row. */
-async function selectJsonRows<Row>(
-  connection: SqlConnection,
-  rowExpression: string,
-  table: string,
-  language: string,
-): Promise<Row[]> {
-  const [{ json }] = await connection.getAll<{ json: string }>(
-    `SELECT json_group_array(${rowExpression}) AS json FROM ${table} WHERE language IN (?, ?)`,
-    [language, ANY_LANGUAGE],
-  );
-  return JSON.parse(json) as Row[];
-}
-
-export function loadVocabulary(database: KeyboardDatabase, language: string): Promise<VocabularyRows> {
-  return database.read(async (connection) => ({
-    words: await selectJsonRows<LearnedWordRow>(
-      connection,
-      `json_object('word', word, 'count', count, 'lastUsed', last_used,
-        'isAccepted', json(iif(is_accepted, 'true', 'false')))`,
-      'learned_word',
-      language,
-    ),
-    bigrams: await selectJsonRows<LearnedBigramRow>(
-      connection,
-      `json_object('prev', prev, 'next', next, 'count', count)`,
-      'bigram',
-      language,
-    ),
-    touchOffsets: await selectJsonRows<TouchOffsetRow>(
-      connection,
-      `json_object('letter', letter, 'sampleCount', sample_count, 'sumX', sum_x, 'sumY', sum_y)`,
-      'touch_offset',
-      language,
-    ),
-    blockedWords: await selectJsonRows<string>(connection, 'word', 'blocked_word', language),
-  }));
-}
-
 /** Deletes a word in every casing, language and source, with the bigrams that contain it. */
 export async function deleteWordRows(connection: SqlConnection, lowerWord: string): Promise<void> {
   await connection.run('DELETE FROM learned_word WHERE lower_word = ?', [lowerWord]);
   await connection.run('DELETE FROM bigram WHERE prev = ? OR next = ?', [lowerWord, lowerWord]);
 }
 
-function getLowerWord(word: string, language: string): string {
-  return language === ANY_LANGUAGE ? word.toLowerCase() : toLowerCase(word, language);
+function toWordValues({ word, count, lastUsed, isAccepted }: LearnedWordRow, language: string): unknown[] {
+  return [word, toLowerCase(word, language), foldForSearch(word), count, lastUsed, isAccepted];
 }
 
 async function addVocabularyRows(
@@ -106,16 +65,12 @@ async function addVocabularyRows(
   source: WordSource,
   { words, bigrams, touchOffsets, blockedWords }: VocabularyRows,
 ): Promise<void> {
-  const wordValues = words.map(({ word, count, lastUsed, isAccepted }) => [
-    word,
-    getLowerWord(word, language),
-    foldForSearch(word),
-    count,
-    lastUsed,
-    isAccepted,
-  ]);
-  await connection.run(ADD_WORDS, [language, source, JSON.stringify(wordValues)]);
-  await connection.run(ADD_BIGRAMS, [language, source, JSON.stringify(bigrams)]);
+  for (let start = 0; start < words.length; start += WORD_BATCH_SIZE) {
+    const wordValues = words.slice(start, start + WORD_BATCH_SIZE).map((row) => toWordValues(row, language));
+    await connection.run(ADD_WORDS, [language, source, JSON.stringify(wordValues)]);
+  }
+  const bigramValues = bigrams.map(({ prev, next, count }) => [prev, next, count]);
+  await connection.run(ADD_BIGRAMS, [language, source, JSON.stringify(bigramValues)]);
   await connection.run(ADD_TOUCH_OFFSETS, [language, JSON.stringify(touchOffsets)]);
   await connection.run(ADD_BLOCKED_WORDS, [language, JSON.stringify(blockedWords)]);
   if ([...words, ...bigrams].some((row) => row.count <= 0)) await connection.execute(DELETE_EMPTY_ROWS);

@@ -15,13 +15,16 @@ export type ListedWord = {
 
 type WordQuery = { search: string; limit: number; offset?: number };
 
+// Only the page's words get their casing and sources. The search reads every row, which the index would only slow.
 // With one max() in the query, SQLite takes the bare column `word` from the row that has that maximum.
 const SELECT_WORDS = `
-  SELECT lower_word AS lowerWord, word, max(count), sum(count) AS count, group_concat(DISTINCT source) AS sources
-  FROM learned_word WHERE instr(search_key, ?1) > 0
-  GROUP BY lower_word
-  ORDER BY instr(search_key, ?1) > 1, sum(count) DESC, lower_word
-  LIMIT ?2 OFFSET ?3`;
+  WITH page AS (
+    SELECT lower_word, instr(search_key, ?1) = 1 AS is_prefix, sum(count) AS total
+    FROM learned_word NOT INDEXED WHERE instr(search_key, ?1) > 0
+    GROUP BY lower_word ORDER BY is_prefix DESC, total DESC, lower_word LIMIT ?2 OFFSET ?3)
+  SELECT lower_word AS lowerWord, word, max(count), total AS count, group_concat(DISTINCT source) AS sources
+  FROM page JOIN learned_word USING (lower_word)
+  GROUP BY lower_word ORDER BY is_prefix DESC, total DESC, lower_word`;
 
 /** Words that contain `search`, ignoring case and accents: prefix matches first, then the most used. */
 export async function listWords(

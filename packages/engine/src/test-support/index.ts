@@ -1,2 +1,3 @@
 export { createSwipe, type SwipeStyle } from './create-swipe';
+export { createVocabulary } from './create-vocabulary';
 export { FakeTextInputHost, type HostFaults } from './fake-text-input-host';

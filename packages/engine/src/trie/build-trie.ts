@@ -8,7 +8,7 @@ export type BuiltTrie = {
   /** The node of each key. */ readonly wordNodes: Uint32Array;
 };
 
-function countSharedLetters(first: string, second: string): number {
+export function countSharedLetters(first: string, second: string): number {
   let count = 0;
   while (count < first.length && first[count] === second[count]) count += 1;
   return count;

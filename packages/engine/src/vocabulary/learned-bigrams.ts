@@ -1,4 +1,4 @@
-import type { LearnedBigramRow } from './vocabulary-rows';
+import type { BigramPage } from './vocabulary-page';
 
 /** Bounds the work per key after a word such as "the", which collects thousands of successors. */
 const MAX_FREQUENT_COUNT = 48;
@@ -43,49 +43,57 @@ export class LearnedSuccessors {
   }
 }
 
-/** Loaded rows are only grouped by their first word, and indexed when that word is first typed. */
+/** The fields of the line of `prev` after the word itself: each successor, followed by its count. */
+function readSuccessorFields({ firstKey, lastKey, text }: BigramPage, prev: string): string[] {
+  const start = firstKey <= prev && prev <= lastKey ? text.indexOf(`\n${prev} `) : -1;
+  if (start < 0) return [];
+  const end = text.indexOf('\n', start + 1);
+  return text.slice(start + prev.length + 2, end < 0 ? text.length : end).split(' ');
+}
+
+/** Stored pairs stay in their pages. A word's successors are indexed when that word is first typed. */
 export class LearnedBigrams {
-  private readonly unindexedRows = new Map<string, LearnedBigramRow[]>();
+  private readonly pages: BigramPage[] = [];
   private readonly successorsByPrev = new Map<string, LearnedSuccessors>();
 
-  constructor(rows: readonly LearnedBigramRow[]) {
-    for (const row of rows) {
-      const group = this.unindexedRows.get(row.prev);
-      if (group) group.push(row);
-      else this.unindexedRows.set(row.prev, [row]);
-    }
+  /** @param forgottenKeys words whose stored pairs are skipped */
+  constructor(private readonly forgottenKeys: ReadonlySet<string>) {}
+
+  loadPage(page: BigramPage): void {
+    this.pages.push(page);
+    this.successorsByPrev.forEach((successors, prev) => this.addStoredCounts(successors, page, prev));
   }
 
   getSuccessors(prev: string): LearnedSuccessors | undefined {
-    const rows = this.unindexedRows.get(prev);
-    if (rows) {
-      this.unindexedRows.delete(prev);
-      const successors = this.createSuccessors(prev);
-      for (const { next, count } of rows) successors.addCount(next, count);
-    }
-    return this.successorsByPrev.get(prev);
+    const successors = this.indexSuccessors(prev);
+    return successors.distinctCount > 0 ? successors : undefined;
   }
 
   /** Returns the applied increment. */
   addCount(prev: string, next: string, increment: number): number {
-    return (this.getSuccessors(prev) ?? this.createSuccessors(prev)).addCount(next, increment);
+    return this.indexSuccessors(prev).addCount(next, increment);
   }
 
   removeWord(key: string): void {
-    this.unindexedRows.delete(key);
     this.successorsByPrev.delete(key);
     this.successorsByPrev.forEach((successors) => successors.addCount(key, -Infinity));
-    this.unindexedRows.forEach((rows, prev) => {
-      this.unindexedRows.set(
-        prev,
-        rows.filter(({ next }) => next !== key),
-      );
-    });
   }
 
-  private createSuccessors(prev: string): LearnedSuccessors {
-    const successors = new LearnedSuccessors();
-    this.successorsByPrev.set(prev, successors);
+  private indexSuccessors(prev: string): LearnedSuccessors {
+    let successors = this.successorsByPrev.get(prev);
+    if (!successors) {
+      successors = new LearnedSuccessors();
+      for (const page of this.pages) this.addStoredCounts(successors, page, prev);
+      this.successorsByPrev.set(prev, successors);
+    }
     return successors;
+  }
+
+  private addStoredCounts(successors: LearnedSuccessors, page: BigramPage, prev: string): void {
+    const fields = this.forgottenKeys.has(prev) ? [] : readSuccessorFields(page, prev);
+    for (let index = 0; index < fields.length; index += 2) {
+      if (!this.forgottenKeys.has(fields[index]))
+        successors.addCount(fields[index], Number(fields[index + 1]));
+    }
   }
 }

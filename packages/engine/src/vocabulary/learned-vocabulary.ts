@@ -1,78 +1,41 @@
 import type { Point } from '../geometry';
 import { toWordKey } from '../pack';
-import { NO_COST, quantizeProbability, type WordTrie } from '../trie';
+import { MAX_ALPHABET_SIZE, type WordTrie } from '../trie';
 import { ChangeLog } from './change-log';
 import { LearnedBigrams, type LearnedSuccessors } from './learned-bigrams';
-import { LearnedTrie } from './learned-trie';
+import { LearnedWords, type LearnedWord } from './learned-words';
+import type { StoredWord, VocabularyPage } from './vocabulary-page';
 import { TouchOffsets } from './touch-offsets';
-import type { LearnedWordRow, TouchOffsetRow, VocabularyChanges, VocabularyRows } from './vocabulary-rows';
+import type { TouchOffsetRow, VocabularyChanges } from './vocabulary-rows';
 
-/** The number of most recently committed words over which recency is measured. */
-export const RECENT_WORD_COUNT = 400;
-/** The trie stores the cost of count ÷ this number, so that its costs do not change with the total count. */
-export const TRIE_COUNT_SCALE = 1e7;
-/** In the trie, a recent use counts this many times more, so that searches find it among equal counts. */
-const RECENT_USE_WEIGHT = 3;
-
-const NO_ROWS: VocabularyRows = { words: [], bigrams: [], touchOffsets: [], blockedWords: [] };
-
-type WordRecord = { text: string; count: number; recentCount: number; isAccepted: boolean };
-export type LearnedWord = Readonly<WordRecord>;
-
-function getStoredCost({ count, recentCount, isAccepted }: LearnedWord): number {
-  const weight = count + RECENT_USE_WEIGHT * recentCount + Number(isAccepted);
-  return weight === 0 ? NO_COST : quantizeProbability(weight / TRIE_COUNT_SCALE);
-}
-
-/** The most recently used rows, oldest first. Rows of a bulk import share one time and are left out. */
-function selectRecentRows(rows: readonly LearnedWordRow[]): LearnedWordRow[] {
-  const times = Float64Array.from(rows, ({ lastUsed }) => lastUsed).sort();
-  const cutoffTime = times[times.length - RECENT_WORD_COUNT - 1] ?? 0;
-  return rows
-    .filter(({ lastUsed }) => lastUsed > cutoffTime)
-    .sort((first, second) => first.lastUsed - second.lastUsed);
-}
+/** Contacts in Chinese or Korean can fill the trie's alphabet. The remaining symbols are kept for typed letters. */
+const MAX_LOADED_ALPHABET_SIZE = MAX_ALPHABET_SIZE - 64;
 
 /** One language's learned words, pairs, touch offsets and blocked words. Keys are those of `toWordKey`. */
 export class LearnedVocabulary {
   /** Increases with every change, so that cached searches can be dropped. */
   revision = 0;
-  /** The sum of all word counts. */
-  totalCount = 0;
-  private readonly words = new Map<string, WordRecord>();
-  private readonly recentKeys: string[] = [];
-  private readonly learnedTrie: LearnedTrie;
-  private readonly bigrams: LearnedBigrams;
+  /** Stored rows predate every call of `forgetWord`, so those of these words are skipped. */
+  private readonly forgottenKeys = new Set<string>();
+  private readonly words = new LearnedWords();
+  private readonly bigrams = new LearnedBigrams(this.forgottenKeys);
   private readonly touchOffsets = new TouchOffsets();
   private readonly blockedKeys = new Set<string>();
   private changeLog = new ChangeLog();
 
-  constructor(
-    readonly language: string,
-    rows: VocabularyRows = NO_ROWS,
-  ) {
-    for (const row of rows.words) this.loadWord(row);
-    this.bigrams = new LearnedBigrams(rows.bigrams);
-    for (const row of rows.touchOffsets) this.touchOffsets.addSamples(row);
-    for (const text of rows.blockedWords) this.blockedKeys.add(toWordKey(text, language));
-    for (const { word } of selectRecentRows(rows.words)) {
-      const key = toWordKey(word, language);
-      const record = this.words.get(key);
-      if (record?.recentCount !== 0) continue;
-      record.recentCount = 1;
-      this.recentKeys.push(key);
-    }
-    const storedCosts = new Map<string, number>();
-    this.words.forEach((word, key) => storedCosts.set(key, getStoredCost(word)));
-    this.learnedTrie = new LearnedTrie(storedCosts);
-  }
+  constructor(readonly language: string) {}
 
   get trie(): WordTrie {
-    return this.learnedTrie;
+    return this.words.trie;
+  }
+
+  /** The sum of all word counts. */
+  get totalCount(): number {
+    return this.words.totalCount;
   }
 
   getWord(key: string): LearnedWord | undefined {
-    return this.words.get(key);
+    return this.words.getWord(key);
   }
 
   isBlocked(key: string): boolean {
@@ -88,34 +51,46 @@ export class LearnedVocabulary {
     return this.touchOffsets.getOffset(letter);
   }
 
+  /** Adds stored counts to the vocabulary, which can already be in use. They are not reported as changes. */
+  loadPage({ blockedWords, touchOffsets, words, recentWords, bigrams }: VocabularyPage): void {
+    blockedWords?.forEach((text) => this.blockedKeys.add(toWordKey(text, this.language)));
+    touchOffsets?.forEach((row) => this.touchOffsets.addSamples(row));
+    if (words) this.loadWords(words);
+    if (recentWords) this.loadRecentWords(recentWords);
+    if (bigrams) this.bigrams.loadPage(bigrams);
+    this.revision += 1;
+  }
+
   /** Counts one use. `text` becomes the word's casing. */
   addUse(text: string, timeMs: number): void {
     const key = toWordKey(text, this.language);
-    this.addCount(key, { word: text, count: 1, lastUsed: timeMs, isAccepted: false });
-    this.recentKeys.push(key);
-    this.updateWord(key, 1);
-    if (this.recentKeys.length > RECENT_WORD_COUNT) this.removeRecentUse(0);
+    this.words.setText(key, text);
+    this.words.addCount(key, 1);
+    this.words.addRecentUse(key);
+    this.changeLog.addWord(key, { word: text, count: 1, lastUsed: timeMs, isAccepted: false });
+    this.revision += 1;
   }
 
   removeUse(text: string): void {
     const key = toWordKey(text, this.language);
-    if (!this.words.get(key)?.count) return;
-    this.addCount(key, { word: text, count: -1, lastUsed: 0, isAccepted: false });
-    const recentIndex = this.recentKeys.lastIndexOf(key);
-    if (recentIndex >= 0) this.removeRecentUse(recentIndex);
-    else this.updateWord(key, 0);
+    if (!this.getWord(key)?.count) return;
+    this.words.addCount(key, -1);
+    this.words.removeLatestRecentUse(key);
+    this.changeLog.addWord(key, { word: text, count: -1, lastUsed: 0, isAccepted: false });
+    this.revision += 1;
   }
 
   acceptWord(text: string, timeMs: number): void {
     const key = toWordKey(text, this.language);
-    this.addCount(key, { word: text, count: 0, lastUsed: timeMs, isAccepted: true });
-    this.updateWord(key, 0);
+    if (!this.getWord(key)) this.words.setText(key, text);
+    this.words.acceptWord(key);
+    this.changeLog.addWord(key, { word: text, count: 0, lastUsed: timeMs, isAccepted: true });
+    this.revision += 1;
   }
 
   forgetWord(key: string): void {
-    this.totalCount -= this.words.get(key)?.count ?? 0;
-    if (this.words.delete(key)) this.learnedTrie.setCost(key, NO_COST);
-    while (this.recentKeys.includes(key)) this.recentKeys.splice(this.recentKeys.indexOf(key), 1);
+    this.forgottenKeys.add(key);
+    this.words.removeWord(key);
     this.bigrams.removeWord(key);
     this.changeLog.forgetWord(key);
     this.revision += 1;
@@ -145,40 +120,33 @@ export class LearnedVocabulary {
     return changes;
   }
 
-  private loadWord(row: LearnedWordRow): void {
-    if (row.word === '' || row.count < 0 || (row.count === 0 && !row.isAccepted)) return;
-    const key = toWordKey(row.word, this.language);
-    const record = this.mergeRow(key, row);
-    if (2 * row.count > record.count) record.text = row.word;
+  private loadWords(storedWords: readonly StoredWord[]): void {
+    const keys = this.toKeys(storedWords.map((storedWord) => storedWord.word));
+    storedWords.forEach(({ word, count, isAccepted }, index) => {
+      const key = keys[index];
+      if (key === '' || this.forgottenKeys.has(key) || !this.fitsLoadedAlphabet(key)) return;
+      if (word !== key) this.words.setText(key, word);
+      if (isAccepted) this.words.acceptWord(key);
+      this.words.addCount(key, Math.max(0, count));
+    });
   }
 
-  private mergeRow(key: string, { word, count, isAccepted }: LearnedWordRow): WordRecord {
-    const record = this.words.get(key) ?? { text: word, count: 0, recentCount: 0, isAccepted: false };
-    record.count += count;
-    record.isAccepted ||= isAccepted;
-    this.totalCount += count;
-    this.words.set(key, record);
-    return record;
+  private fitsLoadedAlphabet(key: string): boolean {
+    const { alphabet, symbolByLetter } = this.words.trie;
+    return (
+      alphabet.length < MAX_LOADED_ALPHABET_SIZE ||
+      key.split('').every((letter) => symbolByLetter.has(letter))
+    );
   }
 
-  private addCount(key: string, increment: LearnedWordRow): void {
-    const record = this.mergeRow(key, increment);
-    if (increment.count > 0) record.text = increment.word;
-    this.changeLog.addWord(key, increment);
+  private loadRecentWords(texts: readonly string[]): void {
+    for (const key of this.toKeys(texts)) {
+      if (this.getWord(key)) this.words.addOldestRecentUse(key);
+    }
   }
 
-  private removeRecentUse(recentIndex: number): void {
-    const [key] = this.recentKeys.splice(recentIndex, 1);
-    this.updateWord(key, -1);
-  }
-
-  private updateWord(key: string, recentCountIncrement: number): void {
-    const record = this.words.get(key);
-    if (!record) return;
-    record.recentCount += recentCountIncrement;
-    const storedCost = getStoredCost(record);
-    if (storedCost === NO_COST) this.words.delete(key);
-    this.learnedTrie.setCost(key, storedCost);
-    this.revision += 1;
+  /** Converts all texts in one call, because Hermes calls the platform's Unicode library for each conversion. */
+  private toKeys(texts: readonly string[]): string[] {
+    return toWordKey(texts.join('\n'), this.language).split('\n');
   }
 }

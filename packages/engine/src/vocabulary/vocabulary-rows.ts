@@ -1,4 +1,4 @@
-/** A learned word of one language. Rows that differ only in case or source are merged on loading. */
+/** A learned word of one language. */
 export type LearnedWordRow = {
   readonly word: string;
   readonly count: number;

@@ -2,7 +2,8 @@ import type { LetterGeometry, Point } from '../../geometry';
 import { getLanguage } from '../../languages';
 import { createLayout, getLetterGeometry } from '../../layout';
 import type { LanguagePack } from '../../pack';
-import { LearnedVocabulary, type VocabularyRows } from '../../vocabulary';
+import { createVocabulary } from '../../test-support';
+import type { LearnedVocabulary, VocabularyRows } from '../../vocabulary';
 import { createPredictor, type Predictor, type TypedWord, type WordContext, type WordPrediction } from '..';
 
 type TypistOptions = { readonly secondaryPacks?: readonly LanguagePack[]; readonly rows?: VocabularyRows };
@@ -22,7 +23,7 @@ export class TestTypist {
   private timeMs = 0;
 
   constructor(pack: LanguagePack, { secondaryPacks, rows }: TypistOptions = {}) {
-    this.vocabulary = new LearnedVocabulary(pack.language, rows);
+    this.vocabulary = createVocabulary(pack.language, rows);
     this.predictor = createPredictor({ pack, secondaryPacks, vocabulary: this.vocabulary });
     this.geometry = getLetterGeometry(createLayout({ language: getLanguage(pack.language) }));
   }
