@@ -18,7 +18,8 @@ type LaunchOptions = {
 /** The Playwright project's name and the system settings that it starts the phone with. */
 type Variant = { name: string; locale: string; fontScale: number };
 
-type ChatFieldName = 'Message' | 'Note' | 'Password' | 'URL' | 'Email' | 'Number' | 'Phone' | 'Incognito';
+type ChatFieldName =
+  'Message' | 'Note' | 'Password' | 'URL' | 'Email' | 'Number' | 'Phone' | 'Date' | 'Incognito';
 
 // These rules describe web pages rather than phone screens.
 const WEB_PAGE_RULES = ['region', 'page-has-heading-one', 'landmark-one-main', 'scrollable-region-focusable'];
@@ -95,8 +96,10 @@ export class Phone {
   /** Saves a screenshot and checks the screen's accessibility. */
   async capture(name: string) {
     await this.page.evaluate(() => document.fonts.ready);
-    await this.page.screenshot({ path: `.output/screenshots/${this.variant.name}/${name}.png` });
-    const layoutProblems = await this.page.evaluate(() => window.phone.inspectScreen());
+    const [layoutProblems] = await Promise.all([
+      this.page.evaluate(() => window.phone.inspectScreen()),
+      this.page.screenshot({ path: `.output/screenshots/${this.variant.name}/${name}.png` }),
+    ]);
     for (const problem of layoutProblems) console.warn(`LAYOUT ${this.variant.name}/${name}: ${problem}`);
     if (!['screens', 'dark'].includes(this.variant.name)) return;
     const { violations } = await new AxeBuilder({ page: this.page })

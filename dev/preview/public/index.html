@@ -34,6 +34,9 @@
         font-size: var(--scaled-font-size) !important;
         line-height: var(--scaled-line-height) !important;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       * {
         scrollbar-width: none;
       }

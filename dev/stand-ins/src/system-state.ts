@@ -48,6 +48,7 @@ export const DEFAULT_SYSTEM_STATE: SystemState = {
 /** Something that the app or the keyboard asked the system to do. */
 export type SystemCall = {
   name:
+    | 'announce'
     | 'speak'
     | 'copyText'
     | 'copyImage'

@@ -2,11 +2,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppServices } from '@/services/services-context';
 import { AppText } from '@/shared/ui/app-text';
-import { CONTENT_MAX_WIDTHS } from '@/shared/ui/tokens';
+import { CONTENT_MAX_WIDTHS, MIN_TOUCH_SIZE, SHORT_WINDOW_MAX_HEIGHT, SPACING } from '@/shared/ui/tokens';
 import { Touchable } from '@/shared/ui/touchable';
 import { useColors } from '@/shared/ui/use-colors';
 
@@ -20,6 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const colors = useColors();
   const { haptics } = useAppServices();
+  const isShortWindow = useWindowDimensions().height <= SHORT_WINDOW_MAX_HEIGHT;
   const appearance = { backgroundColor: colors.surface, borderTopColor: colors.border };
 
   function selectTab(index: number): void {
@@ -41,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isSelected}
               onPress={() => selectTab(index)}
-              style={styles.tab}
+              style={[styles.tab, isShortWindow && styles.shortTab]}
             >
               <Ionicons
                 aria-hidden
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'center', borderTopWidth: 1 },
   tabs: { flexDirection: 'row', maxWidth: CONTENT_MAX_WIDTHS.reading, width: '100%' },
   tab: { alignItems: 'center', flex: 1, gap: 1, justifyContent: 'center', minHeight: 58 },
+  shortTab: { flexDirection: 'row', gap: SPACING.xs, minHeight: MIN_TOUCH_SIZE },
   label: { fontSize: 12 },
 });

@@ -20,6 +20,6 @@ export function getAncestors({ parentElement }: HTMLElement): HTMLElement[] {
   return parentElement ? [parentElement, ...getAncestors(parentElement)] : [];
 }
 
-export function describeElement(element: HTMLElement): string {
+export function describeElement(element: Element): string {
   return JSON.stringify((element.ariaLabel ?? element.textContent).slice(0, MAX_DESCRIPTION_LENGTH));
 }

@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE } from '@/shared/ui/tokens';
 
 import { getNativeProp, TEXT_SELECTOR } from '../system/native-props';
 import { CONTROL_SELECTOR, describeElement, findVisibleElements } from './elements';
+import { inspectMotion } from './inspect-motion';
 import { InterfaceText } from './interface-text';
 import { findBrokenWords, findOverlappingPairs, isOverflowing, isTruncated } from './text-geometry';
 
@@ -62,13 +63,14 @@ function inspectTranslations(interfaceText: InterfaceText): string[] {
     .map((text) => `unresolved text: "${text}"`);
 }
 
-/** Lists the layout defects of the current screen, whose translations are `namespaces`. */
-export function inspectScreen(namespaces: ResourceLanguage): string[] {
+/** Lists the defects of the current screen, whose translations are `namespaces`. */
+export async function inspectScreen(namespaces: ResourceLanguage): Promise<string[]> {
   const interfaceText = new InterfaceText(namespaces);
   const problems = [
     ...inspectTextLayout(interfaceText),
     ...inspectTouchTargets(),
     ...inspectTranslations(interfaceText),
+    ...(await inspectMotion()),
   ];
   return [...new Set(problems)];
 }

@@ -13,12 +13,14 @@ import { BROWSER_MEDIA_SERVICES } from '../services/browser-media';
 import { createBrowserInputHost } from './browser-input-host';
 import { followFontScale } from './font-scale';
 import { ForegroundApp } from './foreground-app';
+import { mirrorSliderTouches } from './mirror-sliders';
 import { mountRoot } from './mount-root';
+import { installScreenReader } from './screen-reader';
 
 declare global {
   interface Window {
     /** The simulated phone, for the studio's side panel and for end-to-end tests. */
-    phone?: { device: SimulatedDevice; host: SimulatedTextInputHost; inspectScreen: () => string[] };
+    phone?: { device: SimulatedDevice; host: SimulatedTextInputHost; inspectScreen: () => Promise<string[]> };
     /** Set by end-to-end tests, which run one build against their own server. */
     phoneSetup?: PhoneSetup;
   }
@@ -47,6 +49,8 @@ export async function startPhone(): Promise<void> {
   document.body.dir = direction;
   followAppLinks(device);
   followFontScale(device);
+  installScreenReader(device);
+  if (direction === 'rtl') mirrorSliderTouches();
 
   mountRoot('root', () => <ForegroundApp device={device} services={appServices} direction={direction} />);
   mountRoot('keyboard', () => <KeyboardRoot services={keyboardServices} />);

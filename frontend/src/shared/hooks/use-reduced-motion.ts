@@ -1,5 +1,6 @@
-import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, useContext } from 'react';
+
+import { useAccessibilitySetting } from './use-accessibility-setting';
 
 /** The app root provides the setting, so that a component has it on its first render. */
 export const ReducedMotionContext = createContext(false);
@@ -9,11 +10,5 @@ export function useReducedMotion(): boolean {
 }
 
 export function useSystemReducedMotion(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => isEnabled && setIsMotionReduced(true));
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
-    return () => subscription.remove();
-  }, []);
-  return isMotionReduced;
+  return useAccessibilitySetting('reduceMotion');
 }

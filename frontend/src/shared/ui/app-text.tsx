@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from 'react-native';
 
@@ -7,10 +7,14 @@ import { isolateLeftToRightText } from './text-direction';
 import type { Colors, TextVariant } from './tokens';
 import { useColors } from './use-colors';
 
+// Like the system's own titles, large styles grow less than body text, which doubles.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5, section: 1.7, heading: 1.8 };
+
 type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: keyof Colors;
   isCentered?: boolean;
+  ref?: Ref<Text>;
 };
 
 export function AppText({
@@ -26,7 +30,7 @@ export function AppText({
   const direction = useTranslation().i18n.dir();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         textStyle,
         { color: colors[color], writingDirection: direction },

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
+
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type Tone } from './tokens';
@@ -21,13 +23,13 @@ type BannerProps = {
   action?: { label: string; onPress: () => void };
 };
 
-/** An inline message. Warnings and errors are announced to screen readers. */
+/** An inline message. Screen readers announce every tone but `primary`, which is for hints. */
 export function Banner({ message, tone = 'primary', icon, action }: BannerProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(tone === 'primary' ? undefined : message);
   return (
     <View
       role={tone === 'danger' || tone === 'warning' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} color={colors[tone]} size={20} />
@@ -53,5 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: -SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: 11,
   },
 });

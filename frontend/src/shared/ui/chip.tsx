@@ -33,7 +33,11 @@ export function Chip({ label, isSelected, onPress, role = 'radio', leading }: Ch
     >
       <View style={[styles.chip, appearance]}>
         {leading}
-        <AppText variant="smallLabel" color={isSelected ? selected.text : 'secondaryText'}>
+        <AppText
+          variant="smallLabel"
+          color={isSelected ? selected.text : 'secondaryText'}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -42,7 +46,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', leading }: Ch
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  target: { maxWidth: '100%', paddingVertical: SPACING.xxs },
   chip: {
     alignItems: 'center',
     borderRadius: RADIUS.pill,
@@ -53,5 +57,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xxs,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
+
 import { AppText } from './app-text';
 import { Button } from './button';
 import type { IconName } from './icon';
@@ -16,6 +18,7 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, tint = 'blue', title, message, action }: EmptyStateProps): ReactElement {
+  useAnnouncement(title);
   return (
     <View style={styles.container}>
       <TintedIcon name={icon} tint={tint} size={64} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -7,6 +7,9 @@ import { TintedIcon } from './tinted-icon';
 import { SPACING, type Tint } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
+
+// Where the window's width divided by the font scale is less, the text needs the icon's space.
+const ICON_MIN_WINDOW_WIDTH = 250;
 
 export type ListRowProps = {
   title: string;
@@ -37,11 +40,13 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const isIconVisible = icon && width / fontScale >= ICON_MIN_WINDOW_WIDTH;
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row} testID={testID}>
       <Container style={styles.content} onPress={onPress}>
-        {leading ?? (icon && <TintedIcon name={icon} tint={isDestructive ? 'pink' : tint} />)}
+        {leading ?? (isIconVisible && <TintedIcon name={icon} tint={isDestructive ? 'pink' : tint} />)}
         <View style={styles.texts}>
           <AppText variant="label" color={isDestructive ? 'danger' : 'text'} numberOfLines={maxLineCount}>
             {title}

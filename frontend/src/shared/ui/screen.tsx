@@ -3,11 +3,8 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_MAX_WIDTHS, SPACING } from './tokens';
+import { CONTENT_MAX_WIDTHS, SHORT_WINDOW_MAX_HEIGHT, SPACING } from './tokens';
 import { useColors } from './use-colors';
-
-// In a shorter window, a fixed footer above the keyboard would leave no room for a field.
-const FIXED_FOOTER_MIN_WINDOW_HEIGHT = 500;
 
 type ScreenProps = {
   /** Stays in view above the content. */
@@ -33,7 +30,8 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const isFooterFixed = useWindowDimensions().height >= FIXED_FOOTER_MIN_WINDOW_HEIGHT || !isScrollable;
+  // In a short window, a fixed footer above the keyboard would leave no room for a field.
+  const isFooterFixed = useWindowDimensions().height > SHORT_WINDOW_MAX_HEIGHT || !isScrollable;
   const column = [styles.column, { maxWidth: CONTENT_MAX_WIDTHS[width] }];
   const safeArea = {
     paddingTop: insets.top,

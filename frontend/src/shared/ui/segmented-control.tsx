@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 40,
     paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xxs,
   },
 });

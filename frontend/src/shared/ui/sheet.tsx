@@ -1,6 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  type Text,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,12 +18,13 @@ import { useReducedMotion } from '@/shared/hooks/use-reduced-motion';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { SheetToast } from './toast';
 import { RADIUS, SPACING } from './tokens';
 import { useColors } from './use-colors';
 
 export type SheetContent = {
   title: string;
-  /** Called by the close button, the backdrop and Android's back button. */
+  /** Called by the close button, the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 };
@@ -33,6 +43,16 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
   const insets = useSafeAreaInsets();
   const { isWide } = useContentLayout();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  const titleRef = useRef<Text>(null);
+  const isReplaced = Boolean(replacement);
+
+  function focusTitle(): void {
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
+  // Replacing the content removes the control that has the screen reader's focus.
+  useEffect(focusTitle, [isReplaced]);
+
   return (
     <Modal
       visible={isVisible}
@@ -43,6 +63,7 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
+      onShow={focusTitle}
     >
       <GestureHandlerRootView
         style={[styles.fill, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
@@ -50,6 +71,7 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, isWide && styles.wideFrame]}>
           <View
+            onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
               isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
@@ -57,7 +79,13 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
             ]}
           >
             <View style={styles.header}>
-              <AppText role="heading" variant="section" style={styles.fill}>
+              <AppText
+                ref={titleRef}
+                role="heading"
+                variant="section"
+                maxFontSizeMultiplier={1.4}
+                style={styles.fill}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label={t('close')} variant="plain" onPress={onClose} />
@@ -67,6 +95,7 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
             </ScrollView>
           </View>
         </KeyboardAvoidingView>
+        <SheetToast />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
@@ -29,6 +29,19 @@ export function SliderField({
   onChangeEnd,
 }: SliderFieldProps): ReactElement {
   const colors = useColors();
+  const isSlidingRef = useRef(false);
+
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    // A screen reader changes the value without starting or completing a slide.
+    if (!isSlidingRef.current) onChangeEnd?.(newValue);
+  }
+
+  function completeSlide(finalValue: number): void {
+    isSlidingRef.current = false;
+    onChangeEnd?.(finalValue);
+  }
+
   return (
     <View>
       <View style={styles.labels}>
@@ -47,8 +60,9 @@ export function SliderField({
         minimumValue={minimum}
         maximumValue={maximum}
         step={step}
-        onValueChange={onChange}
-        onSlidingComplete={onChangeEnd}
+        onSlidingStart={() => (isSlidingRef.current = true)}
+        onValueChange={changeValue}
+        onSlidingComplete={completeSlide}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.control}
         thumbTintColor={colors.primary}

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTextStyle } from './app-fonts';
 import { AppText } from './app-text';
+import { ErrorText } from './error-text';
 import { Icon, type IconName } from './icon';
 import { RADIUS, SPACING } from './tokens';
 import { useColors } from './use-colors';
@@ -76,18 +77,18 @@ export function TextField({
       </View>
       {(note !== undefined || counter !== undefined) && (
         <View style={styles.notes}>
-          <AppText
-            role={error ? 'alert' : undefined}
-            aria-live="polite"
-            variant="small"
-            color={error ? 'danger' : 'secondaryText'}
-            style={styles.note}
-          >
-            {note}
-          </AppText>
-          <AppText variant="small" color="secondaryText">
-            {counter}
-          </AppText>
+          {error ? (
+            <ErrorText message={error} style={styles.note} />
+          ) : (
+            <AppText variant="small" color="secondaryText" style={styles.note}>
+              {hint}
+            </AppText>
+          )}
+          {counter !== undefined && (
+            <AppText variant="small" color="secondaryText">
+              {counter}
+            </AppText>
+          )}
         </View>
       )}
     </View>

@@ -1,107 +1,78 @@
 import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAccessibilitySetting } from '@/shared/hooks/use-accessibility-setting';
+import { announceMessage } from '@/shared/hooks/use-announcement';
 import { useRequiredContext } from '@/shared/hooks/use-required-context';
 
-import { AppText } from './app-text';
-import { Icon } from './icon';
-import { DARK_COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
-import { Touchable } from './touchable';
-import { useColors } from './use-colors';
+import { type Toast, ToastView } from './toast-view';
+import { SPACING } from './tokens';
 
 const TOAST_DURATION_MS = 3500;
 const LONG_TOAST_DURATION_MS = 7000;
+// A screen reader's user has to find the action first.
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 84;
 
-export type Toast = {
-  message: string;
-  isError?: boolean;
-  action?: { label: string; onPress: () => void };
-};
-
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const SheetToastContext = createContext<{
+  toastView: ReactNode;
+  setSheetCount: (update: (count: number) => number) => void;
+} | null>(null);
 
 export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
+function getDurationMs({ action, isError }: Toast, isScreenReaderEnabled: boolean): number {
+  if (action && isScreenReaderEnabled) return SCREEN_READER_ACTION_DURATION_MS;
+  return action || isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isScreenReaderEnabled = useAccessibilitySetting('screenReader');
   const [toast, setToast] = useState<Toast | null>(null);
+  const [sheetCount, setSheetCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.action || toast.isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), durationMs);
+    announceMessage(toast.action ? `${toast.message}, ${toast.action.label}` : toast.message);
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast, isScreenReaderEnabled));
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isScreenReaderEnabled]);
 
+  const toastView = toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />;
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <SheetToastContext value={{ toastView, setSheetCount }}>{children}</SheetToastContext>
+      {/* It stays mounted, because it learns the keyboard's position only from events. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View style={[styles.frame, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+          {sheetCount === 0 && toastView}
+        </View>
+      </KeyboardAvoidingView>
     </ShowToastContext>
   );
 }
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
-  const colors = useColors();
+/** Shows the toast at the top of a sheet's window, which covers the window of `ToastProvider`. */
+export function SheetToast(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { message, isError, action } = toast;
-  return (
-    <View style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <View role="status" style={[styles.toast, { backgroundColor: colors.hero }]}>
-        <Icon
-          name={isError ? 'alert-circle' : 'check-circle'}
-          color={isError ? DARK_COLORS.danger : colors.highlight}
-          size={20}
-        />
-        <AppText variant="small" color="onHero" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          >
-            <AppText variant="label" color="highlight">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
-    </View>
-  );
+  const { toastView, setSheetCount } = useRequiredContext(SheetToastContext, 'SheetToastContext');
+
+  useEffect(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
+
+  return <View style={[styles.frame, styles.sheetFrame, { top: insets.top + SPACING.md }]}>{toastView}</View>;
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    end: SPACING.md,
-    pointerEvents: 'box-none',
-    position: 'absolute',
-    start: SPACING.md,
-  },
-  toast: {
-    alignItems: 'center',
-    borderRadius: RADIUS.medium,
-    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)',
-    flexDirection: 'row',
-    gap: 10,
-    maxWidth: 480,
-    paddingHorizontal: SPACING.md,
-    pointerEvents: 'box-none',
-  },
-  message: { flexShrink: 1, paddingVertical: 14 },
-  action: {
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    paddingStart: SPACING.xs,
-  },
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { paddingHorizontal: SPACING.md, pointerEvents: 'box-none', width: '100%' },
+  sheetFrame: { position: 'absolute' },
 });

@@ -21,6 +21,7 @@ export const LIGHT_COLORS = {
   onHeroSecondary: '#bcc4e4',
   highlight: '#c9f36a',
   onHighlight: '#151b3b',
+  toast: '#151b3b',
   scrim: 'rgba(12, 17, 40, 0.5)',
 };
 
@@ -45,6 +46,7 @@ export const DARK_COLORS: Colors = {
   warning: '#f2c26b',
   warningSoft: '#362a13',
   star: '#f2c26b',
+  toast: '#2f3b47',
   scrim: 'rgba(0, 0, 0, 0.66)',
 };
 
@@ -64,6 +66,8 @@ export type Tint = keyof typeof TINTS;
 export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 export const RADIUS = { small: 12, medium: 16, large: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
+/** A phone in landscape. */
+export const SHORT_WINDOW_MAX_HEIGHT = 500;
 export const CONTENT_MAX_WIDTHS = { reading: 680, wide: 1120 } as const;
 
 export const TEXT_STYLES = {
