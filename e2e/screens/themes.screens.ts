@@ -71,7 +71,7 @@ test('Theme Editor', async ({ phone, page }) => {
 
   await page.getByRole('tab', { name: t('themes:editor.tabs.accent') }).click();
   await page
-    .getByRole('radio', { name: t('themes:color.custom', { field: t('themes:accent.color') }) })
+    .getByRole('button', { name: t('themes:color.custom', { field: t('themes:accent.color') }) })
     .click();
   await phone.capture('themes-editor-picker');
 
@@ -95,7 +95,7 @@ test('Theme Market', async ({ phone, page }) => {
   await page.getByRole('button', { name: t('close') }).click();
   await page.getByRole('button', { name: t('back'), exact: true }).click();
 
-  await page.getByRole('radio', { name: t('market:filters.color') }).click();
+  await page.getByRole('button', { name: t('market:filters.color') }).click();
   const filteredList = page.waitForResponse(/color=teal/);
   await page.getByRole('radio', { name: t('market:filters.colors.teal') }).click();
   await filteredList;

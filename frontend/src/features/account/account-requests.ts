@@ -3,6 +3,8 @@ import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@
 
 import { useBackendConnection } from '@/api/api-hooks';
 import { removeUserRequests } from '@/features/help/support-store';
+import { applySubmissions } from '@/features/themes/publishing/apply-submissions';
+import { THEME_STORE } from '@/features/themes/theme-store';
 import { useStoreRegistry } from '@/storage/stores/store-hooks';
 
 const ACCOUNT_PATH = '/account';
@@ -53,6 +55,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, string> {
       await sessions.removeSession(sessions.getSession()?.token);
       await queue.dropUserItems(userId);
       await removeUserRequests(stores, userId);
+      await stores.getStore(THEME_STORE).update((state) => applySubmissions(state, []));
     },
   });
 }

@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { CARD_GAP, CARD_INSET, useCardGrid } from '@/features/themes/card-grid';
 import { THEME_STORE } from '@/features/themes/theme-store';
@@ -12,7 +13,7 @@ import { Skeleton, SkeletonBlock } from '@/shared/ui/skeleton';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { Touchable } from '@/shared/ui/touchable';
 import { useColors } from '@/shared/ui/use-colors';
-import { usePersistedState } from '@/storage/stores/store-hooks';
+import { usePersistedStore } from '@/storage/stores/store-hooks';
 
 import { PREVIEW_ASPECT_RATIO, RemoteImage } from './remote-image';
 import { useNumberFormats } from './use-number-formats';
@@ -24,8 +25,8 @@ export const MarketCard = memo(function MarketCard({ theme, width }: MarketCardP
   const navigation = useNavigation();
   const colors = useColors();
   const { formatRating, formatCount } = useNumberFormats();
-  const isInstalled = usePersistedState(THEME_STORE).themes.some(
-    ({ remoteId }) => remoteId === theme.remoteId,
+  const isInstalled = useStore(usePersistedStore(THEME_STORE), ({ themes }) =>
+    themes.some(({ remoteId }) => remoteId === theme.remoteId),
   );
   const isRated = theme.ratingCount > 0;
   const rating = isRated ? formatRating(theme.ratingAvg) : t('unrated');

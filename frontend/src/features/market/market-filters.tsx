@@ -47,6 +47,7 @@ export function MarketFilters({ filters, onChange }: MarketFiltersProps): ReactE
           label={t('filters.color')}
           colors={ANY_COLOR_SAMPLES}
           isSelected={showsColors}
+          isExpanded={showsColors}
           onPress={toggleColorRow}
         />
         <ScrollView

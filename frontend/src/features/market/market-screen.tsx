@@ -29,10 +29,11 @@ export function MarketScreen(): ReactElement {
   const [filters, setFilters] = useState<Filters>({});
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDebouncedValue(
-    normalizeThemeName(searchText).slice(0, SEARCH_QUERY_MAX_LENGTH),
+    normalizeThemeName(searchText.slice(0, SEARCH_QUERY_MAX_LENGTH)),
     SEARCH_DEBOUNCE_MS,
   );
   const q = (tab === 'search' && searchQuery) || undefined;
+  const isFiltered = Boolean(q ?? filters.color ?? filters.style);
   const query = usePagedQuery({
     path: MARKET_PATH,
     query: { sort: tab === 'new' ? 'new' : 'top', q, ...filters },
@@ -89,7 +90,7 @@ export function MarketScreen(): ReactElement {
             tint="pink"
             title={q ? t('empty.searchTitle', { query: q }) : t('empty.title')}
             message={t('empty.message')}
-            action={{ label: t('empty.action'), onPress: clearSearch }}
+            action={isFiltered ? { label: t('empty.action'), onPress: clearSearch } : undefined}
           />
         }
       />

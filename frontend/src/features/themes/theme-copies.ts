@@ -5,9 +5,11 @@ import {
   type ThemeAppearance,
 } from '@keyloom/contracts/theme';
 
+import type { PublishStatus } from './publishing/use-publishing';
+
 /** A theme that the user did not make, or whose market listing would then differ, is edited as a copy. */
-export function isEditableInPlace({ origin, publishState }: Theme): boolean {
-  return origin === 'own' && (publishState === 'local' || publishState === 'rejected');
+export function isEditableInPlace({ origin }: Theme, status: PublishStatus): boolean {
+  return origin === 'own' && (status === 'local' || status === 'rejected');
 }
 
 /** Returns `name`, or else `name` with the lowest number that is not taken, within the length limit. */

@@ -2,7 +2,7 @@ import type { ThemeDetail } from '@keyloom/contracts/market';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorBanner } from '@/api/query-error-state';
+import { TransferErrorBanner } from '@/features/themes/transfer-error-banner';
 import { Button } from '@/shared/ui/button';
 
 import { useInstallation } from './use-installation';
@@ -12,7 +12,7 @@ export function InstallButton({ theme }: { theme: ThemeDetail }): ReactElement {
   const { status, mutation } = useInstallation(theme);
   return (
     <>
-      <RequestErrorBanner error={mutation.error} />
+      <TransferErrorBanner error={mutation.error} />
       <Button
         label={t(`install.${status}`)}
         icon={status === 'available' ? 'tray-arrow-down' : 'check'}

@@ -26,7 +26,7 @@ export function RatingCard({ theme: { remoteId, ownStars } }: { theme: ThemeDeta
   const shownStars = queuedRating?.stars ?? ownStars ?? 0;
 
   function getHint(): string {
-    if (queuedRating) return t('rating.queued');
+    if (queuedRating) return t(user ? 'rating.queued' : 'rating.queuedSignedOut');
     if (ownStars !== null) return t('rating.saved');
     return t(user ? 'rating.prompt' : 'rating.signedOut');
   }

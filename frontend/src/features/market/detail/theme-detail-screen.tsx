@@ -9,6 +9,7 @@ import { resolveApiUrl } from '@/api/api-client';
 import { isRefusalError } from '@/api/api-error';
 import { useApi } from '@/api/api-hooks';
 import { QueryErrorState } from '@/api/query-error-state';
+import { useIsOnboardingComplete } from '@/features/onboarding/onboarding-store';
 import { LinkCard } from '@/features/themes/sharing/link-card';
 import { useAppServices } from '@/services/services-context';
 import { useContentLayout } from '@/shared/hooks/use-content-layout';
@@ -47,6 +48,10 @@ export function ThemeDetailScreen({ route }: StaticScreenProps<{ remoteId: strin
     },
   });
   const isUnavailable = isRefusalError(query.error);
+  // A link can open this screen above onboarding.
+  const hasMarketTab = useIsOnboardingComplete();
+  const openMarket = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Market' }));
+
   if (query.data && !isUnavailable) return <LoadedTheme key={path} theme={query.data} />;
 
   return (
@@ -64,10 +69,7 @@ export function ThemeDetailScreen({ route }: StaticScreenProps<{ remoteId: strin
           tint="pink"
           title={t('detail.unavailableTitle')}
           message={t('detail.unavailableMessage')}
-          action={{
-            label: t('detail.browse'),
-            onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Market' })),
-          }}
+          action={hasMarketTab ? { label: t('detail.browse'), onPress: openMarket } : undefined}
         />
       )}
       {query.isError && !isUnavailable && <QueryErrorState query={query} />}

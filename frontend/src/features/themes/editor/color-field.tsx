@@ -46,6 +46,7 @@ export function ColorField({ label, value, onChange }: ColorFieldProps): ReactEl
           label={t('color.custom', { field: label })}
           colors={[value]}
           isSelected={isPickerOpen || !SWATCH_NAMES.some((name) => SWATCH_COLORS[name] === value)}
+          isExpanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
         >
           <Icon
@@ -54,7 +55,13 @@ export function ColorField({ label, value, onChange }: ColorFieldProps): ReactEl
             size={18}
           />
         </Swatch>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          role="radiogroup"
+          aria-label={label}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
           {SWATCH_NAMES.map((name) => (
             <Swatch
               key={name}

@@ -5,7 +5,7 @@ import {
   type ThemeAppearance,
 } from '@keyloom/contracts/theme';
 import { createBackground, PALETTES, type Palette } from '@keyloom/contracts/theme-palettes';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -87,6 +87,8 @@ export function DesignControls({ theme, onChange }: DesignControlsProps): ReactE
   );
   const currentColors = getBackdropColors(theme).join();
   const currentPalette = paletteSwatches.find(({ colors }) => colors.join() === currentColors)?.palette;
+  // Each thumbnail is an SVG, so they wait while a colour is dragged and the preview does not.
+  const thumbnailTheme = useDeferredValue(theme);
   // The choices that were selected on opening come first, where they are in view.
   const [initial] = useState({ kind, palette: currentPalette });
 
@@ -101,7 +103,7 @@ export function DesignControls({ theme, onChange }: DesignControlsProps): ReactE
         keyExtractor={(choice) => choice}
         renderItem={({ item }) => (
           <DesignThumbnail
-            current={theme}
+            current={thumbnailTheme}
             kind={item}
             palette={currentPalette}
             onPress={() => onChange(applyDesign(theme, item, currentPalette))}

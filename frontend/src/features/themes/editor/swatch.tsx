@@ -10,17 +10,27 @@ type SwatchProps = {
   /** Drawn as equal stripes. */
   colors: readonly string[];
   isSelected: boolean;
+  /** Makes the swatch a button that opens more choices, instead of a radio button. */
+  isExpanded?: boolean;
   onPress: () => void;
   /** An icon over the colours. */
   children?: ReactNode;
 };
 
-export function Swatch({ label, colors, isSelected, onPress, children }: SwatchProps): ReactElement {
+export function Swatch({
+  label,
+  colors,
+  isSelected,
+  isExpanded,
+  onPress,
+  children,
+}: SwatchProps): ReactElement {
   const { primary, border } = useColors();
   return (
     <Touchable
-      role="radio"
-      aria-checked={isSelected}
+      {...(isExpanded === undefined
+        ? { role: 'radio', 'aria-checked': isSelected }
+        : { 'aria-expanded': isExpanded })}
       aria-label={label}
       onPress={onPress}
       style={[styles.ring, { borderColor: isSelected ? primary : 'transparent' }]}

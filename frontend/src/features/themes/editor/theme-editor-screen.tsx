@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { useDiscardGuard } from '@/shared/hooks/use-discard-guard';
 import { Button } from '@/shared/ui/button';
+import type { ConfirmRequest } from '@/shared/ui/confirm-prompt';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
@@ -34,7 +35,7 @@ export function ThemeEditorScreen({
   const { t } = useTranslation('themes');
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const { publishTheme } = usePublishing();
+  const { getPhotoConfirmation, publishTheme } = usePublishing();
   const { width, height } = useWindowDimensions();
   const hasTwoPanes = width > height && width >= TWO_PANE_MIN_WIDTH;
   const screenWidth = hasTwoPanes ? 'wide' : 'reading';
@@ -56,20 +57,24 @@ export function ThemeEditorScreen({
     if (completion) closeEditor();
   }, [completion]);
 
-  async function completeEditing(requested: Completion): Promise<void> {
+  /** Two warnings share one sheet: iOS cannot present one modal while it dismisses another. */
+  function getConfirmation(requested: Completion): ConfirmRequest | null {
+    const photoConfirmation = requested === 'publish' ? getPhotoConfirmation(draft) : null;
     const contrast = getKeyContrast(draft);
-    const isAccepted =
-      contrast >= KEY_CONTRAST_WARNING_RATIO ||
-      (await requestConfirmation({
-        title: t('contrast.title'),
-        message: t('contrast.message', {
-          ratio: Math.floor(contrast * 10) / 10,
-          minimum: KEY_CONTRAST_WARNING_RATIO,
-        }),
-        confirmLabel: t(`contrast.${requested}Anyway`),
-        cancelLabel: t('contrast.keepEditing'),
-      }));
-    if (isAccepted && (await saveDraft())) setCompletion(requested);
+    if (contrast >= KEY_CONTRAST_WARNING_RATIO) return photoConfirmation;
+    const ratios = { ratio: Math.floor(contrast * 10) / 10, minimum: KEY_CONTRAST_WARNING_RATIO };
+    return {
+      title: t('contrast.title'),
+      message: [t('contrast.message', ratios), photoConfirmation?.message].filter(Boolean).join('\n\n'),
+      confirmLabel: t(`contrast.${requested}Anyway`),
+      cancelLabel: t('contrast.keepEditing'),
+    };
+  }
+
+  async function completeEditing(requested: Completion): Promise<void> {
+    const confirmation = getConfirmation(requested);
+    if (confirmation && !(await requestConfirmation(confirmation))) return;
+    if (await saveDraft()) setCompletion(requested);
   }
 
   const headerActions = (

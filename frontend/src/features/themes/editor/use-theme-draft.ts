@@ -6,6 +6,7 @@ import { useAppServices } from '@/services/services-context';
 import { useIsDarkMode } from '@/shared/ui/use-colors';
 import { usePersistedStore } from '@/storage/stores/store-hooks';
 
+import { usePublishing } from '../publishing/use-publishing';
 import { createOwnTheme, createUniqueName, isEditableInPlace } from '../theme-copies';
 import { getImageName, removeUnusedImage } from '../theme-images';
 import { findTheme, THEME_STORE, upsertTheme } from '../theme-store';
@@ -24,12 +25,13 @@ export function useThemeDraft(themeId: string | undefined): ThemeDraft {
   const { t } = useTranslation('themes');
   const { files, crypto } = useAppServices();
   const store = usePersistedStore(THEME_STORE);
+  const { getStatus } = usePublishing();
   const isDarkMode = useIsDarkMode();
 
   const [initialDraft] = useState(() => {
     const { themes } = store.getState();
     const source = findTheme(store.getState(), themeId);
-    if (source && isEditableInPlace(source)) return source;
+    if (source && isEditableInPlace(source, getStatus(source))) return source;
     const name = source
       ? createUniqueName(source.name, [source, ...themes])
       : createUniqueName(t('editor.defaultName'), themes);
@@ -50,12 +52,6 @@ export function useThemeDraft(themeId: string | undefined): ThemeDraft {
     draft,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     changeDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
-    saveDraft: () =>
-      store.update((state) => {
-        // A queued upload can finish while the editor is open, so the stored publish state wins.
-        const { publishState, remoteId, rejectionReason, refusalCode } = findTheme(state, draft.id) ?? draft;
-        const theme = { ...draft, publishState, remoteId, rejectionReason, refusalCode };
-        return { ...upsertTheme(state, theme), themeId: draft.id };
-      }),
+    saveDraft: () => store.update((state) => ({ ...upsertTheme(state, draft), themeId: draft.id })),
   };
 }

@@ -3,26 +3,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/shared/ui/app-text';
 import { SectionTitle } from '@/shared/ui/section-title';
 import { SPACING } from '@/shared/ui/tokens';
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
 import { BUILT_IN_THEMES } from '../built-in-themes';
-import { PublishBadge } from '../publishing/publish-status';
 import { usePublishing } from '../publishing/use-publishing';
-import { ThemePreview } from '../theme-preview';
 import { selectActiveTheme, THEME_STORE } from '../theme-store';
-import { CARD_GAP, CARD_INSET, splitIntoRows, useCardGrid } from '../card-grid';
-import { AutomaticPreview } from './automatic-preview';
-import { ThemeTile } from './theme-tile';
+import { CARD_GAP, splitIntoRows, useCardGrid } from '../card-grid';
+import { ThemeTile, type TileHandlers } from './theme-tile';
 
-/** Null is the default theme, which follows the system. */
-type GridItem = Theme | null;
-
-type ThemeGridProps = {
-  onApply: (themeId: string, name: string) => void;
-  onOpenMenu: (themeId: string) => void;
+type ThemeGridProps = TileHandlers & {
   /** Shown between the user's themes and the built-in ones. */
   ownFooter: ReactNode;
 };
@@ -32,42 +23,18 @@ export function ThemeGrid({ onApply, onOpenMenu, ownFooter }: ThemeGridProps): R
   const state = usePersistedState(THEME_STORE);
   const { getStatus } = usePublishing();
   const { columnCount, cardWidth } = useCardGrid();
-  const previewWidth = cardWidth - 2 * CARD_INSET;
   const activeTheme = selectActiveTheme(state);
 
-  function renderStatus(theme: Theme): ReactNode {
-    const status = getStatus(theme);
-    if (status === 'local') return null;
-    return (
-      <>
-        <PublishBadge status={status} />
-        {status === 'rejected' && theme.rejectionReason !== undefined && (
-          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-            {theme.rejectionReason}
-          </AppText>
-        )}
-      </>
-    );
-  }
-
-  function renderTile(theme: GridItem): ReactElement {
-    const { id, name } = theme ?? { id: SYSTEM_THEME_ID, name: t('library.automatic') };
+  function renderTile(theme: Theme | null): ReactElement {
     return (
       <ThemeTile
-        key={id}
-        name={name}
+        key={theme?.id ?? SYSTEM_THEME_ID}
+        theme={theme}
+        status={theme ? getStatus(theme) : 'local'}
         width={cardWidth}
-        preview={
-          theme ? (
-            <ThemePreview theme={theme} width={previewWidth} isThumbnail />
-          ) : (
-            <AutomaticPreview width={previewWidth} />
-          )
-        }
         isActive={theme === activeTheme}
-        status={theme && renderStatus(theme)}
-        onApply={() => onApply(id, name)}
-        onOpenMenu={theme ? () => onOpenMenu(id) : undefined}
+        onApply={onApply}
+        onOpenMenu={onOpenMenu}
       />
     );
   }

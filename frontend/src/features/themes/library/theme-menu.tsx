@@ -27,20 +27,21 @@ const ACTION_STYLES = {
 } satisfies Record<string, { icon: IconName; tint: Tint }>;
 
 type MenuAction = keyof typeof ACTION_STYLES;
-export type ThemeAction = MenuAction | 'apply';
+export type ThemeAction = MenuAction | 'apply' | 'signIn';
 
-const PUBLISH_ACTIONS: Record<PublishStatus, MenuAction> = {
-  local: 'publish',
-  rejected: 'publish',
-  queued: 'cancelPublish',
-  pending: 'withdraw',
-  published: 'withdraw',
+const PUBLISH_ACTIONS: Record<PublishStatus, MenuAction[]> = {
+  local: ['publish'],
+  rejected: ['publish'],
+  queued: ['cancelPublish'],
+  pending: ['withdraw'],
+  published: ['viewListing', 'withdraw'],
 };
 
 function getActions({ origin }: Theme, status: PublishStatus): MenuAction[] {
   const commonActions: MenuAction[] = ['edit', 'duplicate', 'share'];
   if (origin === 'builtIn') return commonActions;
-  return [...commonActions, origin === 'own' ? PUBLISH_ACTIONS[status] : 'viewListing', 'delete'];
+  if (origin === 'own') return [...commonActions, ...PUBLISH_ACTIONS[status], 'delete'];
+  return [...commonActions, 'viewListing', 'delete'];
 }
 
 type ThemeMenuProps = {
@@ -67,7 +68,9 @@ export function ThemeMenu({
   return (
     <Sheet isVisible title={theme.name} onClose={onClose} replacement={replacement}>
       <ThemePreview theme={theme} />
-      {status !== 'local' && <PublishBanner theme={theme} status={status} />}
+      {status !== 'local' && (
+        <PublishBanner theme={theme} status={status} onSignIn={() => onAction('signIn')} />
+      )}
       <View style={styles.actions}>
         {getActions(theme, status).map((action) => (
           <Touchable

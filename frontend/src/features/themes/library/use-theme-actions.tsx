@@ -1,8 +1,9 @@
 import type { Theme } from '@keyloom/contracts/theme';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRequireSignIn } from '@/api/api-hooks';
 import { useAppServices } from '@/services/services-context';
 import { useShowToast } from '@/shared/ui/toast';
 import { useConfirm } from '@/shared/ui/use-confirm';
@@ -16,7 +17,7 @@ import { findTheme, removeTheme, THEME_STORE, upsertTheme } from '../theme-store
 import { ThemeMenu, type ThemeAction } from './theme-menu';
 
 /** These keep the menu open: iOS cannot present one modal while it dismisses another. */
-const ACTIONS_WITH_SHEET: readonly ThemeAction[] = ['share', 'withdraw', 'delete'];
+const ACTIONS_WITH_SHEET: readonly ThemeAction[] = ['share', 'publish', 'withdraw', 'delete'];
 
 type ThemeActions = {
   applyTheme(themeId: string, name: string): Promise<void>;
@@ -33,17 +34,21 @@ export function useThemeActions(): ThemeActions {
   const store = usePersistedStore(THEME_STORE);
   const state = usePersistedState(THEME_STORE);
   const publishing = usePublishing();
+  const requireSignIn = useRequireSignIn();
   const showToast = useShowToast();
   const { requestConfirmation, confirmationSheet, confirmationContent } = useConfirm();
   const [menuThemeId, setMenuThemeId] = useState<string>();
   const [isSharing, setIsSharing] = useState(false);
   const menuTheme = findTheme(state, menuThemeId);
 
-  async function applyTheme(themeId: string, name: string): Promise<void> {
-    haptics.playSelection();
-    if (await store.update((current) => ({ ...current, themeId })))
-      showToast({ message: t('applied', { name }) });
-  }
+  const applyTheme = useCallback(
+    async (themeId: string, name: string) => {
+      haptics.playSelection();
+      if (await store.update((current) => ({ ...current, themeId })))
+        showToast({ message: t('applied', { name }) });
+    },
+    [haptics, store, showToast, t],
+  );
 
   async function duplicateTheme(theme: Theme): Promise<void> {
     const copy = createOwnTheme(
@@ -65,9 +70,17 @@ export function useThemeActions(): ThemeActions {
     const request = { title: t('delete.title', { name: theme.name }), message: consequences.join(' ') };
     if (!(await requestConfirmation({ ...request, confirmLabel: t('common:delete'), isDestructive: true })))
       return;
+    setMenuThemeId(undefined);
     if (!(await store.update((current) => removeTheme(current, theme.id)))) return;
     await publishing.cancelPublish(theme.id);
     await removeUnusedImage(files, store.getState(), getImageName(theme));
+  }
+
+  async function confirmPublication(theme: Theme): Promise<void> {
+    const request = publishing.getPhotoConfirmation(theme);
+    if (request && !(await requestConfirmation(request))) return;
+    setMenuThemeId(undefined);
+    await publishing.publishTheme(theme.id);
   }
 
   async function confirmWithdrawal(remoteId: string, name: string): Promise<void> {
@@ -89,7 +102,8 @@ export function useThemeActions(): ThemeActions {
       edit: () => navigation.navigate('ThemeEditor', { themeId: id }),
       duplicate: () => duplicateTheme(theme),
       share: () => setIsSharing(true),
-      publish: () => publishing.publishTheme(id),
+      publish: () => confirmPublication(theme),
+      signIn: requireSignIn,
       cancelPublish: () => publishing.cancelPublish(id),
       withdraw: () => confirmWithdrawal(remoteId, name),
       viewListing: () => navigation.navigate('ThemeDetail', { remoteId }),

@@ -1,22 +1,15 @@
 import { THEME_IMAGE_MAX_BYTES } from '@keyloom/contracts/theme';
-import UPNG from 'upng-js';
 
 import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
 
+import { createImageEditor } from '../test-support/image-editor';
 import { importPhoto } from './import-photo';
 
 const REGION = { uri: 'file:///gallery/photo.heic', crop: { x: 0, y: 0, width: 6000, height: 4000 } };
 
-/** The editor renders one RGBA `pixel` throughout, and JPEGs of `bytesPerPixel`. */
-async function createServices(pixel: number[], bytesPerPixel = 0.1) {
-  const pixels = Uint8Array.from({ length: 48 * 32 * 4 }, (_, index) => pixel[index % 4]);
+async function createServices(pixel: number[], bytesPerPixel?: number) {
   return createTestAppServices(await createTestDevice(), {
-    imageEditor: {
-      renderImage: async ({ format, width }) =>
-        format === 'png'
-          ? new Uint8Array(UPNG.encode([pixels.buffer], 48, 32, 0))
-          : new Uint8Array(Math.round(((width * width) / 1.5) * bytesPerPixel)),
-    },
+    imageEditor: createImageEditor(pixel, bytesPerPixel),
   });
 }
 

@@ -49,7 +49,10 @@ export const PUBLISH_HANDLER: QueueHandler<{ themeId: string }> = {
       schema: submissionSchema,
       timeoutMs: IMAGE_TRANSFER_TIMEOUT_MS,
     });
-    await store.update((state) => patchTheme(state, themeId, getPublishFields(submission)));
+    // A list that was read before this submission would mark the theme unpublished.
+    await queryClient.cancelQueries({ queryKey: [SUBMISSIONS_PATH] });
+    const isSaved = await store.update((state) => patchTheme(state, themeId, getPublishFields(submission)));
+    if (!isSaved) throw new Error(`The publish state of theme ${themeId} could not be saved`);
     void queryClient.invalidateQueries({ queryKey: [SUBMISSIONS_PATH] });
   },
 

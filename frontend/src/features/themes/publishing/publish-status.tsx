@@ -2,6 +2,7 @@ import type { Theme } from '@keyloom/contracts/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUser } from '@/api/api-hooks';
 import { Badge } from '@/shared/ui/badge';
 import { Banner } from '@/shared/ui/banner';
 import type { IconName } from '@/shared/ui/icon';
@@ -25,11 +26,15 @@ export function PublishBadge({ status }: { status: SubmittedStatus }): ReactElem
   return <Badge label={t(`status.${status}`)} {...STATUS_STYLES[status]} />;
 }
 
+type PublishBannerProps = { theme: Theme; status: SubmittedStatus; onSignIn: () => void };
+
 /** Explains the status, with the reason for a rejection. */
-export function PublishBanner({ theme, status }: { theme: Theme; status: SubmittedStatus }): ReactElement {
-  const { t } = useTranslation('themes');
+export function PublishBanner({ theme, status, onSignIn }: PublishBannerProps): ReactElement {
+  const { t } = useTranslation(['themes', 'account']);
+  const needsSignIn = useUser() === null && status === 'queued';
 
   function getMessage(): string {
+    if (needsSignIn) return t('statusDetail.queuedSignedOut');
     if (status !== 'rejected') return t(`statusDetail.${status}`);
     if (theme.rejectionReason) return t('statusDetail.rejected', { reason: theme.rejectionReason });
     return t(
@@ -39,5 +44,6 @@ export function PublishBanner({ theme, status }: { theme: Theme; status: Submitt
     );
   }
 
-  return <Banner message={getMessage()} {...STATUS_STYLES[status]} />;
+  const action = needsSignIn ? { label: t('account:signIn.title'), onPress: onSignIn } : undefined;
+  return <Banner message={getMessage()} action={action} {...STATUS_STYLES[status]} />;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi, useOfflineQueue, useQueuedPayloads } from '@/api/api-hooks';
 import { useErrorMessage } from '@/api/use-error-message';
 import { useAppServices } from '@/services/services-context';
+import type { ConfirmRequest } from '@/shared/ui/confirm-prompt';
 import { useShowToast } from '@/shared/ui/toast';
 import { usePersistedStore } from '@/storage/stores/store-hooks';
 
@@ -16,6 +17,8 @@ export type PublishStatus = Theme['publishState'] | 'queued';
 
 export type Publishing = {
   getStatus(theme: Theme): PublishStatus;
+  /** What the user must accept before the theme's photo becomes public. Null for a theme without a photo. */
+  getPhotoConfirmation(theme: Theme): ConfirmRequest | null;
   /** Opens Sign-in if needed, then queues the stored theme. */
   publishTheme(themeId: string): Promise<void>;
   cancelPublish(themeId: string): Promise<boolean>;
@@ -38,6 +41,14 @@ export function usePublishing(): Publishing {
     getStatus: (theme) =>
       queuedPayloads.some(({ themeId }) => themeId === theme.id) ? 'queued' : theme.publishState,
 
+    getPhotoConfirmation({ background }) {
+      if (background.type !== 'image') return null;
+      return {
+        title: t('publish.photoTitle'),
+        message: t('publish.photoMessage'),
+        confirmLabel: t('publish.photoConfirm'),
+      };
+    },
     async publishTheme(themeId) {
       if (!(await queue.enqueue(PUBLISH_HANDLER, { themeId }))) return;
       showToast({ message: t(network.isOnline() ? 'publish.sending' : 'publish.queued') });

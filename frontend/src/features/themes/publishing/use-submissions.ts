@@ -5,22 +5,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useApi, useUser } from '@/api/api-hooks';
 import { usePersistedState, usePersistedStore } from '@/storage/stores/store-hooks';
 
-import { THEME_STORE, type ThemeState } from '../theme-store';
-import { getPublishFields, SUBMISSIONS_PATH } from './publish-handler';
+import { THEME_STORE } from '../theme-store';
+import { applySubmissions } from './apply-submissions';
+import { SUBMISSIONS_PATH } from './publish-handler';
 
 const PENDING_POLL_INTERVAL_MS = 30_000;
-
-function applySubmissions(state: ThemeState, submissions: Submission[]): ThemeState {
-  const themes = state.themes.map((theme) => {
-    const submission = submissions.find(
-      ({ remoteId }) => theme.origin === 'own' && remoteId === theme.remoteId,
-    );
-    return submission && submission.status !== theme.publishState
-      ? { ...theme, ...getPublishFields(submission) }
-      : theme;
-  });
-  return themes.some((theme, index) => theme !== state.themes[index]) ? { ...state, themes } : state;
-}
 
 /**
  * Copies the moderators' decisions to the stored themes whenever the calling screen gains focus. Returns the

@@ -33,7 +33,15 @@ export function LinkCard({ url, name, appearance, imageUri }: LinkCardProps): Re
         <ThemeBackground theme={appearance} imageUri={imageUri} width={width} height={CARD_HEIGHT} />
         <QrCode text={url} label={t('share.qrCode')} />
       </View>
-      <AppText variant="small" color="secondaryText" isCentered selectable testID="share-link">
+      <AppText
+        variant="small"
+        color="secondaryText"
+        isCentered
+        selectable
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        testID="share-link"
+      >
         {url}
       </AppText>
       <View style={styles.buttons}>

@@ -11,6 +11,7 @@ import { Sheet } from '@/shared/ui/sheet';
 
 import { getImageUri } from '../theme-images';
 import { ThemePreview } from '../theme-preview';
+import { TransferErrorBanner } from '../transfer-error-banner';
 import { LinkCard } from './link-card';
 import { useThemeLinks } from './use-theme-links';
 
@@ -49,7 +50,7 @@ export function ShareSheet({ theme, onClose }: ShareSheetProps): ReactElement {
           {theme.background.type === 'image' && (
             <Banner tone="warning" icon="image-outline" message={t('share.photoNotice')} />
           )}
-          <RequestErrorBanner error={creation.error} />
+          <TransferErrorBanner error={creation.error} />
           <Button
             label={t('share.create')}
             icon="link-variant"

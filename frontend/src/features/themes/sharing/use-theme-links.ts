@@ -1,4 +1,4 @@
-import { shareLinkSchema } from '@keyloom/contracts/market';
+import { shareLinkSchema, type ShareLink } from '@keyloom/contracts/market';
 import { themeAppearanceSchema, type Theme } from '@keyloom/contracts/theme';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -32,6 +32,12 @@ export function useThemeLinks(): ThemeLinks {
   // A failed request may have reached the server, so the key changes only after a success.
   const [idempotencyKey, setIdempotencyKey] = useState(() => crypto.createUuid());
 
+  async function deleteLink({ remoteId, revokeToken }: ShareLink): Promise<void> {
+    await anonymousApi
+      .sendRequest({ method: 'DELETE', path: `/shares/${remoteId}`, token: revokeToken })
+      .catch(ignoreNotFound);
+  }
+
   const creation = useMutation({
     mutationFn: async (theme: Theme) => {
       const link = await anonymousApi.requestJson({
@@ -43,19 +49,21 @@ export function useThemeLinks(): ThemeLinks {
         timeoutMs: IMAGE_TRANSFER_TIMEOUT_MS,
       });
       setIdempotencyKey(crypto.createUuid());
-      await store.update((others) => [
+      const isSaved = await store.update((others) => [
         { ...link, name: theme.name, fingerprint: getFingerprint(theme) },
         ...others,
       ]);
+      if (isSaved) return;
+      // Without its stored token, the link could never be turned off.
+      await deleteLink(link);
+      throw new Error(`The link ${link.remoteId} could not be saved`);
     },
   });
 
   const revocation = useMutation({
-    mutationFn: async ({ remoteId, revokeToken }: OwnLink) => {
-      await anonymousApi
-        .sendRequest({ method: 'DELETE', path: `/shares/${remoteId}`, token: revokeToken })
-        .catch(ignoreNotFound);
-      await store.update((all) => all.filter((link) => link.remoteId !== remoteId));
+    mutationFn: async (link: OwnLink) => {
+      await deleteLink(link);
+      await store.update((all) => all.filter(({ remoteId }) => remoteId !== link.remoteId));
     },
   });
 
