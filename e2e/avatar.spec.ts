@@ -24,7 +24,7 @@ test('a new avatar keeps its parts after a restart', async ({ phone }) => {
   await phone.launch({ path: '/avatar' });
   await phone.tapButton('Create your avatar');
   await getOption(phone, 'Square face').tap();
-  await getOption(phone, 'Skin tone 7').tap();
+  await getOption(phone, 'Light brown').tap();
   await phone.tapButton('Save avatar');
   await expect(getOption(phone, 'Avatar 1')).toBeChecked();
 
@@ -32,7 +32,7 @@ test('a new avatar keeps its parts after a restart', async ({ phone }) => {
   await phone.tapButton('Edit avatar');
 
   await expect(getOption(phone, 'Square face')).toBeChecked();
-  await expect(getOption(phone, 'Skin tone 7')).toBeChecked();
+  await expect(getOption(phone, 'Light brown')).toBeChecked();
 });
 
 test('an avatar that cannot be saved stays in the editor', async ({ phone, page }) => {

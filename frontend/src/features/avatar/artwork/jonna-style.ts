@@ -13,20 +13,15 @@ export type StyleElement = {
 
 type StyleDefinition = {
   components: Record<string, { variants: Record<string, { elements: StyleElement[] } | undefined> }>;
-  colors: Record<string, { values: string[] }>;
 };
 
 /** The variant of each component and the value of each colour, by their names in the definition. */
 export type StyleSelection = { variants: Record<string, string>; colors: Record<string, string> };
 
-const { components, colors }: StyleDefinition = definition;
+const { components }: StyleDefinition = definition;
 
 export function listVariants(componentName: string): string[] {
   return Object.keys(components[componentName].variants);
-}
-
-export function listColors(colorName: string): string[] {
-  return colors[colorName].values;
 }
 
 /** An unknown variant, such as `NO_PART`, has no elements. */

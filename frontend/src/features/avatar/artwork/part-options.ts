@@ -1,5 +1,6 @@
 import { DEFAULT_PARTS, NO_PART, type AvatarParts, type PartName } from './avatar-parts';
-import { listColors, listVariants } from './jonna-style';
+import { listVariants } from './jonna-style';
+import { PART_COLORS } from './part-colors';
 
 const HEADWEAR_PATTERN = /^(beanie|beret|bucketHat|cap|head|sunHat|turban)/;
 
@@ -9,26 +10,13 @@ export const HAIRSTYLE_OPTIONS = listVariants('hair').filter((variant) => !HEADW
 
 export const PART_OPTIONS: Record<PartName, readonly string[]> = {
   face: listVariants('head'),
-  skin: ['#ffe0c7', ...[...listColors('skin')].reverse(), '#66402f'],
+  skin: Object.values(PART_COLORS.skin),
   hair: listVariants('hair'),
   eyes: listVariants('eyes'),
   accessory: [NO_PART, ...listVariants('glasses')],
-  hairColor: [
-    '#241d22',
-    '#3c231b',
-    '#553422',
-    '#9c7443',
-    '#d9ad5c',
-    '#c9622b',
-    '#9b3025',
-    '#85818f',
-    '#d5d9e3',
-    '#ef6ea8',
-    '#7e5bd2',
-    '#2f8fd8',
-  ],
-  headwearColor: listColors('headwear'),
-  accessoryColor: listColors('glasses'),
+  hairColor: Object.values(PART_COLORS.hairColor),
+  headwearColor: Object.values(PART_COLORS.headwearColor),
+  accessoryColor: Object.values(PART_COLORS.accessoryColor),
   eyebrows: listVariants('eyebrows'),
   nose: listVariants('nose'),
   mouth: listVariants('mouth'),
@@ -37,7 +25,7 @@ export const PART_OPTIONS: Record<PartName, readonly string[]> = {
   earrings: [NO_PART, ...listVariants('earrings')],
   hearingAid: [NO_PART, ...listVariants('hearingAid')],
   clothes: listVariants('clothes'),
-  clothesColor: listColors('clothes'),
+  clothesColor: Object.values(PART_COLORS.clothesColor),
 };
 
 /** The chance that a shuffled avatar has each optional part. */

@@ -1,8 +1,7 @@
 import { NO_PART, type AvatarParts, type PartName } from '../artwork/avatar-parts';
 import type { Crop } from '../artwork/avatar-scenes';
+import type { ColorPartName } from '../artwork/part-colors';
 import { HAIRSTYLE_OPTIONS, HEADWEAR_OPTIONS } from '../artwork/part-options';
-
-export type ColorPartName = 'skin' | 'hairColor' | 'headwearColor' | 'accessoryColor' | 'clothesColor';
 
 export type PartCategory = {
   part: PartName;

@@ -8,9 +8,10 @@ import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
 import { NO_PART, type AvatarParts } from '../artwork/avatar-parts';
+import { PART_COLORS, type ColorPartName } from '../artwork/part-colors';
 import { PART_OPTIONS } from '../artwork/part-options';
 import { Portrait } from '../portrait';
-import { PART_CATEGORIES, type CategoryId, type ColorPartName } from './part-categories';
+import { PART_CATEGORIES, type CategoryId } from './part-categories';
 
 /** A short list gets large tiles, which show small differences such as the jaw line. */
 const SHORT_LIST_LENGTH = 10;
@@ -22,15 +23,16 @@ type PickerProps = { parts: AvatarParts; onChange: (parts: AvatarParts) => void 
 function ColorPicker({ part, parts, onChange }: PickerProps & { part: ColorPartName }): ReactElement {
   const { t } = useTranslation('avatar');
   const colors = useColors();
+  const colorNames: Record<string, string> = t('colorNames', { returnObjects: true });
   const title = t(`colors.${part}`);
   return (
     <View style={styles.colorPicker}>
       <AppText variant="smallLabel">{title}</AppText>
       <ScrollView horizontal role="radiogroup" aria-label={title} showsHorizontalScrollIndicator={false}>
-        {PART_OPTIONS[part].map((color, index) => (
+        {Object.entries(PART_COLORS[part]).map(([colorName, color]) => (
           <Tile
             key={color}
-            label={t('editor.numberedOption', { part: title, number: index + 1 })}
+            label={colorNames[colorName]}
             size={SWATCH_SIZE}
             isRound
             isSelected={parts[part] === color}
@@ -50,18 +52,7 @@ type PartPickerProps = PickerProps & { categoryId: CategoryId; width: number };
 export function PartPicker({ categoryId, width, parts, onChange }: PartPickerProps): ReactElement {
   const { t } = useTranslation('avatar');
   const { part, options = PART_OPTIONS[part], colorPart, crop, thumbnailParts } = PART_CATEGORIES[categoryId];
-  const namesByCategory: Partial<Record<CategoryId, Record<string, string>>> = t('options', {
-    returnObjects: true,
-  });
-
-  function getOptionLabel(option: string): string {
-    if (option === NO_PART) return t('editor.none');
-    const number = options.indexOf(option) + 1;
-    return (
-      namesByCategory[categoryId]?.[option] ??
-      t('editor.numberedOption', { part: t(`categories.${categoryId}`), number })
-    );
-  }
+  const optionNames: Record<string, string> = t(`options.${categoryId}`, { returnObjects: true });
 
   return (
     <TileGrid
@@ -73,7 +64,7 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
       getKey={(option) => option}
       renderTile={(option, size) => (
         <Tile
-          label={getOptionLabel(option)}
+          label={option === NO_PART ? t('editor.none') : optionNames[option]}
           size={size}
           isSelected={parts[part] === option}
           onPress={() => onChange({ ...parts, [part]: option })}

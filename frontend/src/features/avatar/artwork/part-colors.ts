@@ -1,0 +1,58 @@
+/** The colours of each colour part. A key names its colour in `colorNames` of avatar.json. */
+export const PART_COLORS = {
+  skin: {
+    porcelain: '#ffe0c7',
+    ivory: '#fccca6',
+    peach: '#f2ba8f',
+    tan: '#dea569',
+    honey: '#cd884b',
+    bronze: '#b5774a',
+    lightBrown: '#a0643e',
+    brown: '#8f5740',
+    darkBrown: '#7d4a38',
+    deepBrown: '#66402f',
+  },
+  hairColor: {
+    black: '#241d22',
+    darkBrown: '#3c231b',
+    brown: '#553422',
+    lightBrown: '#9c7443',
+    blond: '#d9ad5c',
+    ginger: '#c9622b',
+    auburn: '#9b3025',
+    gray: '#85818f',
+    silver: '#d5d9e3',
+    pink: '#ef6ea8',
+    purple: '#7e5bd2',
+    blue: '#2f8fd8',
+  },
+  headwearColor: {
+    green: '#156245',
+    navy: '#2b3560',
+    blue: '#2f67cd',
+    purple: '#7e5bd2',
+    yellow: '#f6aa25',
+    coral: '#f97d62',
+  },
+  accessoryColor: {
+    black: '#1c171d',
+    blue: '#2f67cd',
+    purple: '#7e5bd2',
+    lightBlue: '#a4c3fb',
+    red: '#d42f40',
+    yellow: '#f6aa25',
+  },
+  clothesColor: {
+    teal: '#1fa393',
+    green: '#219e6e',
+    blue: '#2f67cd',
+    purple: '#7e5bd2',
+    lightBlue: '#a4c3fb',
+    red: '#e53a44',
+    yellow: '#f6aa25',
+    pink: '#f88cb0',
+    white: '#ffffff',
+  },
+};
+
+export type ColorPartName = keyof typeof PART_COLORS;
