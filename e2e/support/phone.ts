@@ -93,12 +93,16 @@ export class Phone {
     await expect(this.page.locator('#keyboard')).toBeHidden();
   }
 
+  saveScreenshot(name: string) {
+    return this.page.screenshot({ path: `.output/screenshots/${this.variant.name}/${name}.png` });
+  }
+
   /** Saves a screenshot and checks the screen's accessibility. */
   async capture(name: string) {
     await this.page.evaluate(() => document.fonts.ready);
     const [layoutProblems] = await Promise.all([
       this.page.evaluate(() => window.phone.inspectScreen()),
-      this.page.screenshot({ path: `.output/screenshots/${this.variant.name}/${name}.png` }),
+      this.saveScreenshot(name),
     ]);
     for (const problem of layoutProblems) console.warn(`LAYOUT ${this.variant.name}/${name}: ${problem}`);
     if (!['screens', 'dark'].includes(this.variant.name)) return;
