@@ -9,13 +9,9 @@ import sqlWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { BundledPack } from '@/services/bundled-pack';
 
-const SYSTEM_STATE_KEY = 'system-state';
+import type { PhoneSetup } from '../system/phone-window';
 
-export type PhoneSetup = {
-  apiBaseUrl: string;
-  /** Written to an empty disk, by path. */
-  initialFiles: Record<string, string>;
-};
+const SYSTEM_STATE_KEY = 'system-state';
 
 async function loadDisk(initialFiles: Record<string, string>): Promise<SimulatedDisk> {
   const storedEntries = await entries<string, Uint8Array>();

@@ -1,14 +1,13 @@
 import { createAppServices } from '@keyloom/stand-ins/app-services';
 import { createCommonServices } from '@keyloom/stand-ins/common-services';
 import type { SimulatedDevice } from '@keyloom/stand-ins/simulated-device';
-import type { SimulatedTextInputHost } from '@keyloom/stand-ins/simulated-text-input-host';
 
 import { APP_RESOURCES } from '@/i18n/app-resources';
 import { createI18n } from '@/i18n/create-i18n';
 import { KeyboardRoot } from '@/keyboard/keyboard-root';
 
 import { inspectScreen } from '../inspector/inspect-screen';
-import { createBrowserDevice, type PhoneSetup } from '../services/browser-device';
+import { createBrowserDevice } from '../services/browser-device';
 import { BROWSER_MEDIA_SERVICES } from '../services/browser-media';
 import { createBrowserInputHost } from './browser-input-host';
 import { followFontScale } from './font-scale';
@@ -16,15 +15,6 @@ import { ForegroundApp } from './foreground-app';
 import { mirrorSliderTouches } from './mirror-sliders';
 import { mountRoot } from './mount-root';
 import { installScreenReader } from './screen-reader';
-
-declare global {
-  interface Window {
-    /** The simulated phone, for the studio's side panel and for end-to-end tests. */
-    phone?: { device: SimulatedDevice; host: SimulatedTextInputHost; inspectScreen: () => Promise<string[]> };
-    /** Set by end-to-end tests, which run one build against their own server. */
-    phoneSetup?: PhoneSetup;
-  }
-}
 
 function followAppLinks(device: SimulatedDevice): void {
   device.calls.subscribe((calls) => {

@@ -64,7 +64,7 @@ export function SliderField({
         onValueChange={changeValue}
         onSlidingComplete={completeSlide}
         minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.control}
+        maximumTrackTintColor={colors.track}
         thumbTintColor={colors.primary}
         style={styles.slider}
       />
