@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
 import { LANGUAGES_STORE } from '@/features/languages/languages-store';
 import { SAVED_TEXTS_STORE } from '@/features/shortcuts/saved-texts-store';
@@ -27,9 +29,11 @@ export function startConfigurationSync({
   const writeQueue = new TaskQueue();
   let revision = 0;
   let isWritePending = false;
+  let hasWriteFailed = false;
 
   async function writeConfiguration(): Promise<void> {
     isWritePending = false;
+    hasWriteFailed = false;
     // Taken from the clock, so that it keeps rising across launches without being stored.
     revision = Math.max(Date.now(), revision + 1);
     await writeKeyboardConfiguration(services.files, {
@@ -49,10 +53,20 @@ export function startConfigurationSync({
   function scheduleWrite(): void {
     if (isWritePending) return;
     isWritePending = true;
-    writeQueue.run(writeConfiguration).catch(() => stores.reportProblem('saveFailed'));
+    writeQueue.run(writeConfiguration).catch(() => {
+      hasWriteFailed = true;
+      stores.reportProblem('saveFailed');
+    });
   }
 
   scheduleWrite();
   const unsubscribeFunctions = Object.values(sources).map((store) => store.subscribe(scheduleWrite));
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  // The user frees up storage in another app.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && hasWriteFailed) scheduleWrite();
+  });
+  return () => {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    subscription.remove();
+  };
 }

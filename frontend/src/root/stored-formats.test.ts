@@ -1,6 +1,5 @@
 // The samples are what each format version stored. Never edit one: when a test fails, migrate the old format in its reader.
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { themeFileSchema } from '@keyloom/contracts/market';
 import { openPack } from '@keyloom/engine/pack';
@@ -12,59 +11,26 @@ import { QUEUE_STORE } from '@/api/queue-store';
 import { SessionStore } from '@/api/session-store';
 import { DeviceContent } from '@/expressions/device-content';
 import { decodeExpression } from '@/expressions/library/stored-expression';
-import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
-import { AVATARS_STORE } from '@/features/avatar/avatars-store';
-import { SUPPORT_DRAFT_STORE, SUPPORT_REQUESTS_STORE } from '@/features/help/support-store';
-import { LANGUAGES_STORE } from '@/features/languages/languages-store';
-import { UNFINISHED_DOWNLOADS_STORE } from '@/features/languages/pack-manager';
 import { MARKET_QUEUE_HANDLERS } from '@/features/market/queue-handlers';
-import { ONBOARDING_STORE } from '@/features/onboarding/onboarding-store';
-import { LEARNING_SOURCES_STORE } from '@/features/privacy/learning-sources-store';
-import { SAVED_TEXTS_STORE } from '@/features/shortcuts/saved-texts-store';
-import { THEME_LINKS_STORE, THEME_STORE } from '@/features/themes/theme-store';
 import { parseSettingsFile } from '@/features/typing/backup/settings-file';
-import { CUSTOM_LAYOUTS_STORE } from '@/features/typing/custom-layouts-store';
-import { SETTINGS_STORE } from '@/features/typing/settings-store';
 import { listBlockedWords } from '@/storage/database/blocked-word-repository';
 import { listClips } from '@/storage/database/clip-repository';
 import { applyOperations } from '@/storage/database/data-operations';
 import { listExpressions, loadEmojiTones } from '@/storage/database/expression-repository';
 import { KeyboardDatabase } from '@/storage/database/keyboard-database';
 import { loadPreferences } from '@/storage/database/preference-repository';
+import { SCHEMA_VERSION } from '@/storage/database/schema';
 import { openVocabulary } from '@/storage/database/test-support/open-vocabulary';
 import { listWords } from '@/storage/database/word-list-repository';
 import { readKeyboardConfiguration } from '@/storage/keyboard-configuration';
-import { OPERATIONS_STORE } from '@/storage/stores/operations-store';
-import type { StoreDefinition } from '@/storage/stores/persisted-store';
 import { StoreRegistry } from '@/storage/stores/store-registry';
 import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
 
-function getSamplePath(fileName: string, version = 1): string {
-  return join(__dirname, 'test-support', `version-${version}`, fileName);
-}
-
-function readSample(fileName: string, version = 1): string {
-  return readFileSync(getSamplePath(fileName, version), 'utf8');
-}
+import { getSamplePath, readSample, writeSampleDatabase } from './test-support/samples';
+import { listStoreDefinitions } from './test-support/store-definitions';
 
 describe('persisted stores', () => {
-  const definitions: StoreDefinition<unknown>[] = [
-    AVATAR_GIFS_STORE,
-    AVATARS_STORE,
-    CUSTOM_LAYOUTS_STORE,
-    LANGUAGES_STORE,
-    LEARNING_SOURCES_STORE,
-    ONBOARDING_STORE,
-    OPERATIONS_STORE,
-    QUEUE_STORE,
-    SAVED_TEXTS_STORE,
-    SETTINGS_STORE,
-    SUPPORT_DRAFT_STORE,
-    SUPPORT_REQUESTS_STORE,
-    THEME_LINKS_STORE,
-    THEME_STORE,
-    UNFINISHED_DOWNLOADS_STORE,
-  ];
+  const definitions = listStoreDefinitions();
   const samples: Record<string, { state: unknown }> = JSON.parse(readSample('stores.json'));
 
   async function loadSampleStores(): Promise<StoreRegistry> {
@@ -127,6 +93,10 @@ describe('JSON documents', () => {
   });
 });
 
+test('the current version of the keyboard database has a sample', () => {
+  expect(readSample('keyboard-database.sql', SCHEMA_VERSION)).toContain(`user_version = ${SCHEMA_VERSION}`);
+});
+
 describe.each([
   { version: 1, blockedWords: [] },
   { version: 2, blockedWords: [{ language: 'en', word: 'London' }] },
@@ -135,11 +105,7 @@ describe.each([
 
   beforeEach(async () => {
     const services = createTestAppServices(await createTestDevice());
-    const connection = await services.database.open('shared');
-    await connection.execute('BEGIN');
-    await connection.execute(readSample('keyboard-database.sql', version));
-    await connection.execute('COMMIT');
-    await connection.close();
+    await writeSampleDatabase(services.database, version);
     database = new KeyboardDatabase(services.database);
   });
 

@@ -2,17 +2,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { removeOrphanedImages } from '@/features/themes/theme-images';
 import { useShowToast } from '@/shared/ui/toast';
-import { applyOperations } from '@/storage/database/data-operations';
-import { installBundledPack } from '@/storage/pack-files';
-import { OPERATIONS_STORE } from '@/storage/stores/operations-store';
 
 import type { AppInstance } from './app-instance';
 import { startConfigurationSync } from './configuration-sync';
+import { recoverStorage } from './recover-storage';
 
 /** Keeps what the keyboard reads up to date, and tells the user about storage problems. */
-export function useStorageLifecycle({ services, stores, database }: AppInstance): void {
+export function useStorageLifecycle(instance: AppInstance): void {
+  const { stores, database } = instance;
   const { t } = useTranslation();
   const showToast = useShowToast();
 
@@ -25,17 +23,11 @@ export function useStorageLifecycle({ services, stores, database }: AppInstance)
     return stores.problems.subscribe(showLatestProblem);
   }, [stores, showToast, t]);
 
-  useEffect(() => startConfigurationSync({ services, stores }), [services, stores]);
+  useEffect(() => startConfigurationSync(instance), [instance]);
 
   useEffect(() => {
-    // Finishes what the last launch left incomplete, such as a deletion that was saved but not applied.
-    const operations = stores.getStore(OPERATIONS_STORE).getState();
-    Promise.all([
-      applyOperations(database, operations),
-      installBundledPack(services),
-      removeOrphanedImages(services.files, stores),
-    ]).catch(() => stores.reportProblem('saveFailed'));
-  }, [services, stores, database]);
+    recoverStorage(instance).catch(() => instance.stores.reportProblem('saveFailed'));
+  }, [instance]);
 
   useEffect(() => {
     // iOS kills a process that is suspended while it holds a lock in the shared container.

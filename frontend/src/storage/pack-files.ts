@@ -7,14 +7,15 @@ import { yieldToEventLoop } from '@/shared/yield-to-event-loop';
 import type { LanguageSelection } from './models/language-selection';
 
 const BUNDLED_PACK_DIRECTORY = 'bundled-packs';
-// Small enough that Hermes inflates a chunk in about one frame.
-const INFLATE_CHUNK_BYTES = 32 * 1024;
+// Hermes inflates a chunk in about 2 ms. A step takes several, because on a phone each yield waits for a frame.
+const INFLATE_CHUNK_BYTES = 4 * 1024;
+const INFLATE_STEP_MS = 10;
 const GZIP_SIZE_FIELD_BYTES = 4;
 export const MAX_PACK_BYTES = 32 * 1024 * 1024;
 
 type PackServices = Pick<CommonServices, 'files' | 'bundledPack'>;
 
-/** Inflates a gzipped pack in chunks, yielding to touches between them. */
+/** Inflates a gzipped pack in steps, yielding to touches between them. */
 export async function unpackPack(compressed: Uint8Array): Promise<Uint8Array> {
   const trailer = new DataView(compressed.buffer, compressed.byteOffset, compressed.length);
   const sizeBytes = trailer.getUint32(compressed.length - GZIP_SIZE_FIELD_BYTES, true);
@@ -28,10 +29,13 @@ export async function unpackPack(compressed: Uint8Array): Promise<Uint8Array> {
     bytes.set(chunk, writeOffset);
     writeOffset += chunk.length;
   });
+  let stepStartTimeMs = Date.now();
   for (let offset = 0; offset < compressed.length; offset += INFLATE_CHUNK_BYTES) {
     const end = offset + INFLATE_CHUNK_BYTES;
     gunzip.push(compressed.subarray(offset, end), end >= compressed.length);
+    if (Date.now() - stepStartTimeMs < INFLATE_STEP_MS) continue;
     await yieldToEventLoop();
+    stepStartTimeMs = Date.now();
   }
   return bytes;
 }
@@ -49,8 +53,9 @@ export async function reinstallBundledPack(services: PackServices): Promise<void
   const { files, bundledPack } = services;
   const fileName = getBundledPackFileName(services);
   const outdatedFileNames = (await files.list(BUNDLED_PACK_DIRECTORY)).filter((name) => name !== fileName);
-  await files.write(fileName, await unpackPack(await bundledPack.readCompressedBytes()));
+  // This release reads none of them. Removing them first makes room, and leaves none behind after a crash.
   await Promise.all(outdatedFileNames.map((outdatedFileName) => files.remove(outdatedFileName)));
+  await files.write(fileName, await unpackPack(await bundledPack.readCompressedBytes()));
 }
 
 /** The unpacked bytes of a language's pack, or null when it has none. */

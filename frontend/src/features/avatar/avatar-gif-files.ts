@@ -1,5 +1,6 @@
 import type { FileStore } from '@/services/file-store';
 import type { AvatarGif } from '@/storage/models/avatar-gif';
+import { STORE_FILE_DIRECTORIES } from '@/storage/orphaned-files';
 import type { PersistedStore } from '@/storage/stores/persisted-store';
 
 type GifStorage = { files: FileStore; store: PersistedStore<AvatarGif[]> };
@@ -10,7 +11,7 @@ export async function saveAvatarGif(
   details: Omit<AvatarGif, 'filePath'>,
   gifBytes: Uint8Array,
 ): Promise<void> {
-  const gif = { ...details, filePath: `avatars/${details.id}.gif` };
+  const gif = { ...details, filePath: `${STORE_FILE_DIRECTORIES.avatarGifs}/${details.id}.gif` };
   await files.write(gif.filePath, gifBytes);
   if (await store.update((gifs) => [gif, ...gifs])) return;
   await files.remove(gif.filePath);

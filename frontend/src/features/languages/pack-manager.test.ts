@@ -3,8 +3,10 @@ import { createHash } from 'node:crypto';
 import { encodePack } from '@keyloom/engine/pack-encoder';
 import { gzipSync } from 'fflate';
 
+import { removeOrphanedFiles } from '@/storage/orphaned-files';
 import { installBundledPack, readPackBytes } from '@/storage/pack-files';
 import { StoreRegistry } from '@/storage/stores/store-registry';
+import { recordCrashStates } from '@/test-support/crash-states';
 import { createTestAppServices, createTestDevice } from '@/test-support/test-device';
 
 import { LANGUAGES_STORE } from './languages-store';
@@ -66,7 +68,14 @@ async function launchManager() {
   const selection = stores.getStore(LANGUAGES_STORE);
   const manager = new PackManager(services, stores);
   const readPack = (code) => readPackBytes(services, code, selection.getState().installedPacks);
-  return { services, selection, manager, readPack, getTransfer: () => manager.transfers.getState().es };
+  return {
+    services,
+    stores,
+    selection,
+    manager,
+    readPack,
+    getTransfer: () => manager.transfers.getState().es,
+  };
 }
 
 beforeEach(async () => {
@@ -119,6 +128,27 @@ test("an update replaces the older pack's file", async () => {
   expect(await readPack('es')).toEqual(SPANISH_V2.bytes);
   expect(await services.files.list('packs')).toHaveLength(1);
 });
+
+test.each([
+  ['an update', (manager) => manager.installPack('es'), SPANISH_V2.bytes],
+  ['a removal', (manager) => manager.removePack('es'), null],
+])(
+  'a crash at any step of %s leaves the old pack or the result, and no other file',
+  async (_, changePack, resultBytes) => {
+    const { manager } = await launchManager();
+    await manager.installPack('es');
+    servePack(SPANISH_V2);
+
+    for (device of await recordCrashStates(device, () => changePack(manager))) {
+      const { services, stores, selection, readPack } = await launchManager();
+      await removeOrphanedFiles(services.files, stores);
+
+      expect([SPANISH_V1.bytes, resultBytes]).toContainEqual(await readPack('es'));
+      const fileNames = Object.values(selection.getState().installedPacks).map(({ fileName }) => fileName);
+      expect(await services.files.list('packs')).toEqual(fileNames);
+    }
+  },
+);
 
 const NOT_A_PACK = gzipSync(new Uint8Array(500));
 

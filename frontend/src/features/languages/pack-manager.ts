@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isOfflineError, ApiError } from '@/api/api-error';
 import type { AppServices } from '@/services';
 import type { LanguageSelection } from '@/storage/models/language-selection';
+import { STORE_FILE_DIRECTORIES } from '@/storage/orphaned-files';
 import { readPackBytes, reinstallBundledPack } from '@/storage/pack-files';
 import type { PersistedStore, StoreDefinition } from '@/storage/stores/persisted-store';
 import type { StoreRegistry } from '@/storage/stores/store-registry';
@@ -116,7 +117,7 @@ export class PackManager {
   /** The new file has its own name, so the store's update is the single step that switches to it. */
   private async savePack({ code, version, sizeBytes }: PackListing, bytes: Uint8Array): Promise<void> {
     const { files, crypto, bundledPack } = this.services;
-    const fileName = `packs/${code}-${crypto.createUuid()}.pack`;
+    const fileName = `${STORE_FILE_DIRECTORIES.packs}/${code}-${crypto.createUuid()}.pack`;
     const previousPack = this.selection.getState().installedPacks[code];
     await files.write(fileName, bytes).catch((error: unknown) => {
       throw new PackError('noSpace', `${fileName} could not be written`, error);

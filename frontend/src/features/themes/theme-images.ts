@@ -5,14 +5,13 @@ import { fromByteArray } from 'base64-js';
 import { ApiError } from '@/api/api-error';
 import type { AppServices } from '@/services';
 import type { FileStore } from '@/services/file-store';
-import type { StoreRegistry } from '@/storage/stores/store-registry';
+import { STORE_FILE_DIRECTORIES } from '@/storage/orphaned-files';
 
-import { THEME_STORE, type ThemeState } from './theme-store';
+import type { ThemeState } from './theme-store';
 
 /** Allows for a 2 MB image on a slow mobile connection. */
 export const IMAGE_TRANSFER_TIMEOUT_MS = 60_000;
 
-const IMAGE_DIRECTORY = 'themes';
 const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png' };
 
 export function getImageName({ background }: Pick<ThemeAppearance, 'background'>): string | undefined {
@@ -30,7 +29,7 @@ export async function writeThemeImage(
   bytes: Uint8Array,
   format: keyof typeof FILE_EXTENSIONS,
 ): Promise<string> {
-  const imageName = `${IMAGE_DIRECTORY}/${crypto.createUuid()}.${FILE_EXTENSIONS[format]}`;
+  const imageName = `${STORE_FILE_DIRECTORIES.themeImages}/${crypto.createUuid()}.${FILE_EXTENSIONS[format]}`;
   await files.write(imageName, bytes);
   return imageName;
 }
@@ -45,14 +44,6 @@ export async function removeUnusedImage(
   await files
     .remove(imageName)
     .catch((error: unknown) => console.warn(`Removing ${imageName} failed`, error));
-}
-
-/** Removes the images of edits and installations that the end of an earlier process interrupted. */
-export async function removeOrphanedImages(files: FileStore, stores: StoreRegistry): Promise<void> {
-  for (const imageName of await files.list(IMAGE_DIRECTORY)) {
-    if (stores.hadStoredText(imageName)) continue;
-    await removeUnusedImage(files, stores.getStore(THEME_STORE).getState(), imageName);
-  }
 }
 
 /** Rejects as the API does for a bad image when the file is missing, since a retry cannot succeed either. */

@@ -17,16 +17,15 @@ export async function applyOperations(
   operations: readonly DataOperation[],
 ): Promise<boolean> {
   if (operations.length === 0) return false;
-  const appliedOperations = await database.write(async (connection) => {
+  return database.write(async (connection) => {
     const lastNumber = await readCounter(connection, 'lastOperation');
     const pendingOperations = operations.filter(({ number }) => number > lastNumber);
     for (const { type, number } of pendingOperations) {
+      // Before the commit, so that an interrupted removal is repeated with the operation.
+      if (type === 'clearLearnedData') await database.removeQuarantinedFiles();
       await connection.execute(OPERATION_STATEMENTS[type]);
       await writeCounter(connection, 'lastOperation', number);
     }
-    return pendingOperations;
+    return pendingOperations.length > 0;
   });
-  if (appliedOperations.some(({ type }) => type === 'clearLearnedData'))
-    await database.removeQuarantinedFiles();
-  return appliedOperations.length > 0;
 }

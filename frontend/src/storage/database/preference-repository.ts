@@ -30,7 +30,7 @@ export const DEFAULT_KEYBOARD_PREFERENCES: KeyboardPreferences = keyboardPrefere
 export async function loadPreferences(database: KeyboardDatabase): Promise<KeyboardPreferences> {
   const [{ json }] = await database.read((connection) =>
     connection.getAll<{ json: string }>(
-      'SELECT json_group_object(name, json(json)) AS json FROM preference',
+      'SELECT json_group_object(name, json(json)) AS json FROM preference WHERE json_valid(json)',
       [],
     ),
   );

@@ -1,5 +1,3 @@
-import { getDatabasePath } from '@keyloom/stand-ins/sql-js-database';
-
 import { createTestDevice } from '@/test-support/test-device';
 
 import { KeyboardDatabase } from './keyboard-database';
@@ -49,11 +47,10 @@ test('words that the app cleared meanwhile are not merged', async () => {
   expect(await readSharedWords()).toEqual([]);
 });
 
-test('a merge that was interrupted after the copy does not count twice', async () => {
-  const { disk } = device.options;
-  const privateBytes = disk.read(getDatabasePath('private'));
-  await mergeDatabases();
-  await disk.write(getDatabasePath('private'), privateBytes);
+test('a merge that failed on full storage is completed later', async () => {
+  device.options.disk.isFull = true;
+  await expect(mergeDatabases()).rejects.toThrow('No space left');
+  device.options.disk.isFull = false;
 
   await mergeDatabases();
 

@@ -55,6 +55,11 @@ async function copyRows(source: SqlConnection, target: SqlConnection): Promise<v
   }
 }
 
+/** A private database that replaced a corrupt one must not repeat the ids of its predecessor. */
+async function initializeMergeId(source: SqlConnection): Promise<void> {
+  if ((await readCounter(source, 'mergeId')) === 0) await writeCounter(source, 'mergeId', Date.now());
+}
+
 /**
  * Moves what the iOS keyboard stored without Full Access into the shared database. Both databases record the id
  * of the last merge, so a merge that was interrupted after the copy does not add its counts twice.
@@ -69,6 +74,7 @@ export async function mergePrivateDatabase(
   try {
     await applyOperations(privateDatabase, operations);
     await applyOperations(sharedDatabase, operations);
+    await privateDatabase.write(initializeMergeId);
     await privateDatabase.write(async (source) => {
       const mergeId = (await readCounter(source, 'mergeId')) + 1;
       await sharedDatabase.write(async (target) => {

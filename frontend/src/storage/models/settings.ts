@@ -1,3 +1,4 @@
+import { DEFAULT_TYPING_SETTINGS } from '@keyloom/engine/session';
 import { z } from 'zod';
 
 export const SKIN_TONES = ['none', 'light', 'mediumLight', 'medium', 'mediumDark', 'dark'] as const;
@@ -23,17 +24,13 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type SkinTone = Settings['skinTone'];
 
-export const DEFAULT_SETTINGS: Settings = {
-  autocorrect: true,
-  prediction: true,
-  emojiSuggest: true,
-  swipe: true,
-  autoCapitalize: true,
-  doubleSpacePeriod: true,
+/** Parsing drops the engine's settings that are `KeyboardPreferences`. */
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({
+  ...DEFAULT_TYPING_SETTINGS,
   fifthRow: false,
   keySound: false,
   vibration: true,
   narration: false,
   speechRate: 1,
   skinTone: 'none',
-};
+} satisfies Settings);

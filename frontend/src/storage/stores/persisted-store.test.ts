@@ -71,3 +71,14 @@ describe.each([
     expect(copies).toEqual([storedJson]);
   });
 });
+
+test('a state that the next launch could not read is not saved', async () => {
+  const disk = new SimulatedDisk();
+  const { store } = await launchStore(disk);
+  await store.update(append('saved'));
+
+  const isSaved = await store.update(append(undefined));
+
+  expect(isSaved).toBe(false);
+  expect((await launchStore(disk)).store.getState()).toEqual(['saved']);
+});

@@ -35,15 +35,12 @@ export function createPersistedStore<State>(
   { name, version, schema, initialState }: StoreDefinition<State>,
   { storage, storedJson, reportProblem }: StoreOptions,
 ): PersistedStore<State> {
+  const storedSchema = z.object({ version: z.literal(version), state: schema });
   let savedState = initialState;
   let unreadableJson: string | null = null;
   if (storedJson !== undefined) {
     try {
-      savedState = parseStoredJson(
-        name,
-        storedJson,
-        z.object({ version: z.literal(version), state: schema }),
-      ).state;
+      savedState = parseStoredJson(name, storedJson, storedSchema).state;
     } catch {
       unreadableJson = storedJson;
       reportProblem('unreadable');
@@ -55,9 +52,12 @@ export function createPersistedStore<State>(
 
   async function saveCurrentState(): Promise<void> {
     const state = store.getState();
+    const json = JSON.stringify({ version, state });
+    // One invalid field would make the whole store unreadable at the next launch.
+    parseStoredJson(name, json, storedSchema);
     if (unreadableJson !== null) await storage.write(`unreadable/${name}/${Date.now()}`, unreadableJson);
     unreadableJson = null;
-    await storage.write(name, JSON.stringify({ version, state }));
+    await storage.write(name, json);
     savedState = state;
   }
 
