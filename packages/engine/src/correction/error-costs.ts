@@ -27,6 +27,8 @@ export const ERROR_COSTS = {
   unattestedPair: 2.5,
   /** Added to the touch cost of a letter that was typed instead of the space bar. */
   misHitSpace: 3,
+  /** A space inside a word, as an extra touch or instead of a letter above the space bar. */
+  straySpace: 7,
 };
 
 /** Touches scatter around the key centre by a Student's t distribution, whose tails are heavy. */

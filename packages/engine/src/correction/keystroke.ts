@@ -1,11 +1,9 @@
 import type { Point } from '../geometry';
 import { ERROR_COSTS, getTouchCost } from './error-costs';
-import type { LetterInfo, LetterMap } from './letter-map';
+import { SPACE_BAR, type LetterInfo, type LetterMap } from './letter-map';
 
 /** In key sizes: the farthest that two touches of one slipping finger lie apart. */
 const MAX_ADJACENT_DISTANCE = 1.3;
-/** The space bar spans about this part of the keyboard's width, directly below the letter rows. */
-const SPACE_BAR = { left: 0.3, right: 0.72 };
 /** In nats. */
 const MAX_STRAY_DISCOUNT = 3;
 const DIGITS = '1234567890';

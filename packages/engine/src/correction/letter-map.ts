@@ -1,6 +1,9 @@
 import type { LetterGeometry, LetterKey, Point } from '../geometry';
 import type { SpellingRules } from '../pack';
 
+/** The space bar spans about this part of the keyboard's width, directly below the letter rows. */
+export const SPACE_BAR = { left: 0.3, right: 0.72 };
+
 export type LetterInfo = {
   readonly letter: string;
   /** Equal for letters that differ only by an accent or that the language lists as equivalent. */
@@ -18,12 +21,21 @@ export type LetterInfo = {
 
 /** Relates the letters of a language to the keys of a layout. */
 export class LetterMap {
+  /** The letters whose keys border on the space bar. */
+  readonly spaceBarLetters: readonly string[];
   private readonly infoByLetter = new Map<string, LetterInfo>();
 
   constructor(
     readonly geometry: LetterGeometry,
     readonly spelling: SpellingRules,
-  ) {}
+  ) {
+    const { keys, keyWidth, keyHeight } = geometry;
+    this.spaceBarLetters = keys
+      .filter(
+        ({ x, y }) => y > 1 - keyHeight && x > SPACE_BAR.left - keyWidth && x < SPACE_BAR.right + keyWidth,
+      )
+      .map(({ letter }) => letter);
+  }
 
   /** Converts a point of the geometry to key widths and key heights. */
   toKeyUnits({ x, y }: Point): Point {
@@ -37,14 +49,16 @@ export class LetterMap {
     return info;
   }
 
-  /** Reduces each letter to its base letter, and drops optional characters. */
-  removeMarks(key: string): string {
-    let bareKey = '';
+  /** Whether `key` is `typedKey` with more long-press accents or optional characters, and no other change. */
+  addsOnlyMarks(typedKey: string, key: string): boolean {
+    let typedIndex = 0;
     for (let index = 0; index < key.length; index += 1) {
-      const { isOptional, baseLetter } = this.getInfo(key[index]);
-      if (!isOptional) bareKey += baseLetter;
+      const isMatch =
+        key[index] === typedKey[typedIndex] || this.isAccentedForm(key[index], typedKey[typedIndex]);
+      if (isMatch) typedIndex += 1;
+      else if (!this.getInfo(key[index]).isOptional) return false;
     }
-    return bareKey;
+    return typedIndex === typedKey.length && key !== typedKey;
   }
 
   /** The number of letters that no plain tap gives, such as long-press accents. */
@@ -55,6 +69,13 @@ export class LetterMap {
       if (!hasOwnKey && !isOptional) count += 1;
     }
     return count;
+  }
+
+  private isAccentedForm(letter: string, typedLetter: string | undefined): boolean {
+    if (typedLetter === undefined) return false;
+    const intended = this.getInfo(letter);
+    const typed = this.getInfo(typedLetter);
+    return typed.baseLetter === intended.baseLetter && typed.hasOwnKey && !intended.hasOwnKey;
   }
 
   private getBaseLetter(letter: string): string {

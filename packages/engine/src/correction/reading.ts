@@ -20,6 +20,10 @@ export function addCost(reading: Reading, cost: number): Reading {
   return { entries, languageCost, cost: reading.cost + cost, isCorrectionTarget };
 }
 
+export function getErrorCost({ cost, languageCost }: Reading): number {
+  return cost - languageCost;
+}
+
 export function getReadingKey({ entries }: Reading): string {
   return entries.length === 1 ? entries[0].key : entries.map(({ key }) => key).join(' ');
 }

@@ -1,27 +1,18 @@
 import type { Lexicon, LexiconEntry } from '../model';
 import { COST_STEP, NO_NODE } from '../trie';
+import { ERROR_COSTS } from './error-costs';
 import type { LetterMap } from './letter-map';
-import { addCost, getReadingKey, type Reading } from './reading';
+import { addCost, getErrorCost, getReadingKey, type Reading } from './reading';
 
-/** In nats: above two missing accents, and below one letter that was typed in another form. */
-const MAX_RESTORATION_COST = 3.5;
 /** In nats. */
 const RESTORATION_BONUS = 4;
 /** In nats: about the 300 most frequent words. */
 const MAX_FREQUENT_WORD_COST = 8;
 
-/** Whether `reading` only adds accents or optional characters to the typed letters. */
-function isRestoration(reading: Reading, typedKey: string, letterMap: LetterMap): boolean {
-  const key = getReadingKey(reading);
-  const hasOnlyCheapErrors = reading.cost - reading.languageCost < MAX_RESTORATION_COST;
-  return (
-    hasOnlyCheapErrors && key !== typedKey && letterMap.removeMarks(key) === letterMap.removeMarks(typedKey)
-  );
-}
-
 /**
  * Input that is no word without its marks ("im") was typed so on purpose, and its restoration gets a bonus.
  * The restoration of a frequent word ("were") is only offered, because the context cannot tell them apart.
+ * Whoever omits one accent omits them all, so a restoration costs as much as one missing accent.
  */
 export function weighRestorations(
   lexicon: Lexicon,
@@ -33,9 +24,12 @@ export function weighRestorations(
   const isValid = lexicon.isValid(typedEntry);
   const isFrequent =
     node !== NO_NODE && lexicon.pack.trie.wordCosts[node] * COST_STEP <= MAX_FREQUENT_WORD_COST;
-  if (isValid && !isFrequent) return readings;
+  // Where marks are composed from keys, as in Vietnamese, people type them all.
+  const isKept = isFrequent || (isValid && lexicon.rules.syllables !== null);
   return readings.map((reading) => {
-    if (!isRestoration(reading, key, letterMap)) return reading;
-    return isValid ? { ...reading, isCorrectionTarget: false } : addCost(reading, -RESTORATION_BONUS);
+    if (!letterMap.addsOnlyMarks(key, getReadingKey(reading))) return reading;
+    if (isKept) return { ...reading, isCorrectionTarget: false };
+    const errorCost = ERROR_COSTS.missingAccent - (isValid ? 0 : RESTORATION_BONUS);
+    return addCost(reading, errorCost - getErrorCost(reading));
   });
 }

@@ -70,7 +70,7 @@ export class TapDecoder {
       const skipCost = skippedKeys.includes(getReadingKey(reading)) ? SKIPPED_COMPLETION_COST : 0;
       return addCost(reading, completionCost + skipCost);
     });
-    const correction = chooseCorrection(model, typed, words);
+    const correction = chooseCorrection(model, this.letterMap, typed, words);
     const typedReading = createReading(model, typed.entry, Math.min(0, completionCost));
     return {
       readings: [typedReading, ...words, ...completions].sort(compareReadings),

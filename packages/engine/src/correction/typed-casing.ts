@@ -1,6 +1,6 @@
 import type { Lexicon, LexiconEntry } from '../model';
 import { WORD_FLAGS } from '../pack';
-import { capitalize, toLowerCase, toUpperCase } from '../text';
+import { capitalize, toLowerCase, toAllCapitals, toUpperCase } from '../text';
 import { NO_NODE } from '../trie';
 
 /** `mixed` has a capital after the first letter, as in "macOS". A single capital is `capitalized`. */
@@ -16,7 +16,7 @@ export function getCasing(text: string, language: string): Casing {
 /** Gives a word in its mid-sentence casing the capitals that were typed. "iPhone" keeps its own. */
 export function applyCasing(text: string, casing: Casing, language: string): string {
   if (casing === 'lower') return text;
-  if (casing === 'upper') return toUpperCase(text, language);
+  if (casing === 'upper') return toAllCapitals(text, language);
   const [firstWord] = text.split(' ');
   return getCasing(firstWord, language) === 'lower' ? capitalize(text, language) : text;
 }
@@ -29,7 +29,10 @@ export function repairCasing(
   casing: Casing,
 ): string {
   const isProtected =
-    entry.learnedWord?.isAccepted || lexicon.isSuppressed(entry) || lexicon.isSecondaryWord(typedText);
+    entry.learnedWord?.isAccepted ||
+    lexicon.isSuppressed(entry) ||
+    lexicon.isChatWord(entry) ||
+    lexicon.isSecondaryWord(typedText);
   if (entry.node === NO_NODE || isProtected || casing === 'upper' || casing === 'mixed') return typedText;
   if (lexicon.pack.hasFlag(entry.node, WORD_FLAGS.lowerCaseVariant)) return typedText;
   const text = applyCasing(lexicon.getText(entry), casing, lexicon.pack.language);

@@ -9,6 +9,7 @@ function typeKeys(keys: string): string {
 test.each([
   ['Vieetj', 'Việt'],
   ['dduwowcj', 'được'],
+  ['dduwocj', 'được'],
   ['dduocwj', 'được'],
   ['DDAAU', 'ĐÂU'],
   ['muaw', 'mưa'],

@@ -44,7 +44,9 @@ function applyModifier(letters: string, syllable: Syllable, key: string, rules: 
     const modifiedIndex = findModifierIndex(syllable, modified);
     if (modifiedIndex >= 0) return replaceKeepingCase(letters, modifiedIndex, plain) + key;
   }
-  return letters + key;
+  const { plain, modified } = rules.vowelPair;
+  const endsWithPair = syllable.vowels === plain && syllable.coda === '';
+  return (endsWithPair ? replaceKeepingCase(letters, syllable.onset.length, modified) : letters) + key;
 }
 
 /** The word after `key` is pressed. A word that is not a syllable, such as a foreign name, only grows by `key`. */

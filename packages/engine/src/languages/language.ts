@@ -14,6 +14,8 @@ export type SyllableRules = {
   readonly toneKeys: Readonly<Record<string, string>>;
   /** The first that matches applies. */
   readonly modifiers: readonly LetterModifier[];
+  /** Vowels that are modified together once another letter follows, as "ưo" becomes "ươ". */
+  readonly vowelPair: Pick<LetterModifier, 'plain' | 'modified'>;
   /** Vowels that carry the tone in preference to the others. */
   readonly toneVowels: string;
 };
@@ -30,8 +32,12 @@ export type TypingRules = {
   readonly currency: string;
   /** Marks that follow a space, such as the French question mark. */
   readonly spacedPunctuation: string;
+  /** Whether a period after a number makes it an ordinal, as in German "am 3. Mai". */
+  readonly hasOrdinalPeriod: boolean;
   /** Lower-case words, without their final period, whose period does not end a sentence. */
   readonly abbreviations: readonly string[];
+  /** Lower-case abbreviations and interjections of messages, such as "ngl", which count as correctly spelled. */
+  readonly chatWords: ReadonlySet<string>;
   /** Lower-case prefixes, with their apostrophe, that attach to the next word. */
   readonly elisions: readonly string[];
   /** Letters that take another form at the end of a word. */

@@ -16,5 +16,6 @@ export const TELEX_RULES: SyllableRules = {
     { key: 'w', plain: 'o', modified: 'ơ' },
     { key: 'w', plain: 'u', modified: 'ư' },
   ],
+  vowelPair: { plain: 'ưo', modified: 'ươ' },
   toneVowels: 'ăâêôơư',
 };

@@ -1,9 +1,10 @@
+import { listChatWords } from './chat-words';
 import type { TypingRules } from './language';
 import { TELEX_RULES } from './telex-rules';
 
 export const WESTERN_DIGITS = '0123456789';
 
-const DEFAULT_RULES: TypingRules = {
+const DEFAULT_RULES: Omit<TypingRules, 'chatWords' | 'hasOrdinalPeriod'> = {
   period: '.',
   comma: ',',
   questionMark: '?',
@@ -25,6 +26,8 @@ const DEVANAGARI = { period: '।', digits: '०१२३४५६७८९', cu
 function splitList(list: string): string[] {
   return list.split(' ');
 }
+
+const ORDINAL_PERIOD_LANGUAGES = splitList('bs cs da de et eu fi hr hu is lv nb pl sk sl sr-Latn tr');
 
 const RULE_OVERRIDES: Readonly<Record<string, Partial<TypingRules>>> = {
   af: { abbreviations: splitList('bv ens mnr mev dr') },
@@ -88,5 +91,10 @@ const RULE_OVERRIDES: Readonly<Record<string, Partial<TypingRules>>> = {
 };
 
 export function createTypingRules(languageCode: string): TypingRules {
-  return { ...DEFAULT_RULES, ...RULE_OVERRIDES[languageCode] };
+  return {
+    ...DEFAULT_RULES,
+    chatWords: listChatWords(languageCode),
+    hasOrdinalPeriod: ORDINAL_PERIOD_LANGUAGES.includes(languageCode),
+    ...RULE_OVERRIDES[languageCode],
+  };
 }

@@ -1,3 +1,4 @@
+import { getLanguage, type TypingRules } from '../languages';
 import { toWordKey, WORD_FLAGS, type LanguagePack } from '../pack';
 import { findNode, findWordNode, getNodeKey, NO_NODE } from '../trie';
 import type { LearnedVocabulary, LearnedWord } from '../vocabulary';
@@ -17,11 +18,15 @@ export type LexiconEntry = {
 
 /** The words of the current language, and the rules for which of them are offered or corrected to. */
 export class Lexicon {
+  readonly rules: TypingRules;
+
   constructor(
     readonly pack: LanguagePack,
     readonly vocabulary: LearnedVocabulary,
     private readonly secondaryPacks: readonly LanguagePack[] = [],
-  ) {}
+  ) {
+    this.rules = getLanguage(pack.language).rules;
+  }
 
   toKey(text: string): string {
     return toWordKey(text, this.pack.language);
@@ -65,6 +70,10 @@ export class Lexicon {
     if (this.isSuppressed(entry)) return false;
     if (hasUses(entry.learnedWord, MIN_VALID_COUNT)) return true;
     return entry.node !== NO_NODE && !this.pack.hasFlag(entry.node, WORD_FLAGS.completionOnly);
+  }
+
+  isChatWord({ key }: LexiconEntry): boolean {
+    return this.rules.chatWords.has(key);
   }
 
   /** Whether the word is a word of another enabled language. */

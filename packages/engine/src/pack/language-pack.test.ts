@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { encodePack } from '../pack-encoder';
 import { findWordNode, getNodeKey } from '../trie';
 import { openPack, PackFormatError } from '.';
+import { computeChecksum, HEADER_FIELD_COUNT, HEADER_FIELDS, SECTION_NAMES } from './pack-format';
 import { createPackContent, createTestPack, createWords } from './test-support/create-test-pack';
 
 const SEEDED_RUNS = { seed: 7, numRuns: 200 };
@@ -90,6 +91,37 @@ describe('a damaged pack', () => {
 
         expect(() => openPack(damagedBytes)).toThrow(PackFormatError);
       }),
+      SEEDED_RUNS,
+    );
+  });
+
+  test('is refused with any bytes after its end', () => {
+    fc.assert(
+      fc.property(fc.uint8Array({ minLength: 1 }), (extraBytes) => {
+        expect(() => openPack(Uint8Array.from([...bytes, ...extraBytes]))).toThrow(
+          `expected ${bytes.length} bytes`,
+        );
+      }),
+      SEEDED_RUNS,
+    );
+  });
+
+  test('is refused if a section claims more elements than the pack holds, even with a matching checksum', () => {
+    const sectionIndex = fc.nat({ max: SECTION_NAMES.length - 1 });
+
+    fc.assert(
+      fc.property(
+        sectionIndex,
+        fc.integer({ min: bytes.length, max: 2 ** 32 - 1 }),
+        (index, elementCount) => {
+          const words = new Int32Array(bytes.slice().buffer);
+          words[HEADER_FIELD_COUNT + index] = elementCount;
+          const { sum, weightedSum } = computeChecksum(words);
+          words.set([sum, weightedSum], HEADER_FIELDS.sum);
+
+          expect(() => openPack(new Uint8Array(words.buffer))).toThrow(`section "${SECTION_NAMES[index]}"`);
+        },
+      ),
       SEEDED_RUNS,
     );
   });

@@ -9,6 +9,8 @@ export const NO_CONTEXT = -1;
 /** `blockCosts` holds the lowest cost of every 2^5 successors, so that a scan can skip whole blocks. */
 export const BLOCK_BITS = 5;
 
+const MIN_DENSE_NGRAM_COUNT = 100_000;
+
 /** A bigram context has `NO_WORD_ID` as its older word. */
 export function getContextKey(olderId: number, newerId: number): number {
   return newerId * 0x10000 + olderId;
@@ -40,7 +42,12 @@ function findIndex(values: Uint16Array | Uint32Array, start: number, end: number
  * trie's order, so the successors with a common prefix are one range.
  */
 export class NgramTable {
-  constructor(private readonly sections: PackSections) {}
+  /** Whether the n-grams come from so little text that most words have no known successor. */
+  readonly isSparse: boolean;
+
+  constructor(private readonly sections: PackSections) {
+    this.isSparse = sections.successorIds.length < MIN_DENSE_NGRAM_COUNT;
+  }
 
   getWordId(node: number): number {
     const { ngramWordNodes } = this.sections;

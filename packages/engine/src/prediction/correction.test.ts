@@ -20,6 +20,7 @@ describe('auto-correction', () => {
     ["one of the pack's confusion rules", 'fotograph', 'photograph'],
     ['a missing apostrophe', 'im', "I'm"],
     ['a missing accent', 'cafe', 'café'],
+    ['a tripled letter that should be double', 'willl', 'will'],
     ['a missing capital', 'london', 'London'],
     ['a missed space', 'thankyou', 'thank you'],
     ['a missed space and apostrophe', 'idont', "I don't"],
@@ -37,6 +38,10 @@ describe('auto-correction', () => {
     ['a word with digits', 'w8ll'],
     ['a word with inner capitals', 'teH'],
     ['a valid lower-case variant', 'may'],
+    ['a letter that is repeated for emphasis', 'neeew'],
+    ['a doubled last vowel', 'youu'],
+    ['an abbreviation of messages', 'ty'],
+    ['a single letter', 'q'],
     ['an offensive word', 'fuck'],
     ['a near miss of an offensive word', 'fuxk'],
     ['a near miss of a completion-only word', 'quokks'],
@@ -61,6 +66,38 @@ describe('auto-correction', () => {
       expect(new TestTypist(pack).predictWord('talossan').correction).toBe(expected);
     },
   );
+
+  test('corrects an abbreviation of messages only after a touch near the other key', () => {
+    const pack = createTestPack({ words: createWords({ no: 0.01 }) });
+    const corrections = [0, -0.4].map(
+      (x) => new TestTypist(pack).predictWord('np', { 1: { x, y: 0 } }).correction,
+    );
+
+    expect(corrections).toEqual([null, 'no']);
+  });
+
+  test.each([
+    ['restores more accents than the edit distance allows', 'cs', { příliš: 0.0001 }, 'prilis', 'příliš'],
+    [
+      'restores the accent of a far rarer valid word',
+      'pt',
+      { amanhã: 0.001, amanha: 4e-6 },
+      'amanha',
+      'amanhã',
+    ],
+    ['leaves a valid syllable where accents are composed', 'vi', { tại: 0.01, tai: 0.0001 }, 'tai', null],
+    [
+      'does not take a valid word for a misspelling with sparse n-grams',
+      'hu',
+      { a: 0.1, s: 1e-5 },
+      's',
+      null,
+    ],
+  ])('%s', (_behaviour, language, probabilities, typed, expected) => {
+    const pack = createTestPack({ language, words: createWords(probabilities) });
+
+    expect(new TestTypist(pack).predictWord(typed).correction).toBe(expected);
+  });
 
   test('follows the side of the key that was touched', () => {
     const corrections = [-0.45, 0.45].map(
@@ -99,6 +136,15 @@ describe('casing', () => {
     ['i', 'I'],
   ])('%s becomes %s', (typed, expected) => {
     expect(typist.predictWord(typed).correction).toBe(expected);
+  });
+
+  test.each([
+    ['el', 'καλημέρα', 'ΚΑΛΗ', 'ΚΑΛΗΜΕΡΑ'],
+    ['nl', 'ijskoud', 'Ijs', 'IJskoud'],
+  ])('in %s, %s after %s is %s', (language, word, typed, expected) => {
+    const pack = createTestPack({ language, words: createWords({ [word]: 0.01 }) });
+
+    expect(new TestTypist(pack).predictWord(typed).candidates[0]).toBe(expected);
   });
 
   test("follows the pack's language", () => {

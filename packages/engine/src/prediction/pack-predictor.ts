@@ -1,6 +1,7 @@
 import {
   applyCasing,
   compareReadings,
+  findJoin,
   getCasing,
   getReadingKey,
   ReadingFinder,
@@ -56,25 +57,50 @@ export class PackPredictor implements Predictor {
     return isEligible ? this.getTapDecoder(geometry).resolveLastTouch(key, getPoints(characters)) : character;
   }
 
-  predictWord({ context, characters, geometry, skippedWords = [] }: TypedWord): WordPrediction {
+  predictWord({
+    context,
+    characters,
+    geometry,
+    skippedWords = [],
+    previousInput,
+  }: TypedWord): WordPrediction {
     if (characters.length === 0 || characters.length > MAX_WORD_LENGTH) return NO_PREDICTION;
     const { lexicon } = this;
-    const text = joinCharacters(characters);
+    const text = joinCharacters(characters).normalize('NFC');
     const entry = lexicon.getEntry(lexicon.toKey(text));
     const typed = { text, entry, casing: getCasing(text, lexicon.pack.language) };
     // Normalization can merge characters, after which the touches no longer line up with the letters.
     const points = entry.key.length === characters.length ? getPoints(characters) : [];
     const skippedKeys = skippedWords.map((word) => lexicon.toKey(word));
     const model = new ContextModel(lexicon, context);
-    const decoding = this.getTapDecoder(geometry).decode(model, typed, points, skippedKeys);
+    const decoder = this.getTapDecoder(geometry);
+    const { readings, correction } = decoder.decode(model, typed, points, skippedKeys);
 
-    const correctedText = decoding.correction
-      ? this.formatCandidate(decoding.correction, typed)
+    const correctedText = correction
+      ? this.formatCandidate(correction, typed)
       : repairCasing(lexicon, entry, text, typed.casing);
-    const candidates = this.selectReadings(decoding.readings).map((reading) =>
-      this.formatCandidate(reading, typed),
+    const selected = this.selectReadings(readings);
+    const candidates = selected.map((reading) => this.formatCandidate(reading, typed));
+    const prediction = { candidates, correction: correctedText === text ? null : correctedText };
+
+    const join =
+      previousInput && typed.casing === 'lower' && findJoin(model, decoder.letterMap, previousInput, entry);
+    if (!join) return prediction;
+    const { language } = lexicon.pack;
+    const joinedWord = applyCasing(
+      this.getReadingText(join),
+      getCasing(previousInput.text, language),
+      language,
     );
-    return { candidates, correction: correctedText === text ? null : correctedText };
+    const rank = selected.filter(({ cost }) => cost < join.cost).length;
+    return {
+      candidates: [...candidates.slice(0, rank), joinedWord, ...candidates.slice(rank)].slice(
+        0,
+        MAX_CANDIDATE_COUNT,
+      ),
+      correction: rank === 0 && join.isCorrectionTarget ? joinedWord : prediction.correction,
+      joinedWord,
+    };
   }
 
   predictNextWords(context: WordContext): readonly string[] {

@@ -1,3 +1,4 @@
+import type { PreviousInput } from '../correction';
 import type { LetterGeometry, Point, SwipePoint } from '../geometry';
 import type { WordContext } from '../model';
 
@@ -14,6 +15,7 @@ export type TypedWord = {
   readonly geometry: LetterGeometry;
   /** What the strip showed for shorter prefixes of this word. As completions, these words rank lower. */
   readonly skippedWords?: readonly string[];
+  readonly previousInput?: PreviousInput;
 };
 
 export type SwipedWord = {
@@ -30,6 +32,8 @@ export type WordPrediction = {
   readonly candidates: readonly string[];
   /** What a word separator replaces the typed word with, or null to keep it. A completion may outrank it. */
   readonly correction: string | null;
+  /** The candidate or correction that replaces `previousInput` and its space too: "problem" for "pro lem". */
+  readonly joinedWord?: string;
 };
 
 export type CommittedWord = {

@@ -3,16 +3,21 @@ import { composeSyllable } from '../languages';
 import { isWordJoiner, startsWithWordCharacter } from '../text';
 import { OTHER_ACTION, type Editor } from './editor';
 import { unlearnWord } from './learning';
-import { isSpacedPunctuation, isTrailingPunctuation, removesAutomaticSpace } from './punctuation';
+import {
+  closesQuotation,
+  isSpacedPunctuation,
+  isTrailingPunctuation,
+  removesAutomaticSpace,
+} from './punctuation';
 import { finishWord } from './separator-input';
 import { resolveTouch } from './touch-resolution';
 import { getLeadingSpace } from './word-insertion';
 import { getCorrection } from './word-prediction';
 
-/** In "jsmith.dev" and "https://", the mark turns out not to have ended a word. */
+/** In "jsmith.dev", "https://" and the Hebrew acronym ת"א, the mark turns out not to have ended a word. */
 function revertAddressCorrection(editor: Editor): void {
   const { lastAction } = editor;
-  if (lastAction.type !== 'separator' || !['.', ':'].includes(lastAction.separator)) return;
+  if (lastAction.type !== 'separator' || !['.', ':', '"'].includes(lastAction.separator)) return;
   const { replacement, separator, learnedWord } = lastAction;
   if (replacement) editor.replaceText(replacement.result + separator, replacement.original + separator);
   unlearnWord(editor, learnedWord);
@@ -35,10 +40,14 @@ function typeWordCharacter(editor: Editor, text: string, point: Point | undefine
 }
 
 function typeSymbol(editor: Editor, text: string, timeMs: number): void {
-  if (editor.lastAction.type === 'automaticSpace' && removesAutomaticSpace(text, editor.options.language)) {
+  const { textBefore } = editor.getCursor();
+  if (
+    editor.lastAction.type === 'automaticSpace' &&
+    removesAutomaticSpace(text, textBefore, editor.options.language)
+  ) {
     editor.replaceText(' ', text, text);
     editor.lastAction = OTHER_ACTION;
-  } else if (isTrailingPunctuation(text) || text === '"') {
+  } else if (isTrailingPunctuation(text) || closesQuotation(text, textBefore) || text === '"') {
     finishWord(editor, text, getCorrection(editor), timeMs);
   } else {
     editor.insertText(text);
@@ -53,8 +62,11 @@ export function typeCharacter(editor: Editor, text: string, point: Point | undef
   const isWordCharacter = startsWithWordCharacter(text);
   if (isWordCharacter || text === '/') revertAddressCorrection(editor);
 
-  const needsSpace = isWordCharacter || isSpacedPunctuation(text, editor.options.language);
-  if (needsSpace && editor.lastAction.type === 'swipe' && getLeadingSpace(editor)) editor.insertText(' ');
+  if (editor.lastAction.type === 'swipe' && getLeadingSpace(editor)) {
+    const { textBefore } = editor.getCursor();
+    if (isWordCharacter || isSpacedPunctuation(text, textBefore, editor.options.language))
+      editor.insertText(' ');
+  }
 
   if (isWordCharacter || (isWordJoiner(text) && editor.getCursor().word !== ''))
     typeWordCharacter(editor, resolveTouch(editor, text, point), point);

@@ -25,7 +25,8 @@ export type CursorContext = {
 /** In UTF-16 code units: enough for a word and the two before it, in a font style. */
 const WINDOW_LENGTH = 160;
 const PREVIOUS_WORD_COUNT = 2;
-const ATTACHMENT_PATTERN = /[@#/\\_=]|[^.-][-.:+&]$/;
+/** A quotation mark inside a token stands for the gershayim of a Hebrew acronym. */
+const ATTACHMENT_PATTERN = /[@#/\\_=]|[^.-][-.:+&]$|[^([{]"$/;
 
 export function normalizeText(styledText: string): string {
   return toPlainText(styledText).replaceAll('’', "'");
@@ -41,7 +42,10 @@ function getTrailingWord(text: string): string {
 
 function getLeadingWord(styledText: string): string {
   const graphemes = splitGraphemes(styledText.slice(0, WINDOW_LENGTH));
-  const end = graphemes.findIndex((grapheme) => !startsWithWordCharacter(toPlainText(grapheme)));
+  const end = graphemes.findIndex((grapheme, index) => {
+    const letter = isWordJoiner(grapheme) ? (graphemes[index + 1] ?? '') : grapheme;
+    return !startsWithWordCharacter(toPlainText(letter));
+  });
   return (end < 0 ? graphemes : graphemes.slice(0, end)).join('');
 }
 

@@ -51,3 +51,7 @@ test('moving the cursor collapses a selection', () => {
   session.dispatch({ type: 'moveCursor', characterCount: 1 });
   expect(session.host.field).toEqual({ textBefore: 'abc', selectedText: '', textAfter: 'd' });
 });
+
+test('backspace removes a decomposed accented letter whole', () => {
+  expect(createTestSession({ textBefore: 'cafe\u0301' }).typeText('⌫').getText()).toBe('caf');
+});

@@ -12,10 +12,14 @@ import { deleteSwipedWord } from './swipe-input';
 
 type GraphemeKind = 'space' | 'word' | 'emoji' | 'symbol';
 
-/** An emoji or a styled letter goes whole. A combining mark, such as a Hindi vowel sign, goes alone. */
+/** An emoji, a styled letter or a decomposed "é" goes whole. Any other mark, such as a Hindi vowel sign, goes alone. */
 function getBackspaceText(textBefore: string): string {
   const grapheme = getLastGrapheme(textBefore);
-  const isIndivisible = grapheme === '\r\n' || containsEmoji(grapheme) || toPlainText(grapheme) !== grapheme;
+  const isIndivisible =
+    grapheme === '\r\n' ||
+    grapheme.normalize('NFC').length === 1 ||
+    containsEmoji(grapheme) ||
+    toPlainText(grapheme) !== grapheme;
   return isIndivisible ? grapheme : ([...grapheme].pop() ?? '');
 }
 
@@ -51,6 +55,7 @@ function deleteSeparator(editor: Editor, action: SeparatorAction, timeMs: number
 
 export function pressBackspace(editor: Editor, timeMs: number): void {
   const { lastAction } = editor;
+  if (editor.getCursor().word === '') editor.previousWord = null;
   switch (lastAction.type) {
     case 'separator':
       return deleteSeparator(editor, lastAction, timeMs);

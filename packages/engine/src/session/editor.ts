@@ -1,7 +1,7 @@
 import { applyFontStyle } from '../fonts';
 import type { Point } from '../geometry';
 import type { CommittedWord, WordPrediction } from '../prediction';
-import { capitalize, toUpperCase } from '../text';
+import { capitalize, toAllCapitals } from '../text';
 import { getCursorContext, type CursorContext } from './cursor-context';
 import { getFieldPolicy, type FieldPolicy } from './field-policy';
 import type { FieldSnapshot, FieldText, FieldTraits } from './host-port';
@@ -21,6 +21,16 @@ export type Replacement = {
   readonly result: string;
   /** The plain typed word, or null for a shortcut. */
   readonly correctedWord: string | null;
+};
+
+/** A typed word that a space has finished. The next word may turn out to be its second half. */
+export type PreviousWord = {
+  /** Plain and uncorrected. */
+  readonly typedWord: string;
+  /** The word and its space, as the field has them. */
+  readonly styledText: string;
+  readonly textBefore: string;
+  readonly learnedWord?: CommittedWord;
 };
 
 export type SeparatorAction = {
@@ -64,6 +74,7 @@ export class Editor {
   lastAction: LastAction = OTHER_ACTION;
   /** Null unless the user is typing the text before the cursor. Only such text is corrected and learned. */
   touchPoints: TouchPoints | null = null;
+  previousWord: PreviousWord | null = null;
   /** The words that the strip showed during the current word, by the length that the word had then. */
   shownWords: (readonly string[])[] = [];
   isAfterBackspace = false;
@@ -85,6 +96,9 @@ export class Editor {
       this.policy = getFieldPolicy(this.traits, options.settings.incognito);
     }
     if (options.predictor !== this.options.predictor) this.discardLearningState();
+    if (options.language !== this.options.language && this.lastAction.type === 'swipe') {
+      this.lastAction = { ...this.lastAction, candidates: this.lastAction.candidates.slice(0, 1) };
+    }
     if (options.geometry !== this.options.geometry) this.touchPoints &&= [];
     this.options = options;
     this.cachedPrediction = null;
@@ -94,6 +108,7 @@ export class Editor {
   resetInput(): void {
     this.lastAction = OTHER_ACTION;
     this.touchPoints = null;
+    this.previousWord = null;
     this.shownWords = [];
   }
 
@@ -114,7 +129,7 @@ export class Editor {
     const shift = this.getShiftState(textBefore);
     const isAllCapitals =
       shift === 'locked' || (shift === 'automatic' && this.policy.capitalization === 'characters');
-    if (isAllCapitals) return toUpperCase(word, code);
+    if (isAllCapitals) return toAllCapitals(word, code);
     return shift === 'off' ? word : capitalize(word, code);
   }
 
@@ -136,6 +151,7 @@ export class Editor {
   /** A new predictor has another vocabulary, in which the last word must not be unlearned. */
   private discardLearningState(): void {
     this.acceptedWords.clear();
+    this.previousWord = null;
     if ('learnedWord' in this.lastAction) this.lastAction = { ...this.lastAction, learnedWord: undefined };
   }
 

@@ -8,6 +8,7 @@ test.each([
   ['fr', "l'hivre ", "l'hiver "],
   ['fr', '⇧quoi ?', 'Quoi ?'],
   ['el', 'πωσ ', 'πως '],
+  ['el', "σ' αγαπώ ", "σ' αγαπώ "],
   ['hi', '⇧क⇧ि', 'खइ'],
   ['hi', 'कल  ', 'कल। '],
   ['ur', 'ہے  ', 'ہے۔ '],
@@ -47,6 +48,19 @@ test('a Persian word with a zero-width non-joiner is one word', () => {
 test('a script without capitals never shifts automatically', () => {
   const session = createTestSession({ languageCode: 'hi', traits: { capitalization: 'sentences' } });
   expect(session.typeText('क').getText()).toBe('क');
+});
+
+test.each([
+  ['am 3. ', 'off'],
+  ['1. ', 'automatic'],
+  ['im Jahr 2020. ', 'automatic'],
+])('in German, shift after %j is %s', (textBefore, expectedState) => {
+  const { session } = createTestSession({
+    languageCode: 'de',
+    traits: { capitalization: 'sentences' },
+    textBefore,
+  });
+  expect(session.getState().shift).toBe(expectedState);
 });
 
 test('the Greek question mark ends a sentence', () => {

@@ -1,10 +1,13 @@
 import type { Language } from '../languages';
+import { isWordJoiner } from '../text';
 
 const SENTENCE_TERMINATORS = '.!?؟۔।';
 const PAUSE_MARKS = ',;:…،؛';
 const CLOSING_MARKS = ')]}”’»';
 const OPENING_MARKS = '([{“‘„«¿¡';
 const STRAIGHT_QUOTES = `"'`;
+/** They open a quotation in English and French, and close one in German. */
+const REVERSIBLE_QUOTES = '“‘«';
 
 function isOneOf(marks: string, character: string): boolean {
   return character.length === 1 && marks.includes(character);
@@ -19,14 +22,25 @@ export function isTrailingPunctuation(character: string): boolean {
   return isOneOf(SENTENCE_TERMINATORS + PAUSE_MARKS + CLOSING_MARKS, character);
 }
 
-/** Whether `character` is separated by a space from the word before it. */
-export function isSpacedPunctuation(character: string, { rules }: Language): boolean {
-  return isOneOf(OPENING_MARKS + rules.spacedPunctuation, character);
+/** Whether `character` is a quotation mark that can also open, and here closes: " after ", or German “ after „. */
+export function closesQuotation(character: string, textBefore: string): boolean {
+  if (character === '“') return textBefore.lastIndexOf('„') > textBefore.lastIndexOf('“');
+  if (character !== '"') return false;
+  const index = textBefore.lastIndexOf('"');
+  return index >= 0 && isWordStart(textBefore.slice(0, index)) && textBefore[index + 1] !== ' ';
 }
 
-/** Whether an automatic space before `character` is removed. */
-export function removesAutomaticSpace(character: string, language: Language): boolean {
-  return isTrailingPunctuation(character) && !isSpacedPunctuation(character, language);
+/** Whether `character` is separated by a space from the word that ends `textBefore`. */
+export function isSpacedPunctuation(character: string, textBefore: string, { rules }: Language): boolean {
+  return (
+    isOneOf(OPENING_MARKS + rules.spacedPunctuation, character) && !closesQuotation(character, textBefore)
+  );
+}
+
+/** Whether the automatic space that ends `textBefore` is removed before `character`. */
+export function removesAutomaticSpace(character: string, textBefore: string, language: Language): boolean {
+  if (isWordJoiner(character) || closesQuotation(character, textBefore)) return true;
+  return isTrailingPunctuation(character) && !isSpacedPunctuation(character, textBefore, language);
 }
 
 function trimMarks(text: string, marks: string): string {
@@ -40,7 +54,7 @@ export function trimOpeningMarks(text: string): string {
 }
 
 export function trimClosingMarks(text: string): string {
-  return trimMarks(text, CLOSING_MARKS + STRAIGHT_QUOTES);
+  return trimMarks(text, CLOSING_MARKS + STRAIGHT_QUOTES + REVERSIBLE_QUOTES);
 }
 
 /** The text after the last whitespace. */

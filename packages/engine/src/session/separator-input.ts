@@ -1,21 +1,13 @@
-import type { CommittedWord } from '../prediction';
 import { containsEmoji, getLastGrapheme, isWordJoiner, startsWithWordCharacter } from '../text';
 import type { Editor, Replacement } from './editor';
 import { announceWord, learnWord } from './learning';
 import { trimClosingMarks } from './punctuation';
+import { takeReplacedText } from './replaced-text';
 import { getShortcutExpansion } from './shortcuts';
 import { getLeadingSpace } from './word-insertion';
 import { getCorrection, getTypedCharacters } from './word-prediction';
 
 export const DOUBLE_SPACE_TIMEOUT_MS = 1100;
-
-function getCorrectionReplacement(editor: Editor, correction: string | null): Replacement | undefined {
-  if (correction === null) return undefined;
-  const { word, styledWord } = editor.getCursor();
-  const result = editor.applyStyle(correction);
-  // In a font style with one case, a correction of the case alone changes nothing.
-  return result === styledWord ? undefined : { original: styledWord, result, correctedWord: word };
-}
 
 /** Inserts `separator` after the typed word, which is replaced by `correction` if there is one, and learned. */
 export function finishWord(
@@ -24,23 +16,30 @@ export function finishWord(
   correction: string | null,
   timeMs: number,
 ): void {
-  const { word, textBeforeWord, styledWordAfter, isAttached } = editor.getCursor();
+  const { word, styledWordAfter, isAttached } = editor.getCursor();
   const touchPoints = word === '' ? undefined : (editor.touchPoints ?? undefined);
   const taps = { characters: getTypedCharacters(editor, word), geometry: editor.options.geometry };
-  const replacement = getCorrectionReplacement(editor, correction);
+  const { styledText: original, textBefore } = takeReplacedText(editor, correction);
+  const result = correction === null ? original : editor.applyStyle(correction);
+  // In a font style with one case, a correction of the case alone changes nothing.
+  const replacement = result === original ? undefined : { original, result, correctedWord: word };
 
-  if (replacement) editor.replaceText(replacement.original, replacement.result + separator, separator);
+  if (replacement) editor.replaceText(original, result + separator, separator);
   else if (separator) editor.insertText(separator);
 
-  let learnedWord: CommittedWord | undefined;
-  if (touchPoints) {
-    const finalWord = correction ?? (isWordJoiner(word.slice(-1)) ? word.slice(0, -1) : word);
-    const isWholeWord = !isAttached && styledWordAfter === '';
-    if (isWholeWord)
-      learnedWord = learnWord(editor, { word: finalWord, textBefore: textBeforeWord, timeMs, taps });
-    announceWord(editor, finalWord);
-  }
+  const endsWithJoiner = isWordJoiner(word.slice(-1));
+  const finalWord = correction ?? (endsWithJoiner ? word.slice(0, -1) : word);
+  const isWholeWord = touchPoints !== undefined && !isAttached && styledWordAfter === '';
+  const learnedWord = isWholeWord
+    ? learnWord(editor, { word: finalWord, textBefore, timeMs, taps })
+    : undefined;
+  if (touchPoints) announceWord(editor, finalWord);
+
   editor.lastAction = { type: 'separator', separator, timeMs, replacement, learnedWord, touchPoints };
+  editor.previousWord =
+    isWholeWord && separator === ' ' && !endsWithJoiner
+      ? { typedWord: word, styledText: `${result} `, textBefore, learnedWord }
+      : null;
   editor.touchPoints = null;
 }
 

@@ -39,19 +39,42 @@ test.each(['none', 'sentences'] as const)(
   },
 );
 
-test.each(['', 'Hi. ', 'Hi?  ', 'Hi\n', 'He said "hi." ', 'Hi. "', 'Hola. ¿', 'It is 5. ', 'So do I. '])(
-  'a sentence starts after %j',
-  (textBefore) => {
-    expect(createTestSession({ traits: SENTENCES, textBefore }).session.getState().shift).toBe('automatic');
-  },
-);
+test.each([
+  '',
+  'Hi. ',
+  'Hi?  ',
+  'Hi\n',
+  'He said "hi." ',
+  'Hi. "',
+  'Hola. ¿',
+  'It is 5. ',
+  'So do I. ',
+  'Hi! 😀 ',
+  'Hi!😀 ',
+  'Hi. :) ',
+  '„Hallo.“ ',
+  '« Salut. » ',
+  '« ',
+])('a sentence starts after %j', (textBefore) => {
+  expect(createTestSession({ traits: SENTENCES, textBefore }).session.getState().shift).toBe('automatic');
+});
 
-test.each(['Hi', 'Hi ', 'Hi, ', 'Hi.', 'pens etc. ', 'e.g. ', 'at 5 p.m. ', 'well... ', 'He said "'])(
-  'no sentence starts after %j',
-  (textBefore) => {
-    expect(createTestSession({ traits: SENTENCES, textBefore }).session.getState().shift).toBe('off');
-  },
-);
+test.each([
+  'Hi',
+  'Hi ',
+  'Hi, ',
+  'Hi.',
+  'pens etc. ',
+  'e.g. ',
+  'at 5 p.m. ',
+  'well... ',
+  'He said "',
+  'Hi 😀 ',
+  '"Why?", ',
+  'Il dit : « ',
+])('no sentence starts after %j', (textBefore) => {
+  expect(createTestSession({ traits: SENTENCES, textBefore }).session.getState().shift).toBe('off');
+});
 
 test.each([
   ['none', 'good day'],

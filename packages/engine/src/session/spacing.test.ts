@@ -33,10 +33,21 @@ test.each([
   ['(', 'done ('],
   ['⌫', 'done'],
   ['. ', 'done. '],
+  ["'s", "done's"],
 ])('%j after a suggestion gives %j', (keys, expectedText) => {
   expect(createTestSession().typeText('don').selectSuggestion('done').typeText(keys).getText()).toBe(
     expectedText,
   );
+});
+
+test.each([
+  ['"', '"', '"done"'],
+  ['„', '“', '„done“'],
+  ['"so" ', '"', '"so" done "'],
+  ['', '“', 'done “'],
+])('after %j and a suggestion, %j gives %j', (textBefore, mark, expectedText) => {
+  const session = createTestSession({ textBefore }).typeText('don').selectSuggestion('done');
+  expect(session.typeText(mark).getText()).toBe(expectedText);
 });
 
 test('a typed space stays before punctuation', () => {

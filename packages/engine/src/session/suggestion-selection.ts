@@ -2,6 +2,7 @@ import { moveCursorOver } from './cursor-movement';
 import type { Editor } from './editor';
 import { acceptWord, announceWord, learnWord } from './learning';
 import { isTrailingPunctuation } from './punctuation';
+import { takeReplacedText } from './replaced-text';
 import { expandShortcut, finishWord } from './separator-input';
 import type { Suggestion } from './session-types';
 import { getShortcutExpansion } from './shortcuts';
@@ -21,17 +22,18 @@ function addAutomaticSpace(editor: Editor): void {
 }
 
 function selectWord(editor: Editor, { text, kind }: Suggestion, timeMs: number): void {
-  const { word, styledWord, styledWordAfter, textBeforeWord, isAttached } = editor.getCursor();
+  const { word, styledWordAfter, isAttached } = editor.getCursor();
+  const { styledText, textBefore } = takeReplacedText(editor, text);
   const leadingSpace = word ? '' : getLeadingSpace(editor);
 
   moveCursorOver(editor, styledWordAfter);
   if (kind !== 'typed')
-    editor.replaceText(styledWord + styledWordAfter, leadingSpace + editor.applyStyle(text));
+    editor.replaceText(styledText + styledWordAfter, leadingSpace + editor.applyStyle(text));
   editor.resetInput();
   addAutomaticSpace(editor);
 
   if (kind === 'typed') acceptWord(editor, text, timeMs);
-  if (!isAttached) learnWord(editor, { word: text, textBefore: textBeforeWord + leadingSpace, timeMs });
+  if (!isAttached) learnWord(editor, { word: text, textBefore: textBefore + leadingSpace, timeMs });
   announceWord(editor, text);
 }
 

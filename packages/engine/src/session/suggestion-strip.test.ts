@@ -126,3 +126,16 @@ test('a token of 10,000 letters is not searched', () => {
   const session = createTestSession({ textBefore: 'a'.repeat(10_000) }).typeText('a ');
   expect(session.predictionCount).toBe(0);
 });
+
+test('a suggestion replaces the rest of the word across its apostrophe', () => {
+  const session = createTestSession({ textBefore: 'we', textAfter: "'re good" });
+  expect(session.selectSuggestion('were').getText()).toBe('were good');
+});
+
+test('a decomposed word is shown in its composed form', () => {
+  expect(createTestSession({ textBefore: 'cafe\u0301' }).getSuggestions()).toContain('café');
+});
+
+test.each(['url', 'email'] as const)('an empty %s field offers no next words', (fieldType) => {
+  expect(createTestSession({ traits: { fieldType } }).getSuggestions()).toEqual([]);
+});

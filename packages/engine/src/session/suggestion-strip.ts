@@ -72,7 +72,7 @@ function hasPack({ options }: Editor): boolean {
 
 function createCurrentWordStrip(editor: Editor): SuggestionStrip {
   const { word, styledWordAfter } = editor.getCursor();
-  const typed = createSuggestion(word + normalizeText(styledWordAfter), 'typed');
+  const typed = createSuggestion((word + normalizeText(styledWordAfter)).normalize('NFC'), 'typed');
   const { prediction: isPredictionEnabled } = editor.options.settings;
   const candidates = isPredictionEnabled ? predictCurrentWord(editor).candidates : [];
   const ranked = candidates.map((text) => (text === typed.text ? typed : createSuggestion(text)));
@@ -91,7 +91,7 @@ function createNextWordStrip(editor: Editor): SuggestionStrip {
   const { language, settings } = editor.options;
   const textBefore = editor.getCursor().textBefore + getLeadingSpace(editor);
   const context = getWordContext(textBefore, language);
-  const candidates = settings.prediction ? predictNextWords(editor, context) : [];
+  const candidates = settings.prediction && editor.policy.isProse ? predictNextWords(editor, context) : [];
   const [lastWord = ''] = splitWords(textBefore).slice(-1);
   const lastWords = textBefore.endsWith(`${lastWord} `) ? [lastWord] : [];
   return createWordStrip(

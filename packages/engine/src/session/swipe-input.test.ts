@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getLanguage } from '../languages';
 import { createTestSession, SWIPE_POINTS } from './test-support/test-session';
 
 test.each([
@@ -97,4 +98,10 @@ test('the setting turns swiping off', () => {
       .swipeWord()
       .getText(),
   ).toBe('');
+});
+
+test("another language drops the swipe's other candidates", () => {
+  const session = createTestSession().swipeWord();
+  session.session.configure({ language: getLanguage('fr') });
+  expect(session.getSuggestions()).toEqual(['good']);
 });

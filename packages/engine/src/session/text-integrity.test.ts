@@ -34,7 +34,10 @@ const plainStep: fc.Arbitrary<Step> = fc.oneof(
 );
 const anyStep: fc.Arbitrary<Step> = fc.oneof(
   { weight: 3, arbitrary: plainStep },
-  fc.record({ type: fc.constant('keys'), keys: fc.constantFrom('teh ', 'wiht,', 'omw ', '  ', '⌫', '⇧') }),
+  fc.record({
+    type: fc.constant('keys'),
+    keys: fc.constantFrom('teh ', 'wiht,', 'exa ple', 'omw ', '  ', '⌫', '⇧'),
+  }),
   fc.record({
     type: fc.constant('event'),
     event: fc.constantFrom({ type: 'swipe', points: SWIPE_POINTS }, { type: 'deleteWords', wordCount: 1 }),
@@ -107,6 +110,25 @@ describe.each([...READABLE_HOSTS, ...UNREADABLE_HOSTS])('on a host with %s', (_,
     });
     fc.assert(property, PARAMETERS);
   });
+});
+
+test('with all assistance, a step changes nothing after the cursor or before the last two words', () => {
+  const stepList = fc.array(anyStep, { maxLength: 40, size: 'max' });
+  const property = fc.property(stepList, (steps) => {
+    const session = createTestSession({ traits: { capitalization: 'sentences' } });
+    for (const step of steps) {
+      const { textBefore, textAfter } = session.host.field;
+      runStep(session, step);
+      if (step.type === 'outsideEdit') continue;
+
+      const keptStart = textBefore.replace(/(\S*\s*){0,2}$/, '');
+      const keptEnd = textAfter.replace(/^[\w']*/, '');
+      const isWordDeletion = step.type === 'event' && step.event.type === 'deleteWords';
+      if (!isWordDeletion) expect(session.getText().slice(0, keptStart.length)).toBe(keptStart);
+      expect(session.getText().endsWith(keptEnd)).toBe(true);
+    }
+  });
+  fc.assert(property, PARAMETERS);
 });
 
 test.each(READABLE_HOSTS.slice(1, 3))(

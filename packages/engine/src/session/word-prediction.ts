@@ -1,4 +1,10 @@
-import { MAX_WORD_LENGTH, type TypedCharacter, type WordContext, type WordPrediction } from '../prediction';
+import {
+  MAX_WORD_LENGTH,
+  type PreviousInput,
+  type TypedCharacter,
+  type WordContext,
+  type WordPrediction,
+} from '../prediction';
 import { foldCase, isWordJoiner } from '../text';
 import { appendToContext, getWordContext, normalizeText } from './cursor-context';
 import type { Editor } from './editor';
@@ -26,6 +32,15 @@ export function predictNextWords(editor: Editor, context: WordContext): string[]
     .map((word) => completeElision(editor, word, context));
 }
 
+/** The typed word before the current one, if only its space is between them. */
+function getPreviousInput(editor: Editor): PreviousInput | undefined {
+  const { previousWord, touchPoints, mirror, policy, options } = editor;
+  const { styledWord, styledWordAfter } = editor.getCursor();
+  if (!previousWord || touchPoints === null || styledWordAfter !== '' || !policy.isProse) return undefined;
+  if (!mirror.text.textBefore.endsWith(previousWord.styledText + styledWord)) return undefined;
+  return { text: previousWord.typedWord, context: getWordContext(previousWord.textBefore, options.language) };
+}
+
 function computePrediction(editor: Editor): WordPrediction {
   const { predictor, language, geometry } = editor.options;
   const cursor = editor.getCursor();
@@ -43,8 +58,16 @@ function computePrediction(editor: Editor): WordPrediction {
     .flat()
     .map((shownWord) => splitElision(shownWord, language))
     .flatMap(([shownPrefix, shownStem]) => (foldCase(shownPrefix) === foldCase(prefix) ? [shownStem] : []));
-  const { candidates, correction } = predictor.predictWord({ context, characters, geometry, skippedWords });
+  const previousInput = prefix === '' ? getPreviousInput(editor) : undefined;
+  const { candidates, correction, joinedWord } = predictor.predictWord({
+    context,
+    characters,
+    geometry,
+    skippedWords,
+    previousInput,
+  });
   return {
+    joinedWord,
     candidates: candidates.map((candidate) => prefix + completeElision(editor, candidate, context)),
     correction:
       correction && !isElision(correction, language) ? prefix + joinElisions(correction, language) : null,

@@ -1,4 +1,4 @@
-export { capitalize, toLowerCase, toUpperCase } from './casing';
+export { capitalize, toAllCapitals, toLowerCase, toUpperCase } from './casing';
 export { foldCase, foldForSearch } from './folding';
 export { containsEmoji, countGraphemes, getLastGrapheme, splitGraphemes } from './graphemes';
 export { findWordSpans, isWordJoiner, splitWords, startsWithWordCharacter, type WordSpan } from './words';
