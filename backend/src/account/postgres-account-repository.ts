@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
-
 import type { Database } from '../database/database';
 import type { Account, AccountRepository, StoredSession } from './account-repository';
 
 const ACCOUNT_COLUMNS = ['id', 'email', 'displayName'] as const;
+/** Deleting a rating rewrites its theme's search terms, so thousands would exceed the operation timeout. */
+const RATING_BATCH_SIZE = 100;
 
 export class PostgresAccountRepository implements AccountRepository {
   constructor(private readonly database: Database) {}
@@ -30,16 +30,10 @@ export class PostgresAccountRepository implements AccountRepository {
     await this.database.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
   }
 
-  deleteAccount(userId: string): Promise<void> {
-    return this.database.transaction().execute(async (transaction) => {
-      // The cascade changes these themes in no fixed order, in which two deletions would deadlock.
-      await sql`
-        SELECT FROM themes WHERE id IN (
-          SELECT theme_id FROM theme_ratings WHERE user_id = ${userId}
-          UNION SELECT id FROM themes WHERE creator_id = ${userId}
-        ) ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
-      await transaction.deleteFrom('users').where('id', '=', userId).execute();
-    });
+  async deleteAccount(userId: string): Promise<void> {
+    let hasRatings = true;
+    while (hasRatings) hasRatings = (await this.deleteRatingBatch(userId)) > 0;
+    await this.database.deleteFrom('users').where('id', '=', userId).execute();
   }
 
   async createSession(session: StoredSession): Promise<void> {
@@ -62,5 +56,31 @@ export class PostgresAccountRepository implements AccountRepository {
 
   async deleteExpiredSessions(now: Date): Promise<void> {
     await this.database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+  }
+
+  /** Returns the number of ratings deleted. Locking their themes in ID order keeps two deletions from deadlocking. */
+  private deleteRatingBatch(userId: string): Promise<number> {
+    return this.database.transaction().execute(async (transaction) => {
+      const ratedThemeIds = transaction
+        .selectFrom('themeRatings')
+        .select('themeId')
+        .where('userId', '=', userId)
+        .limit(RATING_BATCH_SIZE);
+      const themes = await transaction
+        .selectFrom('themes')
+        .select('id')
+        .where('id', 'in', ratedThemeIds)
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+      if (themes.length === 0) return 0;
+      const themeIds = themes.map(({ id }) => id);
+      await transaction
+        .deleteFrom('themeRatings')
+        .where('userId', '=', userId)
+        .where('themeId', 'in', themeIds)
+        .execute();
+      return themes.length;
+    });
   }
 }

@@ -90,6 +90,12 @@ export class PostgresThemeRepository implements ThemeRepository {
     return this.selectThemes().where('id', '=', id).executeTakeFirst();
   }
 
+  findThemes(ids: readonly string[]): Promise<StoredTheme[]> {
+    return this.selectThemes()
+      .where(sql<SqlBool>`id = ANY(${ids})`)
+      .execute();
+  }
+
   async findImage(id: string): Promise<Uint8Array | undefined> {
     const query = this.database.selectFrom('themeImages').select('content').where('themeId', '=', id);
     return (await query.executeTakeFirst())?.content;

@@ -62,6 +62,8 @@ export interface ThemeRepository {
   /** Returns the id of the stored theme: an earlier one if it has `id`, or the creator's `submissionKey`. */
   createTheme(theme: NewTheme, image: Uint8Array | null): Promise<string>;
   findTheme(id: string): Promise<StoredTheme | undefined>;
+  /** In no particular order. */
+  findThemes(ids: readonly string[]): Promise<StoredTheme[]>;
   findImage(id: string): Promise<Uint8Array | undefined>;
   listPublishedThemes(query: ThemeListQuery): Promise<ThemeSummary[]>;
   /** Oldest first. */

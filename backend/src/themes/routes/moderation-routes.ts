@@ -43,12 +43,15 @@ export function registerModerationRoutes(app: App, { guards, repositories }: Rou
     },
     async () => {
       const reports = await themeFeedback.listReports(QUEUE_LENGTH);
-      const items: ModerationItem[] = [];
-      for (const id of new Set(reports.map(({ themeId }) => themeId))) {
-        const theme = await themes.findTheme(id);
-        const themeReports = reports.filter(({ themeId }) => themeId === id);
-        if (theme) items.push(toModerationItem(theme, themeReports));
-      }
+      const themeIds = reports.map(({ themeId }) => themeId);
+      const items = (await themes.findThemes(themeIds))
+        .sort((first, second) => themeIds.indexOf(first.id) - themeIds.indexOf(second.id))
+        .map((theme) =>
+          toModerationItem(
+            theme,
+            reports.filter(({ themeId }) => themeId === theme.id),
+          ),
+        );
       return { items, nextCursor: null };
     },
   );

@@ -65,6 +65,10 @@ export class InMemoryThemeRepository implements ThemeRepository, ThemeFeedbackRe
     return record && this.toStoredTheme(record);
   }
 
+  async findThemes(ids: readonly string[]): Promise<StoredTheme[]> {
+    return this.selectThemes(({ id }) => ids.includes(id));
+  }
+
   async findImage(id: string): Promise<Uint8Array | undefined> {
     return this.records.get(id)?.image ?? undefined;
   }
