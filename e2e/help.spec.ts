@@ -121,6 +121,24 @@ test("a moderator's reply reaches the sender's request list", async ({ phone, pa
   await expect(page.getByTestId('support-request')).toContainText('All of them.');
 });
 
+test('a reply that was read once stays readable offline after a restart', async ({ phone, page }) => {
+  const sender = await createSession();
+  const { id } = await callApi('POST', '/support', {
+    token: sender.token,
+    body: { topic: 'idea', message: 'Hi' },
+  });
+  const { token } = await createModeratorSession();
+  await callApi('POST', `/moderation/support/${id}/replies`, { token, body: { message: 'Thank you!' } });
+  await launchSignedIn(phone, { path: '/help/requests', session: sender });
+  await page.getByText('Thank you!').waitFor();
+
+  await phone.setSystem({ isOnline: false });
+  await phone.restart('/help/requests');
+
+  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(page.getByText('Thank you!')).toBeVisible();
+});
+
 test('an ordinary account cannot open the moderation area', async ({ phone, page }) => {
   await launchSignedIn(phone, { path: '/moderation' });
 

@@ -27,6 +27,15 @@ export class PostgresSupportRepository implements SupportRepository {
     return result.numInsertedOrUpdatedRows === 1n;
   }
 
+  async assignSender(id: string, userId: string): Promise<void> {
+    await this.database
+      .updateTable('supportRequests')
+      .set({ userId })
+      .where('id', '=', id)
+      .where('userId', 'is', null)
+      .execute();
+  }
+
   async findRequest(id: string): Promise<StoredSupportRequest | undefined> {
     const rows = await this.database.selectFrom('supportRequests').selectAll().where('id', '=', id).execute();
     return (await this.loadRelations(rows))[0];

@@ -36,6 +36,8 @@ export interface SupportRequestFilter {
 export interface SupportRepository {
   /** Stores an open request. Returns false, and changes nothing, when `request.id` exists. */
   insertRequest(request: NewSupportRequest): Promise<boolean>;
+  /** Does nothing when the request already has a sender. */
+  assignSender(id: string, userId: string): Promise<void>;
   findRequest(id: string): Promise<StoredSupportRequest | undefined>;
   /** Newest first. */
   listRequests(filter: SupportRequestFilter, limit: number): Promise<StoredSupportRequest[]>;

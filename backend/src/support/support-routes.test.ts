@@ -67,6 +67,24 @@ describe.each(STORAGE_KINDS)('support routes on %s', (storageKind) => {
     expect(await listTickets()).toHaveLength(1);
   });
 
+  test('a signed-out request that is repeated signed in belongs to that account', async () => {
+    const headers = { 'idempotency-key': randomUUID() };
+    await submit(headers);
+
+    await submit({ ...headers, ...writer.headers });
+
+    expect(await listThreads(writer)).toHaveLength(1);
+  });
+
+  test("a repeat by another account does not change a request's sender", async () => {
+    const headers = { 'idempotency-key': randomUUID() };
+    await submit({ ...headers, ...writer.headers });
+
+    await submit({ ...headers, ...moderator.headers });
+
+    expect(await listThreads(moderator)).toEqual([]);
+  });
+
   test('an idempotency key with different content is refused', async () => {
     const headers = { 'idempotency-key': randomUUID() };
     await submit(headers);

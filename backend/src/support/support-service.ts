@@ -42,13 +42,15 @@ export class SupportService {
     private readonly logger: FastifyBaseLogger,
   ) {}
 
-  /** Repeating a submission with the same `id` and content changes nothing. */
+  /** Repeating a submission with the same `id` and content stores no second request. */
   async submitRequest(submission: Omit<NewSupportRequest, 'createdAt'>): Promise<void> {
     const { repositories, getCurrentTime } = this.dependencies;
     if (await repositories.support.insertRequest({ ...submission, createdAt: getCurrentTime() })) return;
 
     const { topic, message } = await this.getRequest(submission.id);
     if (topic !== submission.topic || message !== submission.message) throw createKeyReuseError();
+    // A sender who signed in between two attempts expects a reply.
+    if (submission.userId) await repositories.support.assignSender(submission.id, submission.userId);
   }
 
   async listTickets(

@@ -8,6 +8,8 @@ import { useApi } from './api-hooks';
 type PagedQueryOptions<Item> = Pick<ApiRequest, 'path' | 'query'> & {
   schema: z.ZodType<Page<Item>>;
   isEnabled?: boolean;
+  /** Receives each page's items before the query succeeds. */
+  savePage?: (items: Item[]) => unknown;
 };
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -22,12 +24,16 @@ export function usePagedQuery<Item>({
   query,
   schema,
   isEnabled,
+  savePage,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: [path, query],
-    queryFn: ({ pageParam, signal }) =>
-      api.requestJson({ path, query: { ...query, cursor: pageParam }, schema, signal }),
+    queryFn: async ({ pageParam, signal }) => {
+      const page = await api.requestJson({ path, query: { ...query, cursor: pageParam }, schema, signal });
+      await savePage?.(page.items);
+      return page;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,

@@ -34,6 +34,11 @@ export class InMemorySupportRepository implements SupportRepository {
     return true;
   }
 
+  async assignSender(id: string, userId: string): Promise<void> {
+    const record = this.findRecord(id);
+    if (record) record.userId ??= userId;
+  }
+
   async findRequest(id: string): Promise<StoredSupportRequest | undefined> {
     const record = this.findRecord(id);
     return record && this.joinSender(record);

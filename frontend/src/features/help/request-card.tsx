@@ -11,7 +11,7 @@ import { useShowToast } from '@/shared/ui/toast';
 import { SPACING } from '@/shared/ui/tokens';
 import { useStoreRegistry } from '@/storage/stores/store-hooks';
 
-import { type RequestListItem, useSendRequest } from './support-requests';
+import { useSendRequest } from './support-requests';
 import { removeRequest, saveRequest, type SupportRequest } from './support-store';
 import { ReplyList, ThreadHeader } from './thread-parts';
 
@@ -21,28 +21,28 @@ const BADGES = {
   answered: { tone: 'success', icon: 'message-reply-text-outline' },
 } as const;
 
-function getStatus(item: RequestListItem): keyof typeof BADGES {
-  if (item.failedRequest) return 'failed';
-  return item.replies.length > 0 ? 'answered' : 'sent';
+function getStatus(request: SupportRequest): keyof typeof BADGES {
+  if (request.status === 'failed') return 'failed';
+  return request.replies.length > 0 ? 'answered' : 'sent';
 }
 
-export function RequestCard({ item }: { item: RequestListItem }): ReactElement {
+export function RequestCard({ request }: { request: SupportRequest }): ReactElement {
   const { t } = useTranslation('help');
-  const status = getStatus(item);
+  const status = getStatus(request);
   return (
     <Card testID="support-request">
       <ThreadHeader
-        thread={item}
+        thread={request}
         badge={<Badge label={t(`requests.status.${status}`)} {...BADGES[status]} />}
       />
-      <AppText selectable>{item.message}</AppText>
-      <ReplyList replies={item.replies} />
-      {status === 'sent' && !item.canReceiveReplies && (
+      <AppText selectable>{request.message}</AppText>
+      <ReplyList replies={request.replies} />
+      {status === 'sent' && request.userId === null && (
         <AppText variant="small" color="secondaryText">
           {t('requests.sentSignedOut')}
         </AppText>
       )}
-      {item.failedRequest && <FailedRequestActions request={item.failedRequest} />}
+      {status === 'failed' && <FailedRequestActions request={request} />}
     </Card>
   );
 }

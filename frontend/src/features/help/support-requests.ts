@@ -1,41 +1,36 @@
-import { supportReceiptSchema, type SupportThread } from '@keyloom/contracts/support';
+import {
+  supportReceiptSchema,
+  type SupportThread,
+  supportThreadPageSchema,
+} from '@keyloom/contracts/support';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { useBackendConnection, useUser } from '@/api/api-hooks';
+import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import { usePersistedState, useStoreRegistry } from '@/storage/stores/store-hooks';
 
-import { saveRequest, SUPPORT_REQUESTS_STORE, type SupportRequest } from './support-store';
+import { saveRequest, saveThreads, SUPPORT_REQUESTS_STORE, type SupportRequest } from './support-store';
 
-export const SUPPORT_PATH = '/support';
+const SUPPORT_PATH = '/support';
 
-export type RequestListItem = SupportThread & {
-  /** Present while the request still has to be sent. */
-  failedRequest?: SupportRequest;
-  canReceiveReplies: boolean;
-};
-
-/** The requests on this device that were written signed out or by the signed-in account. */
+/** The stored requests that were written signed out or by the signed-in account, newest first. */
 export function useLocalRequests(): SupportRequest[] {
   const userId = useUser()?.id;
-  return usePersistedState(SUPPORT_REQUESTS_STORE).filter(
-    (request) => request.userId === null || request.userId === userId,
-  );
+  return usePersistedState(SUPPORT_REQUESTS_STORE)
+    .filter((request) => request.userId === null || request.userId === userId)
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
-/** Newest first. The server's copy of a request wins, because it proves delivery and holds the replies. */
-export function mergeRequests(localRequests: SupportRequest[], threads: SupportThread[]): RequestListItem[] {
-  const localItems = localRequests
-    .filter((request) => !threads.some((thread) => thread.id === request.id))
-    .map((request) => ({
-      ...request,
-      replies: [],
-      failedRequest: request.status === 'failed' ? request : undefined,
-      canReceiveReplies: request.userId !== null,
-    }));
-  const serverItems = threads.map((thread) => ({ ...thread, canReceiveReplies: true }));
-  return [...localItems, ...serverItems].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+/** Reads the signed-in account's requests into the device's store, so that replies stay readable offline. */
+export function useThreadSync(): PagedQuery<SupportThread> {
+  const stores = useStoreRegistry();
+  const userId = useUser()?.id;
+  return usePagedQuery({
+    path: SUPPORT_PATH,
+    schema: supportThreadPageSchema,
+    isEnabled: userId !== undefined,
+    savePage: (threads) => userId && saveThreads(stores, userId, threads),
+  });
 }
 
 /** Sends a saved request and marks it sent. One written while signed out is sent as the signed-in account. */

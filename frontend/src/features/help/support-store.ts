@@ -1,4 +1,4 @@
-import { diagnosticsSchema } from '@keyloom/contracts/support';
+import { diagnosticsSchema, supportReplySchema, type SupportThread } from '@keyloom/contracts/support';
 import { z } from 'zod';
 
 import type { StoreDefinition } from '@/storage/stores/persisted-store';
@@ -32,6 +32,8 @@ const supportRequestSchema = z.object({
   status: z.enum(['sent', 'failed']),
   createdAt: z.iso.datetime(),
   sentAt: z.iso.datetime().optional(),
+  /** As last received from the server, oldest first. */
+  replies: z.array(supportReplySchema).default([]),
 });
 export type SupportRequest = z.infer<typeof supportRequestSchema>;
 
@@ -47,6 +49,20 @@ export function saveRequest(stores: StoreRegistry, request: SupportRequest): Pro
   return stores
     .getStore(SUPPORT_REQUESTS_STORE)
     .update((requests) => [...requests.filter(({ id }) => id !== request.id), request]);
+}
+
+/** The server's copy of a request replaces the device's, because it proves delivery and holds the replies. */
+export function saveThreads(
+  stores: StoreRegistry,
+  userId: string,
+  threads: SupportThread[],
+): Promise<boolean> {
+  return stores
+    .getStore(SUPPORT_REQUESTS_STORE)
+    .update((requests) => [
+      ...requests.filter((request) => !threads.some(({ id }) => id === request.id)),
+      ...threads.map((thread) => ({ ...thread, userId, status: 'sent' as const, sentAt: thread.createdAt })),
+    ]);
 }
 
 export function removeRequest(stores: StoreRegistry, requestId: string): Promise<boolean> {

@@ -61,6 +61,7 @@ export function useSupportForm(diagnostics: Diagnostics | undefined): SupportFor
       diagnostics: hasDiagnostics ? diagnostics : undefined,
       status: 'failed',
       createdAt: new Date().toISOString(),
+      replies: [],
     };
     if (!(await saveRequest(stores, request))) return;
     await draftStore.update(() => EMPTY_DRAFT);

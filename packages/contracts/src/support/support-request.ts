@@ -20,7 +20,7 @@ export const supportReceiptSchema = z.object({ id: z.string() });
 export const replySubmissionSchema = z.object({ message: supportMessageSchema });
 export type ReplySubmission = z.infer<typeof replySubmissionSchema>;
 
-const supportReplySchema = z.object({
+export const supportReplySchema = z.object({
   id: z.string(),
   message: z.string(),
   createdAt: z.iso.datetime(),
