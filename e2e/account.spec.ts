@@ -1,3 +1,4 @@
+import { API_URL } from './support/addresses';
 import {
   callApi,
   completeSignIn,
@@ -92,4 +93,17 @@ test('a confirmed deletion removes the account from the server', async ({ phone,
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
   const newSession = await callApi('POST', '/dev/sessions', { body: { email: user.email } });
   expect(newSession.user.id).not.toBe(user.id);
+});
+
+test('a deletion whose response was lost succeeds when it is repeated', async ({ phone, page }) => {
+  await launchSignedIn(phone, { path: '/account' });
+  await page.route(`${API_URL}/account?*`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.tapButton('Delete account');
+  await phone.tapButton('Delete for good');
+  await page.getByText("You're offline.").waitFor();
+
+  await phone.tapButton('Delete account');
+  await phone.tapButton('Delete for good');
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
 });

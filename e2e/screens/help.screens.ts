@@ -3,11 +3,23 @@ import { test } from '../support/fixtures';
 
 const QUESTION = 'Swipe keeps choosing "if" when I mean "of". Can I teach it the difference?';
 
+const DIAGNOSTICS = {
+  appVersion: '1.0.0',
+  platform: 'android',
+  osVersion: '35',
+  interfaceLanguage: 'en',
+  activeLanguages: ['en', 'es'],
+  isKeyboardEnabled: true,
+  isKeyboardSelected: true,
+  hasFullAccess: true,
+  enabledFeatures: ['autocorrect', 'swipe'],
+};
+
 async function createRequest() {
   const sender = await createSession();
   const { id } = await callApi('POST', '/support', {
     token: sender.token,
-    body: { topic: 'typing', message: QUESTION },
+    body: { topic: 'typing', message: QUESTION, diagnostics: DIAGNOSTICS },
   });
   return { id, sender };
 }
@@ -18,6 +30,11 @@ test('articles and the support form', async ({ phone, page }) => {
   await page.getByRole('button', { name: t('help:articles.enable.question') }).click();
   await phone.capture('help-articles');
 
+  await page.getByPlaceholder(t('help:search.label')).fill('GIF');
+  await phone.hideKeyboard();
+  await page.getByRole('button', { name: t('help:articles.gifs.question') }).click();
+  await phone.capture('help-search-results');
+
   await page.getByPlaceholder(t('help:search.label')).fill('zorblax');
   await phone.capture('help-search-empty');
 
@@ -26,6 +43,11 @@ test('articles and the support form', async ({ phone, page }) => {
   await page.getByText(t('help:form.topicMissing')).waitFor();
   await phone.capture('help-form-invalid');
 
+  await phone.restart('/help/requests');
+  await page.getByText(t('help:requests.emptyTitle')).waitFor();
+  await phone.capture('help-requests-empty');
+
+  await phone.tapButton(t('help:requests.new'));
   await page.getByRole('radio', { name: t('help:topics.typing') }).click();
   await page.getByRole('textbox', { name: t('help:form.message') }).fill(QUESTION);
   await phone.hideKeyboard();
@@ -37,6 +59,18 @@ test('articles and the support form', async ({ phone, page }) => {
   await page.getByRole('button', { name: t('help:form.send'), exact: true }).click();
   await page.getByTestId('support-request').waitFor();
   await phone.capture('help-requests-failed');
+
+  await phone.restart('/help/requests');
+  await phone.setSystem({ isOnline: true });
+  await setFault(phone, { mode: 'unavailable' });
+  await phone.tapButton(t('help:requests.resend'));
+  await page.getByText(t('account:errors.unavailable')).waitFor();
+  await phone.capture('help-requests-resend-failed');
+
+  await setFault(phone, { mode: 'none' });
+  await phone.tapButton(t('help:requests.resend'));
+  await page.getByText(t('help:requests.sentSignedOut')).waitFor();
+  await phone.capture('help-requests-resent');
 });
 
 test('request list', async ({ phone, page }) => {
@@ -63,16 +97,49 @@ test('request list', async ({ phone, page }) => {
   await phone.restart('/help/requests');
   await page.getByText(QUESTION).waitFor();
   await phone.capture('help-requests-answered');
+
+  await phone.setSystem({ isOnline: false });
+  await phone.restart('/help/requests');
+  await page.getByText(t('account:errors.offline')).waitFor();
+  await phone.capture('help-requests-answered-offline');
 });
 
 test('moderation', async ({ phone, page }) => {
+  const { t } = phone;
   await createRequest();
+  await phone.launch({ path: '/moderation' });
+  await page.getByText(t('moderation:restricted.title')).waitFor();
+  await phone.capture('moderation-restricted');
+
   await launchSignedIn(phone, { path: '/moderation', session: await createModeratorSession() });
   const ticket = page.getByRole('button', { name: QUESTION }).first();
   await ticket.waitFor();
   await phone.capture('moderation-support-inbox');
 
+  // Scenarios share one inbox, so an empty one needs a fixed response.
+  await page.route('**/support?status=closed', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.getByRole('radio', { name: t('moderation:support.status.closed') }).click();
+  await page.getByText(t('moderation:support.empty.closed.title')).waitFor();
+  await phone.capture('moderation-support-empty');
+
+  await page.getByRole('radio', { name: t('moderation:support.status.open') }).click();
+  await setFault(phone, { mode: 'unavailable', pathPrefix: '/moderation/support/' });
   await ticket.click();
-  await page.getByRole('textbox', { name: phone.t('moderation:ticket.replyLabel') }).waitFor();
+  await page.getByText(t('account:errors.unavailable')).waitFor();
+  await phone.capture('moderation-support-ticket-error');
+
+  await setFault(phone, { mode: 'none' });
+  await phone.tapButton(t('retry'));
+  const replyField = page.getByRole('textbox', { name: t('moderation:ticket.replyLabel') });
+  await replyField.waitFor();
   await phone.capture('moderation-support-ticket');
+
+  await replyField.fill('Tap the word you meant above the keys.');
+  await phone.hideKeyboard();
+  await phone.setSystem({ isOnline: false });
+  await phone.tapButton(t('moderation:ticket.sendReply'));
+  await page.getByText(t('account:errors.offline')).waitFor();
+  await phone.capture('moderation-support-reply-offline');
 });

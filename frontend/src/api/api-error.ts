@@ -35,6 +35,10 @@ export function isOfflineError(error: unknown): boolean {
   return error instanceof ApiError && error.kind === 'offline';
 }
 
+export function isUnreachableError(error: unknown): boolean {
+  return error instanceof ApiError && (error.kind !== 'http' || (error.status ?? 0) >= 500);
+}
+
 export function isUnauthorizedError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }

@@ -9,7 +9,7 @@ import type { ApiClient } from './api-client';
 import type { BackendConnection } from './backend-connection';
 import type { OfflineQueue } from './offline-queue';
 import type { QueueHandler } from './queue-handler';
-import { QUEUE_STORE } from './queue-store';
+import { QUEUE_STORE, type QueueItem } from './queue-store';
 
 export const BackendConnectionContext = createContext<BackendConnection | null>(null);
 
@@ -36,18 +36,23 @@ export function useOfflineQueue(): OfflineQueue {
   return useBackendConnection().queue;
 }
 
-/** The payloads of `handler` that the signed-in account has waiting, oldest first. */
-export function useQueuedPayloads<Payload>(handler: QueueHandler<Payload>): Payload[] {
+/** The signed-in account's queued items or, while signed out, those that wait for a sign-in. Oldest first. */
+export function useQueuedItems(): QueueItem[] {
   const items = usePersistedState(QUEUE_STORE);
-  const userId = useUser()?.id;
+  const userId = useUser()?.id ?? null;
+  return useMemo(() => items.filter((item) => item.userId === userId), [items, userId]);
+}
+
+export function useQueuedPayloads<Payload>(handler: QueueHandler<Payload>): Payload[] {
+  const items = useQueuedItems();
   return useMemo(
     () =>
       items
-        .filter((item) => item.userId === userId && item.type === handler.type)
+        .filter((item) => item.type === handler.type)
         .flatMap((item) => {
           const result = handler.payloadSchema.safeParse(item.payload);
           return result.success ? [result.data] : [];
         }),
-    [items, userId, handler],
+    [items, handler],
   );
 }

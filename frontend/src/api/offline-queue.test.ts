@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createTestDevice } from '@/test-support/test-device';
 
+import { ApiError } from './api-error';
 import type { QueueHandler } from './queue-handler';
 import { QUEUE_STORE } from './queue-store';
 import { INITIAL_RETRY_DELAY_MS } from './retry-delay';
@@ -214,4 +215,65 @@ test("a deleted account's items are dropped", async () => {
 
   expect(handler.handleDrop).toHaveBeenCalledWith(RATING, null, expect.anything());
   expect(app.getItems()).toEqual([]);
+});
+
+describe('while signed out', () => {
+  async function launchAndEnqueueOffline() {
+    await setOnline(false);
+    const app = await launchApp();
+    await app.queue.enqueue(handler, RATING);
+    return app;
+  }
+
+  test('an item is queued offline without opening Sign-in', async () => {
+    const app = await launchAndEnqueueOffline();
+
+    expect(app.getItems()).toMatchObject([{ userId: null, payload: RATING }]);
+    expect(app.openSignIn).not.toHaveBeenCalled();
+  });
+
+  test('Sign-in opens only the first time that the network returns', async () => {
+    const app = await launchAndEnqueueOffline();
+
+    await setOnline(true);
+    await app.closeSignIn();
+    await setOnline(false);
+    await setOnline(true);
+
+    expect(app.openSignIn).toHaveBeenCalledTimes(1);
+  });
+
+  test('a queued item is sent as the account that signs in after a restart', async () => {
+    (await launchAndEnqueueOffline()).stopQueue();
+    await setOnline(true);
+    const app = await launchApp();
+
+    await app.closeSignIn(createSession('writer'));
+    await settleRequests();
+
+    expect([...appliedWrites.values()]).toEqual([{ authorization: 'Bearer token-of-writer', body: RATING }]);
+  });
+
+  test("a queued item replaces the account's older item for its subject", async () => {
+    await setOnline(false);
+    const app = await launchAndEnqueue({ ...RATING, stars: 1 });
+    await app.sessions.removeSession('token-of-writer');
+    await app.queue.enqueue(handler, RATING);
+    await setOnline(true);
+
+    await app.closeSignIn(createSession('writer'));
+    await settleRequests();
+
+    expect(getAppliedBodies()).toEqual([RATING]);
+  });
+
+  test('an item stays queued when Sign-in could not reach the server', async () => {
+    const app = await launchApp();
+    const enqueuing = app.queue.enqueue(handler, RATING);
+
+    app.signInPrompt.recordOutcome(new ApiError('offline', 'Timeout'));
+    await app.closeSignIn();
+
+    expect(await enqueuing).toBe(true);
+  });
 });

@@ -4,7 +4,7 @@ import { TaskQueue } from '@/storage/task-queue';
 import type { ApiClient } from './api-client';
 import { ApiError, isRefusalError, isUnauthorizedError } from './api-error';
 import type { QueueContext, QueueHandler } from './queue-handler';
-import { QUEUE_STORE, type QueueItem } from './queue-store';
+import { addItem, assignItems, QUEUE_STORE, type QueueItem } from './queue-store';
 import { computeRetryDelayMs } from './retry-delay';
 import { bindCredentials } from './session-client';
 import type { SessionStore } from './session-store';
@@ -28,6 +28,7 @@ export class OfflineQueue {
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isStarted = false;
+  private isSignInDeferred = false;
 
   constructor(private readonly options: OfflineQueueOptions) {
     this.store = options.context.stores.getStore(QUEUE_STORE);
@@ -37,7 +38,9 @@ export class OfflineQueue {
   start(): () => void {
     const unsubscribeFromSession = this.options.sessions.state.subscribe(() => void this.flush());
     const unsubscribeFromNetwork = this.options.context.services.network.subscribe((isOnline) => {
-      if (isOnline) void this.flush();
+      if (!isOnline) return;
+      this.openDeferredSignIn();
+      void this.flush();
     });
     this.isStarted = true;
     void this.flush();
@@ -51,26 +54,27 @@ export class OfflineQueue {
   }
 
   /**
-   * Asks for sign-in if needed, saves the item and starts sending it. Resolves to false when the user
+   * Asks for sign-in if needed, saves the item and starts sending it. While the server is unreachable, a
+   * signed-out user's item is saved for the next account that signs in. Resolves to false when the user
    * declined to sign in or the item could not be saved.
    */
   async enqueue<Payload>(handler: QueueHandler<Payload>, payload: Payload): Promise<boolean> {
-    const user = await this.options.signInPrompt.requireSignIn();
-    if (!user) return false;
+    const { sessions, signInPrompt, context } = this.options;
+    if (context.services.network.isOnline()) {
+      const user = await signInPrompt.requireSignIn();
+      if (!user && !signInPrompt.isServerUnreachable) return false;
+    }
+    const userId = sessions.getSession()?.user.id ?? null;
+    this.isSignInDeferred ||= userId === null;
 
     const item: QueueItem = {
-      idempotencyKey: this.options.context.services.crypto.createUuid(),
-      userId: user.id,
+      idempotencyKey: context.services.crypto.createUuid(),
+      userId,
       type: handler.type,
       subject: handler.getSubject(payload),
       payload,
     };
-    const isReplaced = ({ userId, type, subject }: QueueItem) =>
-      userId === item.userId && type === item.type && subject === item.subject;
-    const isSaved = await this.store.update((items) => [
-      ...items.filter((other) => !isReplaced(other)),
-      item,
-    ]);
+    const isSaved = await this.store.update((items) => addItem(items, item));
     if (isSaved) void this.flush();
     return isSaved;
   }
@@ -93,6 +97,9 @@ export class OfflineQueue {
   flush(): Promise<void> {
     return this.flushes.run(async () => {
       clearTimeout(this.retryTimer);
+      const userId = this.options.sessions.getSession()?.user.id;
+      if (userId && this.hasUnassignedItems()) await this.store.update((items) => assignItems(items, userId));
+
       const errors: unknown[] = [];
       for (const item of this.store.getState()) {
         await this.sendItem(item).catch((error: unknown) => errors.push(error));
@@ -100,6 +107,16 @@ export class OfflineQueue {
       this.failureCount = errors.length === 0 ? 0 : this.failureCount + 1;
       if (errors.length > 0) this.scheduleRetry(errors);
     });
+  }
+
+  private hasUnassignedItems(): boolean {
+    return this.store.getState().some((item) => item.userId === null);
+  }
+
+  /** Asks once. Afterwards the screens that show the items offer Sign-in. */
+  private openDeferredSignIn(): void {
+    if (this.isSignInDeferred && this.hasUnassignedItems()) void this.options.signInPrompt.requireSignIn();
+    this.isSignInDeferred = false;
   }
 
   private async sendItem(item: QueueItem): Promise<void> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/shared/ui/app-text';
+import { ErrorText } from '@/shared/ui/error-text';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
@@ -51,11 +52,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.surface }]}
         />
       </View>
-      {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
     </View>
   );
 }

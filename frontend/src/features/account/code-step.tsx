@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { isRefusalError } from '@/api/api-error';
 import { RequestErrorBanner } from '@/api/query-error-state';
 import { useAppServices } from '@/services/services-context';
+import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { useShowToast } from '@/shared/ui/toast';
+import { SPACING } from '@/shared/ui/tokens';
 
 import { CodeField } from './code-field';
 import { extractCode } from './extract-code';
 import { SignInIntroduction } from './sign-in-introduction';
-import { useFieldErrorMessage, useRequestCode, useVerifyCode } from './sign-in-requests';
+import { isUnusableCodeError, useFieldErrorMessage, useRequestCode, useVerifyCode } from './sign-in-requests';
 import { useCountdown } from './use-countdown';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -33,6 +35,7 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
   const codeRequest = useRequestCode();
   const codeError = useFieldErrorMessage(verification.error);
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  const needsNewCode = isUnusableCodeError(verification.error);
 
   function submitCode(completeCode: string): void {
     verification.mutate(completeCode, { onError: (error) => isRefusalError(error) && setCode('') });
@@ -63,6 +66,50 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
     });
   }
 
+  function renderMainButton(): ReactElement {
+    if (needsNewCode) {
+      return (
+        <Button
+          label={t('signIn.resend')}
+          icon="refresh"
+          isLoading={codeRequest.isPending}
+          onPress={resendCode}
+        />
+      );
+    }
+    if (isComplete) {
+      return (
+        <Button
+          label={t('signIn.title')}
+          isLoading={verification.isPending}
+          onPress={() => submitCode(code)}
+        />
+      );
+    }
+    return (
+      <Button label={t('signIn.pasteCode')} variant="secondary" icon="content-paste" onPress={pasteCode} />
+    );
+  }
+
+  function renderResendLink(): ReactElement {
+    if (remainingSeconds > 0) {
+      return (
+        <AppText variant="small" color="secondaryText" style={styles.countdown}>
+          {t('signIn.resendCountdown', { seconds: remainingSeconds })}
+        </AppText>
+      );
+    }
+    return (
+      <Button
+        label={t('signIn.resend')}
+        variant="text"
+        isCompact
+        isLoading={codeRequest.isPending}
+        onPress={resendCode}
+      />
+    );
+  }
+
   return (
     <>
       <SignInIntroduction
@@ -73,28 +120,9 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
       <CodeField code={code} error={codeError} onChangeText={changeCode} />
       {!codeError && <RequestErrorBanner error={verification.error} onRetry={() => submitCode(code)} />}
       <RequestErrorBanner error={codeRequest.error} />
-      {isComplete ? (
-        <Button
-          label={t('signIn.title')}
-          isLoading={verification.isPending}
-          onPress={() => submitCode(code)}
-        />
-      ) : (
-        <Button label={t('signIn.pasteCode')} variant="secondary" icon="content-paste" onPress={pasteCode} />
-      )}
+      {renderMainButton()}
       <View style={styles.links}>
-        <Button
-          label={
-            remainingSeconds > 0
-              ? t('signIn.resendCountdown', { seconds: remainingSeconds })
-              : t('signIn.resend')
-          }
-          variant="text"
-          isCompact
-          isDisabled={remainingSeconds > 0}
-          isLoading={codeRequest.isPending}
-          onPress={resendCode}
-        />
+        {!needsNewCode && renderResendLink()}
         <Button label={t('signIn.changeEmail')} variant="text" isCompact onPress={onChangeEmail} />
       </View>
     </>
@@ -102,5 +130,6 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  links: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  countdown: { paddingHorizontal: SPACING.md },
 });

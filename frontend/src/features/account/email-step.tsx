@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { isUnreachableError } from '@/api/api-error';
 import { RequestErrorBanner } from '@/api/query-error-state';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
@@ -50,7 +51,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         enterKeyHint="send"
         autoFocus
       />
-      {!rejectionMessage && <RequestErrorBanner error={codeRequest.error} onRetry={submitEmail} />}
+      {!rejectionMessage && (
+        <RequestErrorBanner
+          error={codeRequest.error}
+          onRetry={isUnreachableError(codeRequest.error) ? submitEmail : undefined}
+        />
+      )}
       <Button label={t('signIn.sendCode')} isLoading={codeRequest.isPending} onPress={() => submitEmail()} />
       <AppText variant="small" color="secondaryText" isCentered>
         {t('signIn.privacyNote')}

@@ -19,7 +19,7 @@ const FIELD_ERROR_CODES = [
 
 /** The mutation's variable is the email. */
 export function useRequestCode(): UseMutationResult<CodeResponse, Error, string> {
-  const { anonymousApi } = useBackendConnection();
+  const { anonymousApi, signInPrompt } = useBackendConnection();
   return useMutation({
     mutationFn: (email: string) =>
       anonymousApi.requestJson({
@@ -28,6 +28,7 @@ export function useRequestCode(): UseMutationResult<CodeResponse, Error, string>
         body: { email },
         schema: codeResponseSchema,
       }),
+    onSettled: (_response, error) => signInPrompt.recordOutcome(error),
   });
 }
 
@@ -36,7 +37,7 @@ export function useVerifyCode(
   email: string,
   onVerified: (session: Session) => Promise<void>,
 ): UseMutationResult<Session, Error, string> {
-  const { anonymousApi } = useBackendConnection();
+  const { anonymousApi, signInPrompt } = useBackendConnection();
   return useMutation({
     mutationFn: (code: string) =>
       anonymousApi.requestJson({
@@ -46,7 +47,15 @@ export function useVerifyCode(
         schema: sessionSchema,
       }),
     onSuccess: onVerified,
+    onSettled: (_session, error) => signInPrompt.recordOutcome(error),
   });
+}
+
+/** True when only a new code can sign the user in. */
+export function isUnusableCodeError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.code === 'code_expired' || error.code === 'code_attempts_exceeded')
+  );
 }
 
 /** The message for an error that belongs beside the email or code field. Undefined for any other error. */

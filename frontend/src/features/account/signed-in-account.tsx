@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { QUEUE_STORE } from '@/api/queue-store';
+import { useQueuedItems } from '@/api/api-hooks';
 import { useErrorMessage } from '@/api/use-error-message';
 import { Banner } from '@/shared/ui/banner';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
+import { Panes } from '@/shared/ui/panes';
 import { useShowToast } from '@/shared/ui/toast';
 import { useColors } from '@/shared/ui/use-colors';
 import { useConfirm } from '@/shared/ui/use-confirm';
-import { usePersistedState } from '@/storage/stores/store-hooks';
 
 import { AccountHero } from './account-hero';
 import { useAccountRefresh, useDeleteAccount, useSignOut } from './account-requests';
@@ -27,7 +27,7 @@ export function SignedInAccount({ user }: { user: User }): ReactElement {
   const { requestConfirmation, confirmationSheet } = useConfirm();
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
-  const queuedCount = usePersistedState(QUEUE_STORE).filter((item) => item.userId === user.id).length;
+  const queuedCount = useQueuedItems().length;
   useAccountRefresh();
 
   async function confirmSignOut(): Promise<void> {
@@ -53,11 +53,15 @@ export function SignedInAccount({ user }: { user: User }): ReactElement {
     );
   }
 
-  return (
+  const profile = (
     <>
       <AccountHero icon="account-outline" title={user.displayName} message={user.email} />
       {queuedCount > 0 && <Banner icon="cloud-sync-outline" message={t('queued', { count: queuedCount })} />}
       <DisplayNameForm displayName={user.displayName} />
+    </>
+  );
+  const actions = (
+    <>
       <ListGroup>
         <ListRow
           icon="forum-outline"
@@ -85,6 +89,11 @@ export function SignedInAccount({ user }: { user: User }): ReactElement {
           trailing={deletion.isPending ? <ActivityIndicator color={colors.danger} /> : undefined}
         />
       </ListGroup>
+    </>
+  );
+  return (
+    <>
+      <Panes start={profile} end={actions} />
       {confirmationSheet}
     </>
   );

@@ -29,7 +29,8 @@ export const ARTICLE_CATEGORIES = [
   },
 ] as const;
 
-type ArticleId = (typeof ARTICLE_CATEGORIES)[number]['articleIds'][number];
+export type ArticleCategory = (typeof ARTICLE_CATEGORIES)[number];
+type ArticleId = ArticleCategory['articleIds'][number];
 
 export type Article = { id: ArticleId; question: string; answer: string; keywords: string };
 

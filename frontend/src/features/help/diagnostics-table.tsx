@@ -3,10 +3,13 @@ import { findLanguage } from '@keyloom/engine/languages';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/ui/app-text';
 import { SPACING } from '@/shared/ui/tokens';
+
+/** At a font scale of 1. With less room, a value moves below its label. */
+const CELL_MIN_WIDTH = 110;
 
 function getLanguageName(code: string): string {
   return findLanguage(code)?.nativeName ?? code;
@@ -34,15 +37,17 @@ function formatDiagnostics(
 
 export function DiagnosticsTable({ diagnostics }: { diagnostics: Diagnostics }): ReactElement {
   const { t } = useTranslation('help');
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = { flex: 1, minWidth: CELL_MIN_WIDTH * fontScale };
   const rows = Object.entries(formatDiagnostics(t, diagnostics)) as [keyof Diagnostics, string][];
   return (
     <View style={styles.table} testID="diagnostics-table">
       {rows.map(([field, value]) => (
         <View key={field} accessible style={styles.row}>
-          <AppText variant="small" color="secondaryText" style={styles.cell}>
+          <AppText variant="small" color="secondaryText" style={cellStyle}>
             {t(`diagnostics.fields.${field}`)}
           </AppText>
-          <AppText variant="smallLabel" style={styles.cell}>
+          <AppText variant="smallLabel" style={cellStyle}>
             {value}
           </AppText>
         </View>
@@ -53,6 +58,5 @@ export function DiagnosticsTable({ diagnostics }: { diagnostics: Diagnostics }):
 
 const styles = StyleSheet.create({
   table: { gap: SPACING.xs, padding: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  cell: { flex: 1 },
+  row: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
 });

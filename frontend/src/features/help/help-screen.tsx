@@ -7,6 +7,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { SearchField } from '@/shared/ui/search-field';
@@ -15,9 +16,18 @@ import { SPACING } from '@/shared/ui/tokens';
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
 import { ArticleRow } from './article-row';
-import { ARTICLE_CATEGORIES, getArticle, listArticles, searchArticles } from './articles';
+import {
+  ARTICLE_CATEGORIES,
+  type ArticleCategory,
+  getArticle,
+  listArticles,
+  searchArticles,
+} from './articles';
 import { useLocalRequests } from './support-requests';
 import { SUPPORT_DRAFT_STORE } from './support-store';
+
+// With the support links above them, these fill about as much height as the other categories.
+const START_PANE_CATEGORY_COUNT = 2;
 
 export function HelpScreen(): ReactElement {
   const { t } = useTranslation('help');
@@ -29,15 +39,8 @@ export function HelpScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={header} testID="help-screen">
-      {query.trim() === '' ? (
-        <>
-          <SupportLinks />
-          <ArticleCategories />
-        </>
-      ) : (
-        <SearchResults query={query} />
-      )}
+    <Screen header={header} width="wide" testID="help-screen">
+      {query.trim() === '' ? <AllArticles /> : <SearchResults query={query} />}
     </Screen>
   );
 }
@@ -66,9 +69,24 @@ function SupportLinks(): ReactElement {
   );
 }
 
-function ArticleCategories(): ReactElement[] {
+function AllArticles(): ReactElement {
+  const start = (
+    <>
+      <SupportLinks />
+      <ArticleCategories categories={ARTICLE_CATEGORIES.slice(0, START_PANE_CATEGORY_COUNT)} />
+    </>
+  );
+  return (
+    <Panes
+      start={start}
+      end={<ArticleCategories categories={ARTICLE_CATEGORIES.slice(START_PANE_CATEGORY_COUNT)} />}
+    />
+  );
+}
+
+function ArticleCategories({ categories }: { categories: ArticleCategory[] }): ReactElement[] {
   const { t } = useTranslation('help');
-  return ARTICLE_CATEGORIES.map(({ id, icon, tint, articleIds }) => (
+  return categories.map(({ id, icon, tint, articleIds }) => (
     <View key={id} style={styles.category}>
       <View style={styles.categoryHeader}>
         <TintedIcon name={icon} tint={tint} size={32} />
@@ -99,13 +117,14 @@ function SearchResults({ query }: { query: string }): ReactElement {
       />
     );
   }
-  return (
+  const results = (
     <ListGroup title={t('search.resultCount', { count: articles.length })}>
       {articles.map((article) => (
         <ArticleRow key={article.id} article={article} />
       ))}
     </ListGroup>
   );
+  return <Panes start={results} end={<SupportLinks />} />;
 }
 
 const styles = StyleSheet.create({

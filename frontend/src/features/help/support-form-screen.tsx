@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUser } from '@/api/api-hooks';
-import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
-import { Chip } from '@/shared/ui/chip';
+import { ChipGroup } from '@/shared/ui/chip-group';
+import { ErrorText } from '@/shared/ui/error-text';
 import { ListGroup } from '@/shared/ui/list-group';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { ToggleRow } from '@/shared/ui/toggle-row';
@@ -32,25 +33,16 @@ export function SupportFormScreen(): ReactElement {
     <Button label={t('form.send')} icon="send" isLoading={isSubmitting} onPress={submitForm} />
   );
 
-  return (
-    <Screen header={<StackHeader title={t('form.title')} />} footer={sendButton} testID="support-form-screen">
+  const fields = (
+    <>
       <View style={styles.topicField}>
-        <AppText variant="smallLabel">{t('form.topic')}</AppText>
-        <View role="radiogroup" aria-label={t('form.topic')} style={styles.chips}>
-          {TOPICS.map(({ id }) => (
-            <Chip
-              key={id}
-              label={t(`topics.${id}`)}
-              isSelected={topic.field.value === id}
-              onPress={() => topic.field.onChange(id)}
-            />
-          ))}
-        </View>
-        {topic.fieldState.error && (
-          <AppText role="alert" aria-live="polite" variant="small" color="danger">
-            {t('form.topicMissing')}
-          </AppText>
-        )}
+        <ChipGroup
+          label={t('form.topic')}
+          options={TOPICS.map(({ id }) => ({ value: id, label: t(`topics.${id}`) }))}
+          value={topic.field.value}
+          onChange={topic.field.onChange}
+        />
+        {topic.fieldState.error && <ErrorText message={t('form.topicMissing')} />}
       </View>
       <MessageField
         label={t('form.message')}
@@ -60,6 +52,10 @@ export function SupportFormScreen(): ReactElement {
         error={message.fieldState.error}
         onChangeText={message.field.onChange}
       />
+    </>
+  );
+  const options = (
+    <>
       <ListGroup footer={t('diagnostics.footer')}>
         <ToggleRow
           icon="stethoscope"
@@ -72,11 +68,20 @@ export function SupportFormScreen(): ReactElement {
         {hasDiagnostics.value && diagnostics && <DiagnosticsTable diagnostics={diagnostics} />}
       </ListGroup>
       {!user && <SignInBanner />}
+    </>
+  );
+  return (
+    <Screen
+      header={<StackHeader title={t('form.title')} />}
+      footer={sendButton}
+      width="wide"
+      testID="support-form-screen"
+    >
+      <Panes start={fields} end={options} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   topicField: { gap: SPACING.xxs },
-  chips: { columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,7 +1,7 @@
 import type { SupportReply, SupportThread } from '@keyloom/contracts/support';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/ui/app-text';
 import { TintedIcon } from '@/shared/ui/tinted-icon';
@@ -9,6 +9,9 @@ import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
 import { describeTopic } from './topics';
+
+/** At a font scale of 1. With less room, the badge moves to the next line. */
+const HEADER_TEXT_MIN_WIDTH = 110;
 
 function formatDateTime(isoDateTime: string, language: string): string {
   const date = new Date(isoDateTime);
@@ -26,17 +29,18 @@ type ThreadHeaderProps = { thread: Pick<SupportThread, 'topic' | 'createdAt'>; b
 
 export function ThreadHeader({ thread, badge }: ThreadHeaderProps): ReactElement {
   const { t, i18n } = useTranslation('help');
+  const { fontScale } = useWindowDimensions();
   const { label, icon, tint } = describeTopic(t, thread.topic);
   return (
     <View style={styles.header}>
       <TintedIcon name={icon} tint={tint} />
-      <View style={styles.headerTexts}>
+      <View style={[styles.headerTexts, { minWidth: HEADER_TEXT_MIN_WIDTH * fontScale }]}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="small" color="secondaryText">
           {formatDateTime(thread.createdAt, i18n.language)}
         </AppText>
       </View>
-      <View style={styles.badge}>{badge}</View>
+      <View>{badge}</View>
     </View>
   );
 }
@@ -60,9 +64,8 @@ export function ReplyList({ replies }: { replies: SupportReply[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  header: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   headerTexts: { flex: 1 },
-  badge: { maxWidth: '40%' },
   reply: { borderRadius: RADIUS.small, gap: SPACING.xxs, padding: SPACING.sm },
   replyHeader: { alignItems: 'center', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
 });

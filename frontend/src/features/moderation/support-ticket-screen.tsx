@@ -8,6 +8,7 @@ import { DiagnosticsTable } from '@/features/help/diagnostics-table';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { SkeletonList } from '@/shared/ui/skeleton';
@@ -21,7 +22,7 @@ export function SupportTicketScreen({ route }: StaticScreenProps<{ ticketId: str
   const query = useTicket(route.params.ticketId);
   const placeholder = query.isLoading ? <SkeletonList rowCount={3} /> : <QueryErrorState query={query} />;
   return (
-    <Screen header={<StackHeader title={t('ticket.title')} />} testID="support-ticket-screen">
+    <Screen header={<StackHeader title={t('ticket.title')} />} width="wide" testID="support-ticket-screen">
       {query.data ? <TicketDetails ticket={query.data} /> : placeholder}
     </Screen>
   );
@@ -37,9 +38,18 @@ function TicketDetails({ ticket }: { ticket: SupportTicket }): ReactElement {
     statusChange.mutate({ method: 'PATCH', path: getTicketPath(ticket.id), body });
   }
 
-  return (
+  const request = (
     <>
       <TicketSummary ticket={ticket} />
+      {ticket.diagnostics && (
+        <ListGroup title={t('ticket.diagnostics')}>
+          <DiagnosticsTable diagnostics={ticket.diagnostics} />
+        </ListGroup>
+      )}
+    </>
+  );
+  const actions = (
+    <>
       {ticket.senderName === null ? (
         <Banner message={t('ticket.cannotReply')} />
       ) : (
@@ -53,11 +63,7 @@ function TicketDetails({ ticket }: { ticket: SupportTicket }): ReactElement {
         isLoading={statusChange.isPending}
         onPress={toggleStatus}
       />
-      {ticket.diagnostics && (
-        <ListGroup title={t('ticket.diagnostics')}>
-          <DiagnosticsTable diagnostics={ticket.diagnostics} />
-        </ListGroup>
-      )}
     </>
   );
+  return <Panes start={request} end={actions} />;
 }

@@ -15,7 +15,8 @@ const PREVIEW_LINE_COUNT = 2;
 
 type TicketSummaryProps = {
   ticket: SupportTicket;
-  /** Shortens the message and omits replies. */ isPreview?: boolean;
+  /** Shortens the message and omits replies. */
+  isPreview?: boolean;
 };
 
 export function TicketSummary({ ticket, isPreview = false }: TicketSummaryProps): ReactElement {
