@@ -10,7 +10,7 @@ const getActiveHandles = (page) => page.getByTestId(/^drag-handle-/);
 
 test('a downloaded language corrects on the keyboard', async ({ phone, page }) => {
   await phone.launch({ path: '/languages' });
-  await downloadLanguage(page, 'es', 'Español');
+  await downloadLanguage(page, 'es', 'Spanish');
   const field = await phone.openChat();
   const keyboard = new Keyboard(page);
 
@@ -22,10 +22,18 @@ test('a downloaded language corrects on the keyboard', async ({ phone, page }) =
   await expect(field).toHaveValue('Muchas gracias ');
 });
 
+test('a Spanish interface finds a language by its Spanish name', async ({ phone, page }) => {
+  await phone.launch({ path: '/languages', system: { locales: ['es-ES'] } });
+
+  await page.getByRole('searchbox').fill('Aleman ');
+
+  await expect(page.getByTestId(/^language-/)).toHaveText([/Alemán.*Deutsch/]);
+});
+
 test('a download that fails offline succeeds on Retry', async ({ phone, page }) => {
   await phone.launch({ path: '/languages', system: { isOnline: false } });
   const row = page.getByTestId('language-cy');
-  await row.getByRole('button', { name: 'Download Cymraeg' }).tap();
+  await row.getByRole('button', { name: 'Download Welsh' }).tap();
   await expect(row.getByRole('alert')).toContainText('The download failed');
   await expect(page.getByText('On your keyboard · 1 of 5')).toBeVisible();
 
@@ -78,7 +86,7 @@ test('a damaged pack leaves a keyboard that types, and Repair leads to a new dow
 
   await keyboard.root.getByRole('button', { name: 'Repair' }).tap();
   await expect(page.getByText("This language's files are damaged.")).toBeVisible();
-  await phone.tapButton('Retry');
+  await phone.tapButton('Retry the download of Welsh');
   await expect(page.getByTestId('language-cy').getByRole('img')).toBeVisible();
   await phone.openChat();
 

@@ -79,7 +79,7 @@ async function publishAndShareTheme(phone) {
 
 async function downloadLanguage(phone) {
   await phone.restart('/languages');
-  await phone.tapButton('Download Cymraeg');
+  await phone.tapButton('Download Welsh');
   await phone.page.getByTestId('drag-handle-cy').waitFor();
 }
 

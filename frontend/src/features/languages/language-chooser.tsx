@@ -7,38 +7,45 @@ import { useAppServices } from '@/services/services-context';
 import { Banner } from '@/shared/ui/banner';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { ListGroup } from '@/shared/ui/list-group';
+import { Panes, useHasTwoPanes } from '@/shared/ui/panes';
 import { SearchField } from '@/shared/ui/search-field';
+import { MAX_ACTIVE_LANGUAGES } from '@/storage/models/language-selection';
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
 import { ActiveLanguageList } from './active-language-list';
 import { LanguageOptionsSheet } from './language-options-sheet';
 import { LanguageRow } from './language-row';
 import { findPhoneLanguages, searchLanguages } from './language-search';
-import { isPackReady } from './language-selection';
+import { canEnableAnother, isPackReady } from './language-selection';
 import { LANGUAGES_STORE } from './languages-store';
 import { usePackListings } from './pack-catalogue';
+import { useLanguageName } from './use-language-name';
 
-/** The search field and the language lists, as children of a scrolling `Screen`. */
+/** The search field and the language lists, as children of a wide, scrolling `Screen`. */
 export function LanguageChooser(): ReactElement {
-  const { t } = useTranslation(['languages', 'common']);
+  const { t, i18n } = useTranslation(['languages', 'common']);
   const { device, bundledPack } = useAppServices();
   const selection = usePersistedState(LANGUAGES_STORE);
   const { data: listings, error, refetch } = usePackListings();
   const [query, setQuery] = useState('');
   const [optionsLanguage, setOptionsLanguage] = useState<Language | null>(null);
+  const getLanguageName = useLanguageName();
+  const hasTwoPanes = useHasTwoPanes();
 
-  const matches = searchLanguages(query);
+  const isSearching = query.trim() !== '';
+  const allLanguages = searchLanguages('', getLanguageName, i18n.language);
+  const matches = isSearching ? searchLanguages(query, getLanguageName, i18n.language) : [];
   const isReady = ({ code }: Language): boolean => isPackReady(selection, code, bundledPack.code);
-  const inactive = matches.filter(
+  const inactive = allLanguages.filter(
     (language) => isReady(language) && !selection.activeLanguages.includes(language.code),
   );
   const suggested = findPhoneLanguages(device.locales).filter((language) => !isReady(language));
-  const others = matches.filter((language) => !isReady(language) && !suggested.includes(language));
+  const others = allLanguages.filter((language) => !isReady(language) && !suggested.includes(language));
 
-  function renderGroup(title: string, languages: Language[]): ReactElement | false {
+  function renderGroup(title: string, languages: Language[], footer?: string): ReactElement | false {
     return (
       languages.length > 0 && (
-        <ListGroup title={title}>
+        <ListGroup title={title} footer={footer}>
           {languages.map((language) => (
             <LanguageRow
               key={language.code}
@@ -52,6 +59,20 @@ export function LanguageChooser(): ReactElement {
     );
   }
 
+  const limitNote = canEnableAnother(selection)
+    ? undefined
+    : t('limitReached', { limit: MAX_ACTIVE_LANGUAGES });
+  const ownLanguages = (
+    <>
+      <ActiveLanguageList listings={listings} onOpenOptions={setOptionsLanguage} />
+      {renderGroup(t('sections.inactive'), inactive, limitNote)}
+      {renderGroup(t('sections.suggested'), suggested)}
+    </>
+  );
+  const results = renderGroup(t('sections.results'), matches) || (
+    <EmptyState icon="translate-off" title={t('noResults.title')} message={t('noResults.message')} />
+  );
+
   return (
     <>
       <SearchField label={t('search')} value={query} onChangeText={setQuery} />
@@ -63,18 +84,10 @@ export function LanguageChooser(): ReactElement {
           action={{ label: t('common:retry'), onPress: () => void refetch() }}
         />
       )}
-      {query.trim() === '' ? (
-        <>
-          <ActiveLanguageList listings={listings} onOpenOptions={setOptionsLanguage} />
-          {renderGroup(t('sections.inactive'), inactive)}
-          {renderGroup(t('sections.suggested'), suggested)}
-          {renderGroup(t('sections.all'), others)}
-        </>
+      {isSearching && !hasTwoPanes ? (
+        results
       ) : (
-        renderGroup(t('sections.results'), matches)
-      )}
-      {matches.length === 0 && (
-        <EmptyState icon="translate-off" title={t('noResults.title')} message={t('noResults.message')} />
+        <Panes start={ownLanguages} end={isSearching ? results : renderGroup(t('sections.all'), others)} />
       )}
       {optionsLanguage && (
         <LanguageOptionsSheet language={optionsLanguage} onClose={() => setOptionsLanguage(null)} />

@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { CUSTOM_LAYOUTS_STORE } from '@/features/typing/custom-layouts-store';
 import { KeyboardPreview } from '@/keyboard/keyboard-preview';
+import { AppText } from '@/shared/ui/app-text';
+import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
 import { Sheet } from '@/shared/ui/sheet';
@@ -17,6 +19,7 @@ import { usePersistedState } from '@/storage/stores/store-hooks';
 import { LANGUAGES_STORE } from './languages-store';
 import { usePackManager } from './pack-manager-context';
 import { useLanguageActions } from './use-language-actions';
+import { useLanguageName } from './use-language-name';
 import { useLanguagePack } from './use-language-pack';
 
 type LanguageOptionsSheetProps = { language: Language; onClose: () => void };
@@ -25,11 +28,12 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
   const { t } = useTranslation('languages');
   const packManager = usePackManager();
   const { requestConfirmation, confirmationContent } = useConfirm();
-  const { enable, disable, moveTo } = useLanguageActions(language);
-  const { isActive, isBundled, wordCount } = useLanguagePack(language.code, undefined);
+  const { install, enable, disable, moveTo } = useLanguageActions(language);
+  const { status, isInstalled, isActive, isBundled, wordCount } = useLanguagePack(language.code, undefined);
   const { activeLanguages } = usePersistedState(LANGUAGES_STORE);
   const customLayout = usePersistedState(CUSTOM_LAYOUTS_STORE)[language.code];
   const layoutOptions = useMemo(() => ({ language, customLayout }), [language, customLayout]);
+  const name = useLanguageName()(language.code);
   const index = activeLanguages.indexOf(language.code);
 
   function runAndClose(action: () => void): () => void {
@@ -41,7 +45,7 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('remove.title', { name: language.nativeName }),
+      title: t('remove.title', { name }),
       message: t('remove.message'),
       confirmLabel: t('remove.confirm'),
       isDestructive: true,
@@ -52,17 +56,26 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
   }
 
   const canDisable = isActive && activeLanguages.length > 1;
-  const hasOptions = canDisable || !isActive || !isBundled;
+  const canDownload = !isInstalled && status !== 'downloading';
+  const canEnable = isInstalled && !isActive;
+  const canRemove = isInstalled && !isBundled;
+  const hasOptions = canEnable || canDisable || canRemove;
   return (
-    <Sheet isVisible title={language.nativeName} onClose={onClose} replacement={confirmationContent}>
+    <Sheet isVisible title={name} onClose={onClose} replacement={confirmationContent}>
       <KeyboardPreview
         theme={getDefaultTheme(useIsDarkMode())}
         layoutOptions={layoutOptions}
         style={styles.preview}
       />
+      <AppText variant="small" color="secondaryText" isCentered>
+        {t('options.wordCount', { count: wordCount })}
+      </AppText>
+      {canDownload && (
+        <Button label={t('options.download')} icon="tray-arrow-down" onPress={runAndClose(install)} />
+      )}
       {hasOptions && (
-        <ListGroup footer={t('options.wordCount', { count: wordCount })}>
-          {!isActive && (
+        <ListGroup>
+          {canEnable && (
             <ListRow title={t('options.enable')} icon="plus" trailing={null} onPress={runAndClose(enable)} />
           )}
           {index > 0 && (
@@ -90,7 +103,7 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
               onPress={runAndClose(disable)}
             />
           )}
-          {!isBundled && (
+          {canRemove && (
             <ListRow
               title={t('options.remove')}
               icon="trash-can-outline"

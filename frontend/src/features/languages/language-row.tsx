@@ -2,10 +2,10 @@ import type { PackListing } from '@keyloom/contracts/languages';
 import type { Language } from '@keyloom/engine/languages';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
+import { ErrorText } from '@/shared/ui/error-text';
 import { Icon } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
 import { ListRow } from '@/shared/ui/list-row';
@@ -17,9 +17,12 @@ import { useColors } from '@/shared/ui/use-colors';
 import { LanguageBadge } from './language-badge';
 import { usePackManager } from './pack-manager-context';
 import { useLanguageActions } from './use-language-actions';
+import { useLanguageName } from './use-language-name';
 import { type LanguagePack, useLanguagePack } from './use-language-pack';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
+/** With larger text, a name and its buttons need the badge's space. */
+const BADGE_MAX_FONT_SCALE = 1.4;
 
 type LanguageRowProps = {
   language: Language;
@@ -37,19 +40,21 @@ export function LanguageRow({
 }: LanguageRowProps): ReactElement {
   const { t } = useTranslation('languages');
   const pack = useLanguagePack(language.code, listings);
+  const name = useLanguageName()(language.code);
   const { transfer } = pack;
+  const hasBadge = useWindowDimensions().fontScale <= BADGE_MAX_FONT_SCALE;
   const megabytes = Math.max(0.1, Math.round((10 * pack.sizeBytes) / BYTES_PER_MEGABYTE) / 10);
   const details = [
-    language.englishName !== language.nativeName && isolateDirection(language.englishName),
+    language.nativeName !== name && isolateDirection(language.nativeName),
     pack.isBundled ? t('row.builtIn') : t('row.size', { megabytes }),
   ];
   return (
     <View testID={`language-${language.code}`}>
       <ListRow
-        title={language.nativeName}
+        title={name}
         subtitle={details.filter(Boolean).join(' · ')}
-        leading={<LanguageBadge language={language} isActive={pack.isActive} />}
-        onPress={pack.isInstalled ? () => onOpenOptions(language) : undefined}
+        leading={hasBadge && <LanguageBadge language={language} isActive={pack.isActive} />}
+        onPress={() => onOpenOptions(language)}
         trailing={
           <>
             <PackAction language={language} pack={pack} />
@@ -58,16 +63,11 @@ export function LanguageRow({
         }
       />
       {transfer && (
-        <View style={styles.transfer}>
+        <View style={[styles.transfer, hasBadge && styles.besideBadge]}>
           {transfer.status === 'downloading' ? (
-            <ProgressBar
-              label={t('row.downloading', { name: language.nativeName })}
-              progress={transfer.progress}
-            />
+            <ProgressBar label={t('row.downloading', { name })} progress={transfer.progress} />
           ) : (
-            <AppText role="alert" variant="small" color="danger">
-              {t(`failures.${transfer.failure}`)}
-            </AppText>
+            <ErrorText message={t(`failures.${transfer.failure}`)} />
           )}
         </View>
       )}
@@ -88,9 +88,8 @@ function ActiveTick(): ReactElement {
 function PackAction({ language, pack }: { language: Language; pack: LanguagePack }): ReactNode {
   const { t } = useTranslation(['languages', 'common']);
   const packManager = usePackManager();
-  const { enable } = useLanguageActions(language);
-  const name = language.nativeName;
-  const installPack = (): void => void packManager.installPack(language.code);
+  const { install, enable } = useLanguageActions(language);
+  const name = useLanguageName()(language.code);
   const cancelButton = (
     <IconButton
       icon="close"
@@ -104,7 +103,13 @@ function PackAction({ language, pack }: { language: Language; pack: LanguagePack
   if (pack.status === 'failed') {
     return (
       <>
-        <Button label={t('common:retry')} variant="soft" isCompact onPress={installPack} />
+        <Button
+          label={t('common:retry')}
+          accessibilityLabel={t('row.retry', { name })}
+          variant="soft"
+          isCompact
+          onPress={install}
+        />
         {!pack.isActive && cancelButton}
       </>
     );
@@ -116,16 +121,26 @@ function PackAction({ language, pack }: { language: Language; pack: LanguagePack
         variant="plain"
         color="primary"
         label={t('row.download', { name })}
-        onPress={installPack}
+        onPress={install}
       />
     );
   }
-  if (pack.hasUpdate)
-    return <Button label={t('row.update')} variant="soft" isCompact onPress={installPack} />;
-  return !pack.isActive && <Button label={t('options.enable')} variant="soft" isCompact onPress={enable} />;
+  if (pack.hasUpdate) return <Button label={t('row.update')} variant="soft" isCompact onPress={install} />;
+  return (
+    !pack.isActive && (
+      <Button
+        label={t('options.enable')}
+        accessibilityLabel={t('row.enable', { name })}
+        variant="soft"
+        isCompact
+        onPress={enable}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({
-  transfer: { marginTop: -SPACING.xxs, paddingBottom: SPACING.sm, paddingEnd: SPACING.md, paddingStart: 66 },
+  transfer: { marginTop: -SPACING.xxs, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+  besideBadge: { paddingStart: 66 },
   tick: { padding: 11 },
 });

@@ -19,7 +19,7 @@ export function LanguagesScreen(): ReactElement {
   }, [packManager, stores]);
 
   return (
-    <Screen header={<StackHeader title={t('title')} />} testID="languages-screen">
+    <Screen width="wide" header={<StackHeader title={t('title')} />} testID="languages-screen">
       <LanguageChooser />
     </Screen>
   );

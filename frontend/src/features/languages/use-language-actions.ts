@@ -8,15 +8,37 @@ import { usePersistedStore } from '@/storage/stores/store-hooks';
 
 import { canEnableAnother, disableLanguage, enableLanguage, moveLanguage } from './language-selection';
 import { LANGUAGES_STORE } from './languages-store';
+import { usePackManager } from './pack-manager-context';
+import { useLanguageName } from './use-language-name';
 
-type LanguageActions = { enable: () => void; disable: () => void; moveTo: (index: number) => void };
+type LanguageActions = {
+  install: () => void;
+  enable: () => void;
+  disable: () => void;
+  moveTo: (index: number) => void;
+};
 
 export function useLanguageActions({ code }: Language): LanguageActions {
   const { t } = useTranslation('languages');
   const showToast = useShowToast();
   const store = usePersistedStore(LANGUAGES_STORE);
   const bundledCode = useAppServices().bundledPack.code;
+  const packManager = usePackManager();
+  const name = useLanguageName()(code);
+
+  /** A new language's row moves to the top of the list, often out of view, so a toast says where it went. */
+  async function installPack(): Promise<void> {
+    const wasInstalled = code in store.getState().installedPacks;
+    await packManager.installPack(code);
+    const { activeLanguages, installedPacks } = store.getState();
+    if (wasInstalled || !(code in installedPacks)) return;
+    showToast({
+      message: t(activeLanguages.includes(code) ? 'installed.active' : 'installed.inactive', { name }),
+    });
+  }
+
   return {
+    install: () => void installPack(),
     enable() {
       if (canEnableAnother(store.getState()))
         void store.update((state) => enableLanguage(state, code, bundledCode));

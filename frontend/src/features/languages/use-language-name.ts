@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import type languageTexts from '@/i18n/locales/en/languages.json';
+
+/** Returns a function that names a language in the interface's language. Hermes has no `Intl.DisplayNames`. */
+export function useLanguageName(): (code: string) => string {
+  const { t } = useTranslation('languages');
+  return (code) => t(`names.${code as keyof typeof languageTexts.names}`);
+}
