@@ -59,7 +59,7 @@ test("a contact's name is completed on the keyboard", async ({ phone, page }) =>
 test('SMS teaches words, but no code or link', async ({ phone, page }) => {
   await phone.launch({ path: '/privacy' });
   await page.getByRole('switch', { name: 'SMS' }).tap();
-  await expect(page.getByText('4 learned words')).toHaveCount(2);
+  await expect(page.getByText('6 learned words')).toHaveCount(2);
 
   await phone.tapButton('View words');
 

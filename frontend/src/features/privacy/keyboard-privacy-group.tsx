@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDatabaseQuery } from '@/shared/hooks/use-database-query';
 import { ListGroup } from '@/shared/ui/list-group';
+import { ListRow } from '@/shared/ui/list-row';
 import { ToggleRow } from '@/shared/ui/toggle-row';
 import { useKeyboardDatabase } from '@/storage/database/database-context';
 import {
@@ -14,9 +16,10 @@ import {
 import { requestOperation } from '@/storage/stores/operations-store';
 import { useStoreRegistry } from '@/storage/stores/store-hooks';
 
-/** The two privacy preferences that the keyboard's own tools also change. */
+/** The privacy choices that users also make on the keyboard itself. */
 export function KeyboardPrivacyGroup(): ReactElement {
   const { t } = useTranslation('privacy');
+  const navigation = useNavigation();
   const stores = useStoreRegistry();
   const database = useKeyboardDatabase();
   const { data: preferences = DEFAULT_KEYBOARD_PREFERENCES, refetch } = useDatabaseQuery(
@@ -51,6 +54,13 @@ export function KeyboardPrivacyGroup(): ReactElement {
         tint="violet"
         value={preferences.clipboardHistory}
         onChange={(clipboardHistory) => saveChanges({ clipboardHistory })}
+      />
+      <ListRow
+        title={t('blocked.title')}
+        subtitle={t('blocked.description')}
+        icon="eye-off-outline"
+        tint="violet"
+        onPress={() => navigation.navigate('BlockedWords')}
       />
     </ListGroup>
   );

@@ -8,6 +8,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
+import { ListRow } from '@/shared/ui/list-row';
 import { ProgressBar } from '@/shared/ui/progress-bar';
 import { ToggleRow } from '@/shared/ui/toggle-row';
 import { SPACING } from '@/shared/ui/tokens';
@@ -32,10 +33,27 @@ function SourceRow({ source }: { source: PersonalTextSource }): ReactElement {
   const { personalText, permissions, device } = useAppServices();
   const { isEnabled, isDenied, hasFailed, progress, enable, disable } = useLearningSource(source);
   const count = useWordCount(source) ?? 0;
-  const isSupported = personalText.isSupported(source);
+  const rowProps = {
+    title: t(`sources.${source}.title`),
+    icon: SOURCE_ICONS[source],
+    tint: 'green',
+  } as const;
+
+  if (!personalText.isSupported(source) && !isEnabled) {
+    return <ListRow {...rowProps} subtitle={t(`sources.unsupported.${device.platform}`)} />;
+  }
 
   function renderStatus(): ReactElement {
-    if (progress !== null) return <ProgressBar label={t('sources.reading')} progress={progress} />;
+    if (progress !== null) {
+      return (
+        <View style={styles.progress}>
+          <AppText aria-hidden variant="small" color="secondaryText">
+            {t('sources.reading')}
+          </AppText>
+          <ProgressBar label={t('sources.reading')} progress={progress} />
+        </View>
+      );
+    }
     if (hasFailed) {
       return (
         <Banner
@@ -62,12 +80,9 @@ function SourceRow({ source }: { source: PersonalTextSource }): ReactElement {
   return (
     <>
       <ToggleRow
-        title={t(`sources.${source}.title`)}
-        subtitle={t(isSupported ? `sources.${source}.description` : `sources.unsupported.${device.platform}`)}
-        icon={SOURCE_ICONS[source]}
-        tint="green"
+        {...rowProps}
+        subtitle={t(`sources.${source}.description`)}
         value={isEnabled}
-        isDisabled={!isSupported && !isEnabled}
         onChange={(value) => (value ? enable() : disable())}
       />
       {(isEnabled || isDenied) && <View style={styles.status}>{renderStatus()}</View>}
@@ -77,6 +92,7 @@ function SourceRow({ source }: { source: PersonalTextSource }): ReactElement {
 
 const styles = StyleSheet.create({
   status: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
-  summary: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  count: { flex: 1, marginStart: 50 },
+  summary: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  count: { flexGrow: 1 },
+  progress: { gap: SPACING.xs },
 });

@@ -54,9 +54,9 @@ test('reading again replaces the names instead of counting them twice', async ()
   expect(await readWords()).toMatchObject([{ word: 'Zarmina', count: 1 }]);
 });
 
-test('on iOS the SMS toggle is disabled and says why', async () => {
+test('on iOS SMS has no toggle and says why', async () => {
   await openScreen({ platform: 'ios' });
 
-  expect(screen.getByRole('switch', { name: 'SMS' })).toBeDisabled();
+  expect(screen.queryByRole('switch', { name: 'SMS' })).toBeNull();
   expect(screen.getByText("iPhone and iPad don't let apps read messages")).toBeOnTheScreen();
 });

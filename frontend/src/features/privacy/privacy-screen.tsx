@@ -8,6 +8,7 @@ import { useAppServices } from '@/services/services-context';
 import { useKeyboardStatus } from '@/shared/hooks/use-keyboard-status';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { useShowToast } from '@/shared/ui/toast';
@@ -54,8 +55,8 @@ export function PrivacyScreen(): ReactElement {
     if (isConfirmed) clearMutation.mutate();
   }
 
-  return (
-    <Screen header={<StackHeader title={t('title')} />}>
+  const vocabulary = (
+    <>
       <VocabularyCard>
         <Button
           label={t('viewWords')}
@@ -75,6 +76,10 @@ export function PrivacyScreen(): ReactElement {
         />
       )}
       <LearningSources />
+    </>
+  );
+  const controls = (
+    <>
       {hasFullAccess && <KeyboardPrivacyGroup />}
       <Button
         label={t('clear.action')}
@@ -83,6 +88,11 @@ export function PrivacyScreen(): ReactElement {
         isLoading={clearMutation.isPending}
         onPress={confirmClearing}
       />
+    </>
+  );
+  return (
+    <Screen width="wide" header={<StackHeader title={t('title')} />}>
+      <Panes start={vocabulary} end={controls} />
       {confirmationSheet}
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { VocabularyChanges } from '@keyloom/engine/vocabulary';
 import type { PersonalTextReader, PersonalTextSource } from '@/services/personal-text';
 import { ANY_LANGUAGE } from '@/storage/database/vocabulary-repository';
 
-import { extractMessagePhrases, extractNameWords, type KnownWords, type Phrase } from './phrase-extraction';
+import { createMessageParser, extractNameWords, type KnownWords, type Phrase } from './phrase-extraction';
 import { WordCounter } from './word-counter';
 
 // Each batch is one native call, and the wait for it lets touches and frames run.
@@ -16,10 +16,8 @@ type ReadOptions = {
   isCancelled: () => boolean;
 };
 
-function extractPhrases(source: PersonalTextSource, text: string, packs: readonly KnownWords[]): Phrase[] {
-  return source === 'sms'
-    ? extractMessagePhrases(text, packs)
-    : [{ language: ANY_LANGUAGE, words: extractNameWords(text) }];
+function parseName(name: string): Phrase[] {
+  return [{ language: ANY_LANGUAGE, words: extractNameWords(name) }];
 }
 
 /** Counts a source's words and pairs, by language. The texts themselves are not kept. */
@@ -29,10 +27,11 @@ export async function readSource(
   { packs, onProgress, isCancelled }: ReadOptions,
 ): Promise<Map<string, VocabularyChanges>> {
   const counters = new Map<string, WordCounter>();
+  const parseText = source === 'sms' ? createMessageParser(packs) : parseName;
   const textCount = await reader.countTexts(source);
   for (let offset = 0; offset < textCount && !isCancelled(); offset += BATCH_SIZE) {
     const texts = await reader.readTexts(source, offset, BATCH_SIZE);
-    for (const { language, words } of texts.flatMap((text) => extractPhrases(source, text, packs))) {
+    for (const { language, words } of texts.flatMap(parseText)) {
       const counter = counters.get(language) ?? new WordCounter(language, source === 'contacts');
       counters.set(language, counter);
       counter.addPhrase(words);

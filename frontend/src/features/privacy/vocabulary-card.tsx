@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
 import { Card } from '@/shared/ui/card';
 import { Icon } from '@/shared/ui/icon';
@@ -14,6 +15,8 @@ export function VocabularyCard({ children }: { children?: ReactNode }): ReactEle
   const { t } = useTranslation('privacy');
   const colors = useColors();
   const count = useWordCount();
+  const countText = count === undefined ? undefined : t('wordCount', { count });
+  useAnnouncement(countText);
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.promise}>
@@ -22,8 +25,8 @@ export function VocabularyCard({ children }: { children?: ReactNode }): ReactEle
           {t('onDevice')}
         </AppText>
       </View>
-      <AppText variant="title" color="onHero" maxFontSizeMultiplier={1.5} aria-live="polite">
-        {count === undefined ? ' ' : t('wordCount', { count })}
+      <AppText variant="title" color="onHero">
+        {countText ?? ' '}
       </AppText>
       <AppText variant="small" color="onHeroSecondary">
         {t('explanation')}

@@ -1,12 +1,17 @@
 import { toLowerCase } from '@keyloom/engine/text';
-import type { LearnedBigramRow, LearnedWordRow, VocabularyChanges } from '@keyloom/engine/vocabulary';
+import type { VocabularyChanges } from '@keyloom/engine/vocabulary';
 
-type Mutable<Row> = { -readonly [Field in keyof Row]: Row[Field] };
+type WordEntry = {
+  count: number;
+  lowerWord: string;
+  /** By the lower-case next word. Shared by every casing of the word. */
+  nextCounts: Map<string, number>;
+};
 
 /** Sums the words and pairs of many texts of one language. */
 export class WordCounter {
-  private readonly words = new Map<string, Mutable<LearnedWordRow>>();
-  private readonly bigrams = new Map<string, Mutable<LearnedBigramRow>>();
+  private readonly entries = new Map<string, WordEntry>();
+  private readonly nextCountsByWord = new Map<string, Map<string, number>>();
 
   constructor(
     private readonly language: string,
@@ -14,30 +19,35 @@ export class WordCounter {
   ) {}
 
   addPhrase(words: readonly string[]): void {
-    let prev: string | null = null;
+    let nextCounts: Map<string, number> | undefined;
     for (const word of words) {
-      // Imported words have no time of use, which keeps them out of the recency score.
-      const wordRow = this.words.get(word) ?? { word, count: 0, lastUsed: 0, isAccepted: this.isAccepted };
-      wordRow.count += 1;
-      this.words.set(word, wordRow);
-
-      const next = toLowerCase(word, this.language);
-      if (prev !== null) {
-        const bigramRow = this.bigrams.get(`${prev} ${next}`) ?? { prev, next, count: 0 };
-        bigramRow.count += 1;
-        this.bigrams.set(`${prev} ${next}`, bigramRow);
-      }
-      prev = next;
+      const entry = this.entries.get(word) ?? this.addEntry(word);
+      entry.count += 1;
+      nextCounts?.set(entry.lowerWord, (nextCounts.get(entry.lowerWord) ?? 0) + 1);
+      nextCounts = entry.nextCounts;
     }
   }
 
   getChanges(): VocabularyChanges {
+    const { isAccepted } = this;
     return {
-      words: [...this.words.values()],
-      bigrams: [...this.bigrams.values()],
+      // Imported words have no time of use, which keeps them out of the recency score.
+      words: [...this.entries].map(([word, { count }]) => ({ word, count, lastUsed: 0, isAccepted })),
+      bigrams: [...this.nextCountsByWord].flatMap(([prev, nextCounts]) =>
+        [...nextCounts].map(([next, count]) => ({ prev, next, count })),
+      ),
       touchOffsets: [],
       blockedWords: [],
       forgottenWords: [],
     };
+  }
+
+  private addEntry(word: string): WordEntry {
+    const lowerWord = toLowerCase(word, this.language);
+    const nextCounts = this.nextCountsByWord.get(lowerWord) ?? new Map<string, number>();
+    const entry = { count: 0, lowerWord, nextCounts };
+    this.nextCountsByWord.set(lowerWord, nextCounts);
+    this.entries.set(word, entry);
+    return entry;
   }
 }
