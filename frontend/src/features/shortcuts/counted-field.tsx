@@ -4,11 +4,12 @@ import { type Control, type FieldValues, type Path, useController } from 'react-
 
 import { TextField, type TextFieldProps } from '@/shared/ui/text-field';
 
+import { FIELD_CLEANERS } from './saved-text-rules';
 import { useRuleMessage } from './use-rule-message';
 
 type CountedFieldProps<Draft extends FieldValues> = TextFieldProps & {
   control: Control<Draft>;
-  name: Path<Draft>;
+  name: Path<Draft> & keyof typeof FIELD_CLEANERS;
   limit: number;
 };
 
@@ -19,15 +20,19 @@ export function CountedField<Draft extends FieldValues>({
   limit,
   ...fieldProps
 }: CountedFieldProps<Draft>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const getRuleMessage = useRuleMessage();
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={getRuleMessage(fieldState.error?.message)}
-      counter={`${countGraphemes(field.value.trim())}/${limit}`}
+      counter={`${countGraphemes(FIELD_CLEANERS[name](value))}/${limit}`}
       {...fieldProps}
     />
   );

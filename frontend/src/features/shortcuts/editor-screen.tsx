@@ -7,6 +7,7 @@ import { useDiscardGuard } from '@/shared/hooks/use-discard-guard';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
 import { IconButton } from '@/shared/ui/icon-button';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { useConfirm } from '@/shared/ui/use-confirm';
@@ -23,12 +24,14 @@ type EditorScreenProps<Draft extends FieldValues> = {
   id: number | undefined;
   form: UseFormReturn<Draft>;
   saveDraft: (texts: SavedTexts, draft: Draft, id?: number) => SavedTexts;
+  /** Shown beside the fields on a wide screen, and otherwise below them. */
+  preview?: ReactNode;
   children: ReactNode;
 };
 
 /** What the three editors share: saving, deleting and the guard against losing a draft. */
 export function EditorScreen<Draft extends FieldValues>(props: EditorScreenProps<Draft>): ReactElement {
-  const { kind, id, form, saveDraft, children } = props;
+  const { kind, id, form, saveDraft, preview, children } = props;
   const { t } = useTranslation(['shortcuts', 'common']);
   const navigation = useNavigation();
   const store = usePersistedStore(SAVED_TEXTS_STORE);
@@ -73,6 +76,7 @@ export function EditorScreen<Draft extends FieldValues>(props: EditorScreenProps
   );
   return (
     <Screen
+      width={preview ? 'wide' : 'reading'}
       header={
         <StackHeader title={t(id === undefined ? `${kind}.add` : `${kind}.edit`)} actions={deleteButton} />
       }
@@ -83,7 +87,7 @@ export function EditorScreen<Draft extends FieldValues>(props: EditorScreenProps
         </>
       }
     >
-      {children}
+      {preview ? <Panes start={children} end={preview} /> : children}
       {discardSheet}
       {confirmationSheet}
     </Screen>

@@ -35,7 +35,30 @@ test('spaces around a shortcut are dropped', () => {
 });
 
 test.each([
+  ['\u200fسلام\u200b\r\n', 'سلام'],
+  ['می\u200cرم', 'می\u200cرم'],
+  ['𝐨𝐦𝐰', 'omw'],
+  ['cafe\u0301', 'café'],
+])('pasted trigger %j is saved as the letters that a user types', (trigger, expected) => {
+  expect(shortcutDraftSchema.parse({ trigger, expansion: 'text' }).trigger).toBe(expected);
+});
+
+test('Windows line breaks in an expansion become line feeds', () => {
+  const draft = { trigger: 'sig', expansion: 'Regards,\r\nZarmina\r\n' };
+
+  expect(shortcutDraftSchema.parse(draft).expansion).toBe('Regards,\nZarmina');
+});
+
+test("a key's label stays on one line, and its output keeps its spaces and lines", () => {
+  expect(customKeyDraftSchema.parse(createKey({ label: 'a\r\nb', output: ', \r\nb ' }))).toMatchObject({
+    label: 'a b',
+    output: ', \nb ',
+  });
+});
+
+test.each([
   ['omw', 'OMW'],
+  ['𝐨𝐦𝐰', 'omw'],
   ['спс', 'СПС'],
   ['οδός', 'ΟΔΌΣ'],
   ["d'ac", 'D’AC'],
@@ -56,7 +79,9 @@ test('an edited shortcut may keep its own trigger', () => {
 test.each([
   [{ label: '👍🏽👍🏽👍🏽👍🏽' }, undefined],
   [{ label: 'abcde' }, 'labelLength'],
+  [{ label: 'سَلاَم' }, undefined],
   [{ label: ' ' }, 'labelLength'],
+  [{ label: '\u200b' }, 'labelLength'],
   [{ slot: 'longPress' }, 'keyMissing'],
 ])('custom key %j fails rule %s', (changes, ruleName) => {
   expect(getRuleName(customKeyDraftSchema, createKey(changes))).toBe(ruleName);

@@ -1,3 +1,4 @@
+import { toPlainText } from '@keyloom/engine/fonts';
 import { countGraphemes, foldCase } from '@keyloom/engine/text';
 import { z } from 'zod';
 
@@ -33,6 +34,29 @@ export type RuleName =
 // Rejects pasted megabytes before they are segmented; no real character has this many code units.
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
+/** Zero-width spaces, soft hyphens and direction marks, which come with pasted text. Joiners belong to words and emoji. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** The keyboard that typed a field often ends it with a space, so surrounding spaces are dropped. */
+function cleanText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').trim().normalize();
+}
+
+function cleanLine(text: string): string {
+  return cleanText(text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' '));
+}
+
+/** What each field saves, and so what its counter counts. */
+export const FIELD_CLEANERS = {
+  // The keyboard compares a trigger with the typed letters without their font style.
+  trigger: (text: string): string => cleanLine(toPlainText(text)),
+  expansion: cleanText,
+  text: cleanText,
+  label: cleanLine,
+  // Not trimmed: a key such as ", " types its space.
+  output: (text: string): string => text.replace(/\r\n?/g, '\n').normalize(),
+};
+
 function createLengthCheck(minimum: number, maximum: number): (text: string) => boolean {
   return (text) => {
     if (text.trim() === '' || text.length > maximum * MAX_CODE_UNITS_PER_CHARACTER) return false;
@@ -41,30 +65,33 @@ function createLengthCheck(minimum: number, maximum: number): (text: string) => 
   };
 }
 
-/** The keyboard that typed a field often ends it with a space, so surrounding spaces are dropped. */
-function createTextSchema(minimum: number, maximum: number, ruleName: RuleName): z.ZodString {
-  return z.string().trim().normalize().refine(createLengthCheck(minimum, maximum), ruleName);
+function createTextSchema(
+  field: keyof typeof FIELD_CLEANERS,
+  minimum: number,
+  maximum: number,
+  ruleName: RuleName,
+): z.ZodString {
+  return z.string().overwrite(FIELD_CLEANERS[field]).refine(createLengthCheck(minimum, maximum), ruleName);
 }
 
 export const shortcutDraftSchema = z.object({
-  trigger: createTextSchema(LIMITS.minTriggerLength, LIMITS.maxTriggerLength, 'triggerLength').refine(
-    (trigger) => !/\s/.test(trigger),
-    'triggerSpaces' satisfies RuleName,
-  ),
-  expansion: createTextSchema(1, LIMITS.maxExpansionLength, 'expansionLength'),
+  trigger: createTextSchema(
+    'trigger',
+    LIMITS.minTriggerLength,
+    LIMITS.maxTriggerLength,
+    'triggerLength',
+  ).refine((trigger) => !/\s/.test(trigger), 'triggerSpaces' satisfies RuleName),
+  expansion: createTextSchema('expansion', 1, LIMITS.maxExpansionLength, 'expansionLength'),
 });
 
 export const snippetDraftSchema = z.object({
-  text: createTextSchema(1, LIMITS.maxSnippetLength, 'snippetLength'),
+  text: createTextSchema('text', 1, LIMITS.maxSnippetLength, 'snippetLength'),
 });
 
 export const customKeyDraftSchema = z
   .object({
-    label: createTextSchema(1, LIMITS.maxLabelLength, 'labelLength'),
-    // Not trimmed: a key such as ", " types its space.
-    output: z
-      .string()
-      .refine(createLengthCheck(1, LIMITS.maxOutputLength), 'outputLength' satisfies RuleName),
+    label: createTextSchema('label', 1, LIMITS.maxLabelLength, 'labelLength'),
+    output: createTextSchema('output', 1, LIMITS.maxOutputLength, 'outputLength'),
     slot: z.enum(['fifthRow', 'longPress']),
     keyId: z.string().max(MAX_CODE_UNITS_PER_CHARACTER).nullable(),
   })
@@ -80,5 +107,5 @@ export type CustomKeyDraft = z.infer<typeof customKeyDraftSchema>;
 
 /** Equal for triggers that the keyboard treats as the same. */
 export function getTriggerKey(trigger: string): string {
-  return foldCase(trigger.replaceAll('’', "'"));
+  return foldCase(toPlainText(trigger).replaceAll('’', "'"));
 }

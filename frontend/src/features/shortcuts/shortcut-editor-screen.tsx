@@ -33,6 +33,9 @@ export function ShortcutEditorScreen({ route }: StaticScreenProps<{ id?: number 
         placeholder={t('shortcuts.triggerExample')}
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('expansion')}
       />
       <CountedField
         control={form.control}

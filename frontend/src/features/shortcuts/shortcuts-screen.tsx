@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { TestField } from '@/features/home/test-field';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { ListCell } from '@/shared/ui/list-cell';
 import { ListRow } from '@/shared/ui/list-row';
+import { useHasTwoPanes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { SegmentedControl } from '@/shared/ui/segmented-control';
+import { isolateDirection } from '@/shared/ui/text-direction';
 import { SPACING } from '@/shared/ui/tokens';
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
@@ -32,14 +35,19 @@ export function ShortcutsScreen(): ReactElement {
   const { shortcuts, snippets, customKeys } = usePersistedState(SAVED_TEXTS_STORE);
   const [kind, setKind] = useState<SavedTextKind>('shortcuts');
   const { editor, icon, tint } = KINDS[kind];
+  const hasTwoPanes = useHasTwoPanes();
 
   const rowsByKind: Record<SavedTextKind, Row[]> = {
-    shortcuts: shortcuts.map(({ id, trigger, expansion }) => ({ id, title: trigger, subtitle: expansion })),
+    shortcuts: shortcuts.map(({ id, trigger, expansion }) => ({
+      id,
+      title: trigger,
+      subtitle: isolateDirection(expansion),
+    })),
     snippets: snippets.map(({ id, text }) => ({ id, title: text })),
     customKeys: customKeys.map(({ id, label, output, keyId }) => ({
       id,
       title: label,
-      subtitle: `${keyId ? t('customKeys.holdKey', { key: keyId }) : t('customKeys.slots.fifthRow')} · ${output}`,
+      subtitle: `${keyId ? t('customKeys.holdKey', { key: keyId }) : t('customKeys.slots.fifthRow')} · ${isolateDirection(output)}`,
     })),
   };
   const rows = rowsByKind[kind];
@@ -57,51 +65,66 @@ export function ShortcutsScreen(): ReactElement {
       />
     </>
   );
-  const preview = kind === 'customKeys' && rows.length > 0 && (
-    <View style={styles.preview}>
-      <CustomKeysPreview customKeys={customKeys} />
-      {customKeys.some(({ slot }) => slot === 'fifthRow') && <FifthRowNotice />}
+  const explanation = (
+    <EmptyState icon={icon} tint={tint} title={t(`${kind}.emptyTitle`)} message={t(`${kind}.emptyMessage`)} />
+  );
+  const overview = rows.length > 0 && (
+    <View style={styles.overview}>
+      <TestField />
+      {kind === 'customKeys' ? (
+        <>
+          <CustomKeysPreview customKeys={customKeys} />
+          {customKeys.some(({ slot }) => slot === 'fifthRow') && <FifthRowNotice />}
+        </>
+      ) : (
+        hasTwoPanes && explanation
+      )}
     </View>
   );
 
   return (
     <Screen
       isScrollable={false}
+      width="wide"
       header={header}
       footer={<Button label={t(`${kind}.add`)} icon="plus" onPress={() => navigation.navigate(editor, {})} />}
     >
-      <FlatList
-        key={kind}
-        data={rows}
-        keyExtractor={({ id }) => String(id)}
-        ListHeaderComponent={preview || null}
-        ListEmptyComponent={
-          <EmptyState
-            icon={icon}
-            tint={tint}
-            title={t(`${kind}.emptyTitle`)}
-            message={t(`${kind}.emptyMessage`)}
-          />
-        }
-        contentContainerStyle={rows.length === 0 && styles.emptyList}
-        renderItem={({ item: { id, title, subtitle }, index }) => (
-          <ListCell index={index} itemCount={rows.length}>
-            <ListRow
-              title={title}
-              subtitle={subtitle}
-              icon={icon}
-              tint={tint}
-              maxLineCount={2}
-              onPress={() => navigation.navigate(editor, { id })}
-            />
-          </ListCell>
+      <View style={styles.panes}>
+        {hasTwoPanes && overview && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.pane}>
+            {overview}
+          </ScrollView>
         )}
-      />
+        <FlatList
+          key={kind}
+          data={rows}
+          keyExtractor={({ id }) => String(id)}
+          keyboardShouldPersistTaps="handled"
+          style={styles.pane}
+          ListHeaderComponent={(!hasTwoPanes && overview) || null}
+          ListEmptyComponent={explanation}
+          contentContainerStyle={rows.length === 0 && styles.emptyList}
+          renderItem={({ item: { id, title, subtitle }, index }) => (
+            <ListCell index={index} itemCount={rows.length}>
+              <ListRow
+                title={isolateDirection(title)}
+                subtitle={subtitle}
+                icon={icon}
+                tint={tint}
+                maxLineCount={2}
+                onPress={() => navigation.navigate(editor, { id })}
+              />
+            </ListCell>
+          )}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: SPACING.sm, marginBottom: SPACING.md },
+  panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
+  pane: { flex: 1 },
+  overview: { gap: SPACING.sm, marginBottom: SPACING.md },
   emptyList: { flexGrow: 1, justifyContent: 'center' },
 });

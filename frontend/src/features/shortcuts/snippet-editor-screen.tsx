@@ -3,6 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
@@ -30,7 +31,12 @@ export function SnippetEditorScreen({ route }: StaticScreenProps<{ id?: number }
         label={t('snippets.text')}
         hint={t('snippets.textHint')}
         multiline
+        style={styles.text}
       />
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { minHeight: 160 },
+});
