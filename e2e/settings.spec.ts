@@ -1,13 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { Keyboard } from './support/keyboard';
-
-async function importFile(phone, content) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton('Import from a file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'settings.json', mimeType: 'application/json', buffer: Buffer.from(content) });
-}
+import { importSettingsFile } from './support/settings';
 
 test('turning auto-correct off reaches the keyboard and survives a restart', async ({ phone, page }) => {
   await phone.launch({ path: '/typing' });
@@ -20,6 +13,43 @@ test('turning auto-correct off reaches the keyboard and survives a restart', asy
   await keyboard.typeText('Teh ');
 
   await expect(field).toHaveValue('Teh ');
+});
+
+test('the other typing switches reach the keyboard and survive a restart', async ({ phone, page }) => {
+  await phone.launch({ path: '/typing' });
+  const names = [
+    'Prediction',
+    'Emoji suggestions',
+    'Swipe typing',
+    'Auto-capitals',
+    'Double-space period',
+    'Fifth row',
+    'Key sound',
+    'Vibration',
+    'Voice narration',
+  ];
+  for (const name of names) await page.getByRole('switch', { name }).tap();
+  await phone.restart();
+  const keyboard = new Keyboard(page);
+  const field = await phone.openChat();
+  await expect(keyboard.getKey('fifth-1')).toBeVisible();
+
+  const tapKeys = async (keyIds) => {
+    for (const keyId of keyIds) await keyboard.tapKey(keyId);
+  };
+  // A pending correction shows that the pack has loaded.
+  await tapKeys('teh');
+  await keyboard.waitForPredictions();
+  await tapKeys(['space', ...'pizza']);
+  await expect(page.getByTestId(/suggestion$/)).toHaveCount(0);
+  await tapKeys(['space', 'space']);
+  await keyboard.swipe('hello');
+
+  await expect(field).toHaveValue(/^the pizza {2}.?$/);
+  expect((await phone.getCalls('speak'))[0]).toMatchObject({ value: 'the' });
+  expect((await phone.getCalls('playKeyFeedback'))[0]).toMatchObject({
+    details: { sound: expect.any(String), vibrates: false },
+  });
 });
 
 test('the sample is spoken at the chosen rate', async ({ phone }) => {
@@ -55,7 +85,7 @@ test('an exported file restores the settings', async ({ phone, page }) => {
   const content = await page.evaluate(async (url) => (await fetch(url)).text(), uri);
   await fifthRow.tap();
 
-  await importFile(phone, content);
+  await importSettingsFile(phone, content);
   await phone.tapButton('Import');
 
   await expect(fifthRow).toBeChecked();
@@ -64,7 +94,7 @@ test('an exported file restores the settings', async ({ phone, page }) => {
 test('a file of another app names its fault', async ({ phone, page }) => {
   await phone.launch({ path: '/typing' });
 
-  await importFile(phone, '{"name":"other"}');
+  await importSettingsFile(phone, '{"name":"other"}');
 
   await expect(page.getByRole('alert')).toHaveText("It wasn't exported from Keyloom.");
 });

@@ -19,6 +19,6 @@ export function FramedPreview(previewProps: FramedPreviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: 22, maxWidth: 460, padding: 6, width: '100%' },
+  frame: { alignSelf: 'center', borderRadius: 22, maxWidth: 540, padding: 6, width: '100%' },
   preview: { borderRadius: RADIUS.medium },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SAVED_TEXTS_STORE } from '@/features/shortcuts/saved-texts-store';
 import { useRuleMessage } from '@/features/shortcuts/use-rule-message';
 import { useAppServices } from '@/services/services-context';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
@@ -104,9 +105,11 @@ function FaultSheet({ fault, onClose }: { fault: SettingsFileFault; onClose: () 
   }
 
   const ruleMessage = 'ruleName' in fault && getRuleMessage(fault.ruleName);
+  const message = [describeFault(), ruleMessage].filter(Boolean).join(' ');
+  useAnnouncement(message);
   return (
     <Sheet isVisible title={t('backup.faultTitle')} onClose={onClose}>
-      <AppText role="alert">{[describeFault(), ruleMessage].filter(Boolean).join(' ')}</AppText>
+      <AppText role="alert">{message}</AppText>
       <AppText color="secondaryText">{t('backup.nothingChanged')}</AppText>
       <Button label={t('common:done')} onPress={onClose} />
     </Sheet>

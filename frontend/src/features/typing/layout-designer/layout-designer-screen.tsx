@@ -11,6 +11,7 @@ import {
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TestField } from '@/features/home/test-field';
 import { LanguageChips } from '@/features/languages/language-chips';
 import { LANGUAGES_STORE } from '@/features/languages/languages-store';
 import { PreviewKey, type PreviewKeyProps } from '@/keyboard/keyboard-preview';
@@ -18,6 +19,7 @@ import { useAppServices } from '@/services/services-context';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
 import { ChipGroup } from '@/shared/ui/chip-group';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { useShowToast } from '@/shared/ui/toast';
@@ -84,8 +86,8 @@ export function LayoutDesignerScreen(): ReactElement {
     );
   }
 
-  return (
-    <Screen header={<StackHeader title={t('layout.title')} />}>
+  const preview = (
+    <>
       <LanguageChips
         value={languageCode}
         onChange={(code) => {
@@ -94,6 +96,10 @@ export function LayoutDesignerScreen(): ReactElement {
         }}
       />
       <FramedPreview layoutOptions={layoutOptions} renderKey={renderKey} />
+    </>
+  );
+  const controls = (
+    <>
       <Banner icon="swap-horizontal" message={t('layout.instructions')} />
       {arrangements.length > 0 && (
         <ChipGroup
@@ -106,6 +112,7 @@ export function LayoutDesignerScreen(): ReactElement {
           onChange={selectArrangement}
         />
       )}
+      <TestField />
       <Button
         label={t('layout.reset')}
         icon="restore"
@@ -113,6 +120,11 @@ export function LayoutDesignerScreen(): ReactElement {
         isDisabled={customLayout.arrangement === null && customLayout.swaps.length === 0}
         onPress={() => selectArrangement(null)}
       />
+    </>
+  );
+  return (
+    <Screen width="wide" header={<StackHeader title={t('layout.title')} />}>
+      <Panes start={preview} end={controls} />
     </Screen>
   );
 }
