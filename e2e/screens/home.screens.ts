@@ -21,4 +21,7 @@ test('Home', async ({ phone, page }) => {
   await page.getByRole('button', { name: phone.t('home:licences') }).tap();
   await expect(page.getByText(phone.t('licences:introduction'))).toBeVisible();
   await phone.capture('licences');
+
+  await page.getByText('wordfreq').scrollIntoViewIfNeeded();
+  await phone.capture('licences-language-data');
 });
