@@ -12,7 +12,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { Card } from '@/shared/ui/card';
 import { Icon } from '@/shared/ui/icon';
-import { RADIUS, SPACING } from '@/shared/ui/tokens';
+import { DARK_COLORS, RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors, useIsDarkMode } from '@/shared/ui/use-colors';
 import { usePersistedState } from '@/storage/stores/store-hooks';
 
@@ -28,6 +28,7 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
   const colors = useColors();
   const statusName = getStatusName(useKeyboardStatus());
   const isOn = statusName === 'on';
+  const statusColor = isOn ? colors.highlight : DARK_COLORS.warning;
   const activeTheme = selectActiveTheme(usePersistedState(THEME_STORE));
   const defaultTheme = getDefaultTheme(useIsDarkMode());
 
@@ -35,8 +36,8 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
     <Card variant="hero" style={!isStacked && styles.row}>
       <View style={[styles.texts, !isStacked && styles.textColumn]}>
         <View style={styles.status}>
-          <Icon name={isOn ? 'check-circle' : 'alert-circle'} color={colors.highlight} size={16} />
-          <AppText variant="smallLabel" color="highlight" style={styles.statusText}>
+          <Icon name={isOn ? 'check-circle' : 'alert-circle'} color={statusColor} size={16} />
+          <AppText variant="smallLabel" style={[styles.statusText, { color: statusColor }]}>
             {t(`hero.${statusName}`)}
           </AppText>
         </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { Button } from '@/shared/ui/button';
+import { useHasTwoPanes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { SectionTitle } from '@/shared/ui/section-title';
 import { SPACING } from '@/shared/ui/tokens';
@@ -26,8 +27,9 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const tiles = useHomeTiles();
-  const { contentWidth, isWide, fontScale } = useContentLayout('wide');
-  const paneWidth = isWide ? (contentWidth - SPACING.xl) / 2 : contentWidth;
+  const { contentWidth, fontScale } = useContentLayout('wide');
+  const hasTwoPanes = useHasTwoPanes();
+  const paneWidth = hasTwoPanes ? (contentWidth - SPACING.xl) / 2 : contentWidth;
   const fittingColumnCount = Math.floor((paneWidth + TILE_GAP) / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   const tileWidth = Math.floor((paneWidth + TILE_GAP) / columnCount - TILE_GAP);
@@ -35,7 +37,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen width="wide" header={<BrandRow />} testID="home-screen">
-      <View style={[styles.panes, isWide && styles.sideBySide]}>
+      <View style={[styles.panes, hasTwoPanes && styles.sideBySide]}>
         <View style={paneStyle}>
           <HeroCard
             isStacked={paneWidth > MAX_HERO_ROW_WIDTH || paneWidth < MIN_HERO_ROW_WIDTH * fontScale}
@@ -47,7 +49,7 @@ export function HomeScreen(): ReactElement {
           <View style={styles.tiles}>
             {tiles.map((tile) => (
               <View key={tile.title} style={[styles.tile, { flexBasis: tileWidth }]}>
-                <HomeTile {...tile} />
+                <HomeTile {...tile} isRow={columnCount === 1} />
               </View>
             ))}
           </View>

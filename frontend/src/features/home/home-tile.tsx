@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/ui/app-text';
 import { Card } from '@/shared/ui/card';
@@ -16,17 +16,27 @@ export type HomeTileProps = {
   onPress: () => void;
 };
 
-export function HomeTile({ title, summary, icon, tint, onPress }: HomeTileProps): ReactElement {
+/** `isRow` puts the icon beside the text, for a tile as wide as the screen. */
+export function HomeTile({
+  title,
+  summary,
+  icon,
+  tint,
+  onPress,
+  isRow,
+}: HomeTileProps & { isRow: boolean }): ReactElement {
   return (
     <Touchable onPress={onPress} style={styles.target}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isRow && styles.row]}>
         <TintedIcon name={icon} tint={tint} size={36} />
-        <AppText variant="smallLabel" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-          {summary}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText variant="smallLabel" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+            {summary}
+          </AppText>
+        </View>
       </Card>
     </Touchable>
   );
@@ -36,11 +46,13 @@ const styles = StyleSheet.create({
   target: { flexGrow: 1 },
   card: {
     flexGrow: 1,
-    gap: 2,
+    gap: SPACING.xs,
     minHeight: 124,
     paddingEnd: SPACING.xs,
     paddingStart: 11,
     paddingVertical: SPACING.sm,
   },
-  title: { flexGrow: 1, marginTop: 6 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, minHeight: 0 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  title: { flexGrow: 1 },
 });

@@ -16,6 +16,7 @@ export function TestField(): ReactElement {
       isLabelHidden
       placeholder={t('testField')}
       icon="cursor-text"
+      maxFontSizeMultiplier={1.6}
       autoCapitalize="none"
       value={text}
       onChangeText={setText}

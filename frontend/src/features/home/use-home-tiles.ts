@@ -1,9 +1,9 @@
-import { getLanguage } from '@keyloom/engine/languages';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AVATAR_GIFS_STORE } from '@/features/avatar/avatar-gifs-store';
 import { LANGUAGES_STORE } from '@/features/languages/languages-store';
+import { useLanguageName } from '@/features/languages/use-language-name';
 import { useWordCount } from '@/features/privacy/use-word-count';
 import { SAVED_TEXTS_STORE } from '@/features/shortcuts/saved-texts-store';
 import { THEME_STORE } from '@/features/themes/theme-store';
@@ -15,7 +15,8 @@ import type { HomeTileProps } from './home-tile';
 export function useHomeTiles(): HomeTileProps[] {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { activeLanguages } = usePersistedState(LANGUAGES_STORE);
+  const [firstLanguage, ...otherLanguages] = usePersistedState(LANGUAGES_STORE).activeLanguages;
+  const languageName = useLanguageName()(firstLanguage);
   const { swipe } = usePersistedState(SETTINGS_STORE);
   const themeCount = usePersistedState(THEME_STORE).themes.length;
   const shortcutCount = usePersistedState(SAVED_TEXTS_STORE).shortcuts.length;
@@ -25,7 +26,10 @@ export function useHomeTiles(): HomeTileProps[] {
   return [
     {
       title: t('tiles.languages'),
-      summary: activeLanguages.map((code) => getLanguage(code).nativeName).join(' · '),
+      summary:
+        otherLanguages.length > 0
+          ? t('summaries.languages', { name: languageName, otherCount: otherLanguages.length })
+          : languageName,
       icon: 'translate',
       tint: 'blue',
       onPress: () => navigation.navigate('Languages'),

@@ -22,12 +22,9 @@ export function EnableStep(): ReactElement {
           <StatusRow
             label={t(hasFullAccess ? 'fullAccess.done' : 'fullAccess.pending')}
             isDone={hasFullAccess}
-          />
-          <Banner
-            icon="shield-lock-outline"
-            message={t('fullAccess.explanation')}
             action={isEnabled && !hasFullAccess ? openSettings : undefined}
           />
+          <Banner icon="shield-lock-outline" message={t('fullAccess.explanation')} />
         </>
       ) : (
         <Banner icon="shield-lock-outline" message={t('enable.privacy')} />

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BrandMark } from '@/shared/ui/brand-mark';
 import { Button } from '@/shared/ui/button';
 import { IconButton } from '@/shared/ui/icon-button';
+import { Panes, useHasTwoPanes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/ui/tokens';
 import { usePersistedState, usePersistedStore } from '@/storage/stores/store-hooks';
@@ -18,6 +19,9 @@ import { SwitchStep } from './switch-step';
 import { useSystemActions } from './use-system-actions';
 import { VocabularyStep } from './vocabulary-step';
 import { WelcomeCard } from './welcome-card';
+
+// In a shorter window, the welcome card would push the step's instructions out of view.
+const WELCOME_CARD_MIN_WINDOW_HEIGHT = 700;
 
 const STEPS = [
   { name: 'enable', Content: EnableStep },
@@ -35,6 +39,10 @@ export function OnboardingScreen(): ReactElement {
   const isSystemStep = name === 'enable' || name === 'switch';
   const systemActions = useSystemActions();
   const systemAction = isSystemStep ? systemActions[name] : undefined;
+  const hasTwoPanes = useHasTwoPanes();
+  const { height, fontScale } = useWindowDimensions();
+  const hasWelcomeCard =
+    isSystemStep && (hasTwoPanes || height >= WELCOME_CARD_MIN_WINDOW_HEIGHT * fontScale);
 
   const goForward = (): void =>
     void store.update(() => ({ isComplete: isLastStep, stepIndex: isLastStep ? stepIndex : stepIndex + 1 }));
@@ -60,21 +68,38 @@ export function OnboardingScreen(): ReactElement {
         <IconButton icon="arrow-left" label={t('common:back')} onPress={goBack} />
       )}
       <StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />
-      {(systemAction || isLastStep) && (
-        <Button label={t(isLastStep ? 'skip' : 'later')} variant="text" isCompact onPress={goForward} />
-      )}
+      <View style={styles.skip}>
+        {(systemAction || isLastStep) && (
+          <Button label={t(isLastStep ? 'skip' : 'later')} variant="text" isCompact onPress={goForward} />
+        )}
+      </View>
     </View>
   );
   const mainAction = systemAction ?? { label: t(isLastStep ? 'finish' : 'continue'), onPress: goForward };
 
   return (
-    <Screen key={name} header={header} footer={<Button {...mainAction} />} testID="onboarding-screen">
-      {isSystemStep && <WelcomeCard stepName={name} />}
-      <Content />
+    <Screen
+      key={name}
+      width="wide"
+      header={header}
+      footer={<Button {...mainAction} style={styles.mainAction} />}
+      testID="onboarding-screen"
+    >
+      {hasWelcomeCard ? (
+        <View style={hasTwoPanes && styles.centered}>
+          <Panes start={<WelcomeCard stepName={name} />} end={<Content />} />
+        </View>
+      ) : (
+        <Content />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  // Keeps the indicator's width from step to step.
+  skip: { minWidth: 72 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  mainAction: { alignSelf: 'center', maxWidth: 440, width: '100%' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/button';
+import { Panes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 
@@ -19,9 +20,8 @@ export function SetupScreen(): ReactElement {
     onPress: () => navigation.goBack(),
   };
   return (
-    <Screen header={<StackHeader title={t('setupTitle')} />} footer={<Button {...mainAction} />}>
-      <EnableStep />
-      <SwitchStep />
+    <Screen width="wide" header={<StackHeader title={t('setupTitle')} />} footer={<Button {...mainAction} />}>
+      <Panes start={<EnableStep />} end={<SwitchStep />} />
     </Screen>
   );
 }

@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
+import { Button } from '@/shared/ui/button';
 import { Icon } from '@/shared/ui/icon';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
-type StatusRowProps = { label: string; isDone: boolean };
+type StatusRowProps = { label: string; isDone: boolean; action?: { label: string; onPress: () => void } };
 
 /** A step's live tick. */
-export function StatusRow({ label, isDone }: StatusRowProps): ReactElement {
+export function StatusRow({ label, isDone, action }: StatusRowProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(isDone ? label : undefined);
   const appearance = isDone
     ? { backgroundColor: colors.successSoft, borderColor: colors.successSoft }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <View role="status" aria-live="polite" style={[styles.row, appearance]}>
+    <View style={[styles.row, appearance]}>
       <Icon
         name={isDone ? 'check-circle' : 'circle-outline'}
         color={isDone ? colors.success : colors.control}
@@ -24,6 +27,7 @@ export function StatusRow({ label, isDone }: StatusRowProps): ReactElement {
       <AppText variant="label" color={isDone ? 'success' : 'text'} style={styles.label}>
         {label}
       </AppText>
+      {action && <Button {...action} variant="soft" isCompact style={styles.action} />}
     </View>
   );
 }
@@ -34,8 +38,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.medium,
     borderWidth: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     padding: 14,
   },
-  label: { flex: 1 },
+  label: { flexBasis: 120, flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -SPACING.xs },
 });

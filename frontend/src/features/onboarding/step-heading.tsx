@@ -9,7 +9,7 @@ type StepHeadingProps = { title: string; description: string };
 export function StepHeading({ title, description }: StepHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="title">
         {title}
       </AppText>
       <AppText color="secondaryText">{description}</AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LearningSources } from '@/features/privacy/learning-sources';
 import { VocabularyCard } from '@/features/privacy/vocabulary-card';
+import { Panes } from '@/shared/ui/panes';
 
 import { StepHeading } from './step-heading';
 
@@ -11,8 +12,7 @@ export function VocabularyStep(): ReactElement {
   return (
     <>
       <StepHeading title={t('vocabulary.title')} description={t('vocabulary.description')} />
-      <LearningSources />
-      <VocabularyCard />
+      <Panes start={<LearningSources />} end={<VocabularyCard />} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BUILT_IN_THEMES } from '@/features/themes/built-in-themes';
 import { ThemePreview } from '@/features/themes/theme-preview';
@@ -8,14 +8,10 @@ import { AppText } from '@/shared/ui/app-text';
 import { Card } from '@/shared/ui/card';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 
-// In a shorter window the card would push the step's instructions out of view.
-const MIN_WINDOW_HEIGHT = 700;
 const THEME_INDEXES = { enable: 0, switch: 1 };
 
-export function WelcomeCard({ stepName }: { stepName: keyof typeof THEME_INDEXES }): ReactElement | null {
+export function WelcomeCard({ stepName }: { stepName: keyof typeof THEME_INDEXES }): ReactElement {
   const { t } = useTranslation('onboarding');
-  const { height, fontScale } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT * fontScale) return null;
   return (
     <Card variant="hero" style={styles.card}>
       <View>
@@ -35,5 +31,5 @@ export function WelcomeCard({ stepName }: { stepName: keyof typeof THEME_INDEXES
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  preview: { borderRadius: RADIUS.medium, maxWidth: 380, overflow: 'hidden', width: '100%' },
+  preview: { borderRadius: RADIUS.medium, maxWidth: 480, overflow: 'hidden', width: '100%' },
 });
