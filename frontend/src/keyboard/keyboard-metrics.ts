@@ -13,6 +13,9 @@ const DIMENSIONS: Record<FormFactor, { stripHeight: number; keysHeight: number; 
   tablet: { stripHeight: 50, keysHeight: 300, scale: 1.2 },
 };
 
+/** From this width on, the bottom row, the strip and the tools panel each hold more keys. */
+export const WIDE_KEYBOARD_WIDTH = 560;
+
 const TABLET_MINIMUM_SIDE = 600;
 const SMALL_PHONE_MAXIMUM_HEIGHT = 620;
 /** The fifth row adds 0.8 of a row to four rows. */

@@ -6,6 +6,7 @@ import { KeyboardDatabaseContext } from '@/storage/database/database-context';
 import { MAX_HEIGHT_SCALE } from '@/storage/database/preference-repository';
 import { ThemeBackground } from '@/theming/theme-background';
 
+import { KeyboardAnnouncer } from './keyboard-announcer';
 import { getKeyboardHeight } from './keyboard-metrics';
 import { KeyArea } from './keys/key-area';
 import { OneHandedControls } from './one-handed-controls';
@@ -24,6 +25,18 @@ import { LEFT_TO_RIGHT_STYLE } from './ui/layout-direction';
 
 const ONE_HANDED_WIDTH_RATIO = 0.84;
 const ONE_HANDED_MAX_WIDTH = 420;
+export const STORAGE_TIMEOUT_MS = 300;
+
+/** False while the stored theme and language are awaited, so that the default ones do not flash before them. */
+function useIsReadyToDraw(isLoaded: boolean): boolean {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    if (isLoaded) return;
+    const timer = setTimeout(() => setHasTimedOut(true), STORAGE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isLoaded]);
+  return isLoaded || hasTimedOut;
+}
 
 /** Sizes the keyboard, draws its background, and shows either the strip and keys or a panel. */
 export function KeyboardSurface(): ReactElement {
@@ -34,6 +47,7 @@ export function KeyboardSurface(): ReactElement {
   const style = useMemo(() => resolveKeyboardStyle(theme), [theme]);
   const database = useKeyboardState((state) => state.database);
   const isLoaded = useKeyboardState((state) => state.isLoaded);
+  const isReadyToDraw = useIsReadyToDraw(isLoaded);
   const panel = useKeyboardState((state) => state.panel);
   const oneHandedSide = useKeyboardState((state) => state.preferences.oneHandedSide);
   const [width, setWidth] = useState(0);
@@ -63,9 +77,13 @@ export function KeyboardSurface(): ReactElement {
         <View
           testID="keyboard-root"
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          style={[styles.root, LEFT_TO_RIGHT_STYLE, { backgroundColor: style.backgroundColor }]}
+          style={[
+            styles.root,
+            LEFT_TO_RIGHT_STYLE,
+            isReadyToDraw && { backgroundColor: style.backgroundColor },
+          ]}
         >
-          {width > 0 && (
+          {isReadyToDraw && width > 0 && (
             <View
               testID="keyboard"
               style={{ height, flexDirection: oneHandedSide === 'right' ? 'row-reverse' : 'row' }}
@@ -101,6 +119,7 @@ export function KeyboardSurface(): ReactElement {
               {oneHandedSide && <OneHandedControls side={oneHandedSide} />}
               {isResizing && <ResizeOverlay heightScale={heightScale} onDraftChange={setDraftScale} />}
               <KeyboardToast />
+              <KeyboardAnnouncer />
             </View>
           )}
         </View>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import * as keyCapStyle from './keys/key-cap-style';
 import {
@@ -162,6 +163,35 @@ describe('screen readers', () => {
 
     expect(field.getValue()).toBe('é');
   });
+
+  test('can ask to remove a suggestion', async () => {
+    await renderKeyboard();
+    await typeText('pi');
+
+    await performAction('pizza', 'remove');
+
+    expect(screen.getByText('Stop suggesting “pizza”?')).toBeOnTheScreen();
+  });
+
+  test('get a name for the invisible key of Persian', async () => {
+    await renderKeyboard({ configuration: { activeLanguages: ['fa'] } });
+
+    expect(screen.getByTestId('key-\u200c')).toHaveAccessibleName('Zero-width non-joiner');
+  });
+
+  test.each([
+    ['Shift', 'Shift, on'],
+    ['Numbers and symbols', 'Numbers and symbols'],
+    ['Switch language', 'Русский'],
+    ['Emoji, GIFs and stickers', 'Emoji and GIFs'],
+  ])('hear what the %s key changed', async (keyName, expectedAnnouncement) => {
+    await renderKeyboard({ configuration: { activeLanguages: ['en', 'ru'] } });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+    await performAction(keyName, 'activate');
+
+    expect(announce.mock.calls.map(([message]) => message)).toEqual([expectedAnnouncement]);
+  });
 });
 
 describe('strip', () => {
@@ -193,23 +223,46 @@ describe('strip', () => {
     expect(field.getValue()).toContain('👍🏽');
   });
 
-  test('a long-press on a suggestion forgets the word', async () => {
+  test('removing the suggestion of a learned word forgets the word', async () => {
     const { app } = await renderKeyboard();
     await typeText('zorb zorb zo');
 
     await actAndWait(() => fireEvent(screen.getByText('zorb'), 'longPress'));
-    await pressControl('Forget');
+    await pressControl('Remove');
 
     expect([getSuggestions().includes('zorb'), await app.listLearnedWords()]).toEqual([false, []]);
   });
 
-  test('a long-press on a word that was never learned says so', async () => {
+  test('a removed word of the language pack is no longer suggested', async () => {
     await renderKeyboard();
     await typeText('pi');
 
     await actAndWait(() => fireEvent(screen.getByText('pizza'), 'longPress'));
+    await pressControl('Remove');
 
-    expect(screen.getByTestId('keyboard-toast')).toHaveTextContent(/isn’t one of your learned words/);
+    expect(getSuggestions()).not.toContain('pizza');
+  });
+
+  test('a suggestion stays when its removal is declined', async () => {
+    await renderKeyboard();
+    await typeText('pi');
+
+    await actAndWait(() => fireEvent(screen.getByText('pizza'), 'longPress'));
+    await pressControl('Keep');
+
+    expect(getSuggestions()).toContain('pizza');
+  });
+
+  test.each([
+    ['Search', 'Search your texts'],
+    ['Fonts', 'Bold italic'],
+  ])('the %s key beside the suggestions opens its panel', async (keyName, panelControlName) => {
+    await renderKeyboard();
+    await typeText('th');
+
+    await pressControl(keyName);
+
+    expect(screen.getByLabelText(panelControlName)).toBeOnTheScreen();
   });
 
   test('a right-to-left language orders the suggestions from the right', async () => {

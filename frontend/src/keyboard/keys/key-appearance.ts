@@ -10,7 +10,6 @@ export type KeyAppearance = {
   /** 1 on a phone; smaller in a thumbnail, larger on a tablet. */
   readonly scale: number;
   readonly enterAction: EnterAction;
-  /** An empty label draws the space icon. */
   readonly spaceLabel: string;
   readonly showsHints: boolean;
 };

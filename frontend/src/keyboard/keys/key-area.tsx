@@ -1,10 +1,11 @@
 import { memo, useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useKeyFont } from '@/theming/key-fonts';
 
-import { supportsSplitLayout } from '../keyboard-metrics';
+import { supportsSplitLayout, WIDE_KEYBOARD_WIDTH } from '../keyboard-metrics';
 import { selectLanguage } from '../runtime/keyboard-state';
 import {
   useKeyboardMetrics,
@@ -47,6 +48,7 @@ export const KeyArea = memo(function KeyArea({
   topInset,
   allowsFifthRow = true,
 }: KeyAreaProps): ReactElement {
+  const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
   const style = useKeyboardStyle();
   const font = useKeyFont(style.font);
@@ -56,11 +58,15 @@ export const KeyArea = memo(function KeyArea({
     ({ preferences }) => preferences.splitLayout && !preferences.oneHandedSide,
   );
   const isVisible = useKeyboardState((state) => state.environment.isVisible);
-  const languageName = useKeyboardState((state) => selectLanguage(state).nativeName);
+  const spaceLabel = useKeyboardState((state) => selectLanguage(state).nativeName);
   const layer = useSessionState(driver.session, (state) => state.layer);
   const { fieldType, enterAction } = useSessionState(driver.session, (state) => state.traits);
   const [store] = useState(createKeyAreaStore);
-  const { options, pageCount, pageIndex } = useLayoutOptions(fieldType, allowsFifthRow);
+  const { options, pageCount, pageIndex } = useLayoutOptions(
+    fieldType,
+    allowsFifthRow,
+    width >= WIDE_KEYBOARD_WIDTH,
+  );
 
   const splitGap =
     isSplit && supportsSplitLayout(metrics)
@@ -71,8 +77,10 @@ export const KeyArea = memo(function KeyArea({
       getKeyLayer: createKeyLayers(options, { width, height, scale, splitGap }),
       bounds: { x: 0, y: -topInset, width, height: height + topInset },
       scale,
+      pageIndex,
+      pageCount,
     }),
-    [options, width, height, scale, splitGap, topInset],
+    [options, width, height, scale, splitGap, topInset, pageIndex, pageCount],
   );
   const [controller] = useState(() => new KeyController(runtime, driver, store, geometry));
   const [tracker] = useState(() => new PointerTracker(controller, controller));
@@ -80,8 +88,7 @@ export const KeyArea = memo(function KeyArea({
   useLayoutEffect(() => controller.setGeometry(geometry), [controller, geometry]);
   useEffect(() => (isVisible ? () => tracker.cancelAllPointers() : undefined), [tracker, isVisible]);
 
-  const { keys, layout, layoutSize } = geometry.getKeyLayer(layer);
-  const spaceLabel = layout.rows.some((row) => row.kind === 'bottom') ? languageName : '';
+  const { keys, layoutSize } = geometry.getKeyLayer(layer);
   const appearance = useMemo<KeyAppearance>(
     () => ({ style, font, scale, enterAction, spaceLabel, showsHints: true }),
     [style, font, scale, enterAction, spaceLabel],
@@ -98,6 +105,7 @@ export const KeyArea = memo(function KeyArea({
             appearance={appearance}
             controller={controller}
             session={driver.session}
+            t={t}
           />
         ))}
         {keys[0].rowKind === 'fifth' && (

@@ -4,7 +4,7 @@ import type { ViewStyle } from 'react-native';
 import type { KeyAppearance } from './key-appearance';
 import { getKeyColors } from './key-face';
 
-/** The position, shape and fill of a key. */
+/** The position, shape and fill of a key, which centres its label. */
 export function getKeyCapStyle(frame: KeyFrame, appearance: KeyAppearance, isPressed: boolean): ViewStyle {
   const { style, scale } = appearance;
   const { x, y, width, height } = frame;
@@ -15,6 +15,8 @@ export function getKeyCapStyle(frame: KeyFrame, appearance: KeyAppearance, isPre
     top: y,
     width,
     height,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: Math.min(style.keyRadius * scale, width / 2, height / 2),
     borderWidth: style.keyBorder.width * scale,
     borderColor: style.keyBorder.color,

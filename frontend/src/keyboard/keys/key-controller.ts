@@ -33,6 +33,9 @@ export type KeyAreaGeometry = {
   /** The whole keyboard in the key area's coordinates, so `y` is negative. Popups stay inside it. */
   readonly bounds: Rectangle;
   readonly scale: number;
+  /** The pages of the fifth row. */
+  readonly pageIndex: number;
+  readonly pageCount: number;
 };
 
 /** Connects the pointer tracker to an input session and to the key area's visual state. */
@@ -70,8 +73,9 @@ export class KeyController implements TouchSurface<TouchKey>, TouchListener<Touc
   getLetterKeyWidth(): number {
     const { keys, layoutSize } = this.getCurrentLayer();
     const { horizontalGap = 0, verticalGap = 0 } = layoutSize;
+    const { width, height } = keys.find(({ rowKind }) => rowKind !== 'fifth') ?? keys[0];
     // Keys are wider than tall in landscape, where a swipe between two rows would otherwise be too short.
-    return Math.min(keys[0].width + horizontalGap, keys[0].height + verticalGap);
+    return Math.min(width + horizontalGap, height + verticalGap);
   }
 
   isSwipeEnabled(): boolean {
@@ -118,10 +122,10 @@ export class KeyController implements TouchSurface<TouchKey>, TouchListener<Touc
   }
 
   onLongPress(touchKey: TouchKey): boolean {
-    const { action, alternates } = touchKey.key;
-    if (action.type !== 'globe' && alternates.length === 0) return false;
+    const { hasLanguageMenu, alternates } = touchKey.key;
+    if (!hasLanguageMenu && alternates.length === 0) return false;
     this.runtime.playFeedback(null);
-    if (action.type === 'globe') {
+    if (alternates.length === 0) {
       this.runtime.openPanel('languages');
       return true;
     }
@@ -168,7 +172,8 @@ export class KeyController implements TouchSurface<TouchKey>, TouchListener<Touc
 
   onPageDrag(direction: 1 | -1): void {
     this.store.setState({ preview: null });
-    this.runtime.store.setState(({ fifthRowOffset }) => ({ fifthRowOffset: fifthRowOffset + direction }));
+    const { pageIndex, pageCount } = this.geometry;
+    this.runtime.updatePreferences({ fifthRowPageIndex: (pageIndex + direction + pageCount) % pageCount });
   }
 
   onSwipeMove(path: readonly TouchPoint[]): void {

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { KeyboardText } from '../ui/keyboard-text';
 import type { KeyAppearance } from './key-appearance';
 import type { KeyAreaStore } from './key-area-state';
-import { getFittingFontSize } from './key-label';
+import { getFittingFontSize } from './label-fit';
 
 const PREVIEW_FONT_SIZE = 30;
 const OPTION_FONT_SIZE = 22;

@@ -1,7 +1,7 @@
 import type { InputSession } from '@keyloom/engine/session';
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useSessionState } from '../runtime/runtime-context';
@@ -9,7 +9,6 @@ import type { KeyAppearance } from './key-appearance';
 import { getKeyCapStyle } from './key-cap-style';
 import type { KeyController } from './key-controller';
 import { describeKey } from './key-description';
-import { getOptionLabel } from './key-face';
 import { KeyLabel } from './key-label';
 import type { TouchKey } from './key-layers';
 
@@ -20,6 +19,8 @@ type KeyViewProps = {
   appearance: KeyAppearance;
   controller: KeyController;
   session: InputSession;
+  /** Passed in, because a `useTranslation` in each of about 35 keys slows every mount. */
+  t: TFunction<'keyboard'>;
 };
 
 const MemoizedKeyLabel = memo(KeyLabel);
@@ -30,8 +31,8 @@ export const KeyView = memo(function KeyView({
   appearance,
   controller,
   session,
+  t,
 }: KeyViewProps): ReactElement {
-  const { t } = useTranslation('keyboard');
   const { key } = frame;
   const isPressed = useStore(controller.store, (state) => state.pressedKeyIds.includes(key.id));
   const shift = useSessionState(session, (state) => {
@@ -55,16 +56,21 @@ export const KeyView = memo(function KeyView({
         { name: 'activate' },
         ...key.alternates.map((option, index) => ({
           name: `${index}`,
-          label: getOptionLabel(option, shift),
+          label: describeKey(t, option, shift, appearance.enterAction),
         })),
-        ...(key.action.type === 'globe' ? [{ name: 'longpress', label: t('languages.title') }] : []),
+        ...(key.hasLanguageMenu ? [{ name: 'longpress', label: t('languages.title') }] : []),
         ...(frame.touchRole === 'paged' ? [{ name: NEXT_PAGE_ACTION, label: t('keys.nextPage') }] : []),
       ]}
       onAccessibilityAction={performAccessibilityAction}
       testID={`key-${key.id}`}
-      style={getKeyCapStyle(frame, appearance, isPressed)}
+      style={[styles.key, getKeyCapStyle(frame, appearance, isPressed)]}
     >
       <MemoizedKeyLabel frame={frame} appearance={appearance} shift={shift} />
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  // A label is replaced when the layer changes, and a touch that began on it would be lost.
+  key: { pointerEvents: 'box-only' },
 });

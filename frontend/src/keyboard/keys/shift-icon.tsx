@@ -20,7 +20,7 @@ export function ShiftIcon({ shift, color, size }: ShiftIconProps): ReactElement 
   const outlinePath = shift === 'locked' ? LOCKED_PATH : ARROW_PATH;
   const fillPath = FILL_PATHS[shift];
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       {fillPath && <Path d={fillPath} fill={color} />}
       <Path d={outlinePath} fill="none" stroke={color} strokeWidth={1.9} strokeLinejoin="round" />
     </Svg>

@@ -7,11 +7,15 @@ import { useKeyboardState } from '../runtime/runtime-context';
 type CurrentLayout = { options: LayoutOptions; pageCount: number; pageIndex: number };
 
 /** The layout that the language, the field and the user's settings ask for. `pageCount` is 0 without a fifth row. */
-export function useLayoutOptions(fieldType: FieldType, allowsFifthRow: boolean): CurrentLayout {
+export function useLayoutOptions(
+  fieldType: FieldType,
+  allowsFifthRow: boolean,
+  isWide: boolean,
+): CurrentLayout {
   const language = useKeyboardState(selectLanguage);
   const configuration = useKeyboardState((state) => state.configuration);
   const needsGlobeKey = useKeyboardState((state) => state.environment.needsGlobeKey);
-  const pageOffset = useKeyboardState((state) => state.fifthRowOffset);
+  const savedPageIndex = useKeyboardState((state) => state.preferences.fifthRowPageIndex);
   const hasFifthRow = allowsFifthRow && configuration.settings.fifthRow;
   const recentEmoji = useKeyboardState((state) => (hasFifthRow ? state.recentEmoji : null));
 
@@ -25,11 +29,12 @@ export function useLayoutOptions(fieldType: FieldType, allowsFifthRow: boolean):
         })
       : [];
     const pageCount = pages.length;
-    const pageIndex = pageCount > 0 ? ((pageOffset % pageCount) + pageCount) % pageCount : 0;
+    const pageIndex = savedPageIndex < pageCount ? savedPageIndex : 0;
     const options: LayoutOptions = {
       language,
       fieldType,
       hasGlobeKey: needsGlobeKey || getActiveLanguages(configuration).length > 1,
+      isWide,
       fifthRow: pages[pageIndex],
       customLayout: configuration.customLayouts[language.code],
       longPressKeys: customKeys.flatMap(({ keyId, label, output }) =>
@@ -37,5 +42,5 @@ export function useLayoutOptions(fieldType: FieldType, allowsFifthRow: boolean):
       ),
     };
     return { options, pageCount, pageIndex };
-  }, [configuration, fieldType, language, needsGlobeKey, pageOffset, recentEmoji]);
+  }, [configuration, fieldType, isWide, language, needsGlobeKey, savedPageIndex, recentEmoji]);
 }

@@ -49,17 +49,20 @@ function ClipList(): ReactElement {
                 </KeyboardText>
               )}
             </PanelCard>
+            {/* A pinned clip is one that the user chose to keep, so one stray tap cannot delete it. */}
+            {!clip.isPinned && (
+              <KeyboardIconButton
+                icon="trash-can-outline"
+                color={panel.secondaryText}
+                label={t('clipboard.remove')}
+                onPress={() => remove(clip)}
+              />
+            )}
             <KeyboardIconButton
               icon={clip.isPinned ? 'pin' : 'pin-outline'}
               color={clip.isPinned ? panel.highlightText : panel.secondaryText}
               label={t(clip.isPinned ? 'clipboard.unpin' : 'clipboard.pin')}
               onPress={() => togglePin(clip)}
-            />
-            <KeyboardIconButton
-              icon="trash-can-outline"
-              color={panel.secondaryText}
-              label={t('clipboard.remove')}
-              onPress={() => remove(clip)}
             />
           </View>
         );

@@ -222,6 +222,15 @@ describe('clipboard history', () => {
     expect(screen.queryByTestId('clip')).not.toBeOnTheScreen();
   });
 
+  test('a pinned clip cannot be removed', async () => {
+    await renderKeyboard({ system: { clip }, preferences });
+    await openTool('clipboard');
+
+    await pressControl('Pin');
+
+    expect(screen.queryByLabelText('Remove from history')).not.toBeOnTheScreen();
+  });
+
   test('the strip offers a new clip until the next edit', async () => {
     await renderKeyboard({ system: { clip }, preferences });
     expect(screen.getByTestId('clip-offer')).toHaveAccessibleName(clip.text);

@@ -5,6 +5,7 @@ import { CONFIGURATION_FILE_NAME } from '@/storage/keyboard-configuration';
 import { createTestField, createTestKeyboardServices } from '@/test-support/test-device';
 
 import { KeyboardRoot } from '../keyboard-root';
+import { STORAGE_TIMEOUT_MS } from '../keyboard-surface';
 import * as keyCapStyle from '../keys/key-cap-style';
 import { getSuggestions, pressControl, tapKey, typeText } from '../test-support/keyboard-touches';
 import {
@@ -29,9 +30,20 @@ describe('loading', () => {
     render(<KeyboardRoot services={services} />);
     setKeyboardWidth(390);
 
+    await actAndWait(undefined, STORAGE_TIMEOUT_MS);
     await typeText('hi');
 
     expect(field.getValue()).toBe('hi');
+  });
+
+  test('the default layout is never drawn before the stored one', async () => {
+    const getKeyCapStyle = jest.spyOn(keyCapStyle, 'getKeyCapStyle');
+
+    await renderKeyboard({ configuration: { activeLanguages: ['ru'] } });
+
+    const drawnKeyIds = getKeyCapStyle.mock.calls.map(([frame]) => frame.key.id);
+    getKeyCapStyle.mockRestore();
+    expect([drawnKeyIds.includes('й'), drawnKeyIds.includes('q')]).toEqual([true, false]);
   });
 
   test('a new configuration does not wait for a pack that is still loading', async () => {

@@ -26,7 +26,7 @@ import { Narrator } from './narrator';
 import { SessionDriver } from './session-driver';
 import { StorageSync } from './storage-sync';
 
-/** Everything that the keyboard does apart from drawing. Keys type with the defaults until storage has loaded. */
+/** Everything that the keyboard does apart from drawing. It runs with the defaults until storage has loaded. */
 export class KeyboardRuntime {
   readonly store: KeyboardStore;
   /** Drives the session of the host app's focused field. */
@@ -47,7 +47,6 @@ export class KeyboardRuntime {
       recentEmoji: [],
       emojiTones: {},
       model: null,
-      fifthRowOffset: 0,
       panel: null,
       toast: null,
       pendingDeletion: null,
@@ -111,6 +110,7 @@ export class KeyboardRuntime {
   }
 
   selectSuggestion(suggestion: Suggestion): void {
+    this.playFeedback('standard');
     this.field.dispatch({ type: 'selectSuggestion', suggestion });
     if (suggestion.kind !== 'emoji' || !this.allowsHistory()) return;
     void this.storage.runDatabaseTask(async (database) => {

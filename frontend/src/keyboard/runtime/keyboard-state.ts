@@ -1,6 +1,5 @@
 import { getDefaultTheme, type Theme } from '@keyloom/contracts/theme';
 import { DEFAULT_LANGUAGE_CODE, findLanguage, getLanguage, type Language } from '@keyloom/engine/languages';
-import { toLowerCase } from '@keyloom/engine/text';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { HostEnvironment } from '@/services/text-input-host';
@@ -32,8 +31,6 @@ export type KeyboardState = {
   readonly emojiTones: Readonly<Record<string, string>>;
   /** The latest model that was loaded. After a language switch it belongs to the previous language for a moment. */
   readonly model: LanguageModel | null;
-  /** The number of times that the fifth row has been paged forwards, less the times backwards. */
-  readonly fifthRowOffset: number;
   readonly panel: PanelName | null;
   readonly toast: Toast | null;
   /** The text that a drag on backspace will delete, or null when there is no drag. */
@@ -57,11 +54,6 @@ export function selectLanguage({ configuration, preferences }: KeyboardState): L
 
 export function selectCurrentModel(state: KeyboardState): LanguageModel | null {
   return state.model?.languageCode === selectLanguage(state).code ? state.model : null;
-}
-
-export function isLearnedWord(state: KeyboardState, word: string): boolean {
-  const model = selectCurrentModel(state);
-  return model?.vocabulary.getWord(toLowerCase(word, model.languageCode)) !== undefined;
 }
 
 export function selectTheme({ configuration, environment }: KeyboardState): Theme {

@@ -17,9 +17,9 @@ export class Narrator {
 
   constructor(private readonly speech: Speech) {}
 
-  /** Resolves to false, and stays silent, when the system has no voice for the language. */
+  /** Resolves to false, and stays silent, when the system has no speech engine or no voice for the language. */
   async speakWord(word: string, languageCode: string, rate: number): Promise<boolean> {
-    this.voiceLanguages ??= this.speech.listVoiceLanguages();
+    this.voiceLanguages ??= this.speech.listVoiceLanguages().catch(() => []);
     const voiceTag = (await this.voiceLanguages).find(
       (tag) => normalizeLanguage(tag) === normalizeLanguage(languageCode),
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/shared/clamp';
 
+import { WIDE_KEYBOARD_WIDTH } from '../keyboard-metrics';
 import { KeyArea } from '../keys/key-area';
 import { PanelHeader } from '../panels/panel-header';
 import type { PanelProps } from '../panels/panel-props';
@@ -63,6 +64,8 @@ export function QueryKeyboard({
   const resultsHeight = hasResultsRow
     ? clamp(availableHeight - PREFERRED_KEYS_HEIGHT, MIN_RESULTS_HEIGHT, MAX_RESULTS_HEIGHT)
     : 0;
+  // On a narrow keyboard the placeholder needs the whole header.
+  const hasInlineResults = !hasResultsRow && (width >= WIDE_KEYBOARD_WIDTH || textBefore + textAfter !== '');
 
   return (
     <View style={styles.container}>
@@ -74,7 +77,7 @@ export function QueryKeyboard({
           icon={icon}
           onClear={() => editor.setQuery('')}
         />
-        {!hasResultsRow && <View style={styles.inlineResults}>{renderResults(stripHeight)}</View>}
+        {hasInlineResults && <View style={styles.inlineResults}>{renderResults(stripHeight)}</View>}
       </PanelHeader>
       {hasResultsRow && <View style={{ height: resultsHeight }}>{renderResults(resultsHeight)}</View>}
       <KeyArea

@@ -1,23 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { PanelHeader } from '../panels/panel-header';
 import { PanelMessage } from '../panels/panel-message';
 import type { PanelProps } from '../panels/panel-props';
-import { useKeyboardRuntime, useKeyboardStyle } from '../runtime/runtime-context';
-import { KeyboardText } from '../ui/keyboard-text';
+import { useKeyboardRuntime } from '../runtime/runtime-context';
 import { QueryField } from './query-field';
 import { QueryKeyboard } from './query-keyboard';
 import type { SearchResult } from './saved-text-search';
-import { SearchResultCard, SearchResultChip } from './search-result-card';
+import { SearchResultCard, SearchResultRow } from './search-results';
 import { useSearchResults } from './use-search-results';
 
 /** Keyboard Search. Results follow the query in one row, and the enter key lists them all. */
 export function SearchPanel(size: PanelProps): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
-  const { panel } = useKeyboardStyle();
   const [query, setQuery] = useState('');
   const [isEditing, setIsEditing] = useState(true);
   const results = useSearchResults(query);
@@ -26,27 +24,6 @@ export function SearchPanel(size: PanelProps): ReactElement {
   function insertResult({ text }: SearchResult): void {
     runtime.insertText(text);
     runtime.closePanel();
-  }
-
-  function renderResultRow(): ReactElement {
-    if (results.length === 0) {
-      return (
-        <View style={styles.emptyRow}>
-          <KeyboardText numberOfLines={2} style={[styles.emptyText, { color: panel.secondaryText }]}>
-            {emptyTitle}
-          </KeyboardText>
-        </View>
-      );
-    }
-    return (
-      <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        data={results}
-        contentContainerStyle={styles.row}
-        renderItem={({ item }) => <SearchResultChip result={item} onPress={() => insertResult(item)} />}
-      />
-    );
   }
 
   if (isEditing) {
@@ -58,7 +35,9 @@ export function SearchPanel(size: PanelProps): ReactElement {
         onChangeQuery={setQuery}
         onSubmit={() => setIsEditing(false)}
         onBack={() => runtime.closePanel()}
-        renderResults={renderResultRow}
+        renderResults={() => (
+          <SearchResultRow results={results} emptyText={emptyTitle} onSelect={insertResult} />
+        )}
       />
     );
   }
@@ -86,8 +65,5 @@ export function SearchPanel(size: PanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingHorizontal: 8, alignItems: 'center' },
-  emptyRow: { flex: 1, justifyContent: 'center', paddingHorizontal: 8 },
-  emptyText: { fontSize: 13, textAlign: 'center' },
   list: { gap: 6, paddingHorizontal: 8, paddingTop: 2, paddingBottom: 8 },
 });

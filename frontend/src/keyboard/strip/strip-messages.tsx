@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
+
 import { selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardRuntime, useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardButton } from '../ui/keyboard-button';
@@ -11,9 +13,10 @@ import { KeyboardText } from '../ui/keyboard-text';
 
 function StripPrompt({ text, children }: { text: string; children: ReactNode }): ReactElement {
   const { strip } = useKeyboardStyle();
+  useAnnouncement(text);
   return (
     <View style={styles.row}>
-      <KeyboardText role="alert" numberOfLines={2} style={[styles.prompt, { color: strip.text }]}>
+      <KeyboardText numberOfLines={2} style={[styles.prompt, { color: strip.text }]}>
         {text}
       </KeyboardText>
       {children}
@@ -32,21 +35,21 @@ export function DamagedPackMessage(): ReactElement {
   );
 }
 
-type ForgetPromptProps = { suggestion: Suggestion; onClose: () => void };
+type RemovalPromptProps = { suggestion: Suggestion; onClose: () => void };
 
-export function ForgetPrompt({ suggestion, onClose }: ForgetPromptProps): ReactElement {
+export function RemovalPrompt({ suggestion, onClose }: RemovalPromptProps): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
 
-  function forgetSuggestion(): void {
+  function removeSuggestion(): void {
     runtime.field.dispatch({ type: 'forgetSuggestion', suggestion });
     onClose();
   }
 
   return (
-    <StripPrompt text={t('strip.forgetPrompt', { word: suggestion.text })}>
+    <StripPrompt text={t('strip.removalPrompt', { word: suggestion.text })}>
       <KeyboardButton variant="secondary" label={t('strip.keep')} onPress={onClose} />
-      <KeyboardButton label={t('strip.forget')} onPress={forgetSuggestion} />
+      <KeyboardButton label={t('strip.remove')} onPress={removeSuggestion} />
     </StripPrompt>
   );
 }

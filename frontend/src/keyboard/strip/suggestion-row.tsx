@@ -1,71 +1,30 @@
-import type { Suggestion, SuggestionStrip } from '@keyloom/engine/session';
-import { Fragment, type ReactElement } from 'react';
+import type { Suggestion } from '@keyloom/engine/session';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { applyToneToSuggestion } from '@/expressions/emoji/suggested-emoji-tone';
-import { clamp } from '@/shared/clamp';
-
-import {
-  useKeyboardMetrics,
-  useKeyboardRuntime,
-  useKeyboardState,
-  useKeyboardStyle,
-} from '../runtime/runtime-context';
+import { selectLanguage } from '../runtime/keyboard-state';
+import { useKeyboardRuntime, useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardText } from '../ui/keyboard-text';
-
-const WORD_FONT_SIZE = 17;
-const MIN_WORD_FONT_SIZE = 13;
-const EMOJI_FONT_SIZE = 21;
-const EMOJI_WIDTH = 38;
-/** The mean advance of a character in running text, in em. */
-const CHARACTER_WIDTH_EM = 0.56;
-const WORD_PADDING = 4;
-/** Words up to this length share the row equally, so the slots hold still during ordinary typing. */
-const EQUAL_SLOT_LENGTH = 8;
-const MAX_SLOT_LENGTH = 22;
+import { WORD_PADDING, type WordLayout } from './strip-layout';
 
 type SuggestionRowProps = {
-  strip: SuggestionStrip;
-  width: number;
-  isRightToLeft: boolean;
-  onForgetRequest: (suggestion: Suggestion) => void;
+  words: readonly Suggestion[];
+  layout: WordLayout;
+  onRemovalRequest: (suggestion: Suggestion) => void;
 };
 
-function getSlotWeight({ text }: Suggestion): number {
-  return clamp(text.length, EQUAL_SLOT_LENGTH, MAX_SLOT_LENGTH);
+/** A shortcut's expansion and a correction into two words are no entries of the vocabulary. */
+function isRemovable({ kind, text }: Suggestion): boolean {
+  return kind !== 'shortcut' && !text.includes(' ');
 }
 
-export function SuggestionRow({
-  strip,
-  width,
-  isRightToLeft,
-  onForgetRequest,
-}: SuggestionRowProps): ReactElement {
+export function SuggestionRow({ words, layout, onRemovalRequest }: SuggestionRowProps): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
   const { strip: colors } = useKeyboardStyle();
-  const { scale } = useKeyboardMetrics();
-  const defaultTone = useKeyboardState((state) => state.configuration.settings.skinTone);
-  const variantsByBase = useKeyboardState((state) => state.emojiTones);
-  const { words } = strip;
-  const emoji = strip.emoji.map((suggestion) => ({
-    ...suggestion,
-    text: applyToneToSuggestion(suggestion.text, { defaultTone, variantsByBase }),
-  }));
-  const wordsWidth = width - emoji.length * EMOJI_WIDTH * scale;
-  const totalWeight = words.reduce((sum, word) => sum + getSlotWeight(word), 0);
-
-  function getFontSize(word: Suggestion): number {
-    const textWidth = (wordsWidth * getSlotWeight(word)) / totalWeight - 2 * WORD_PADDING;
-    const fittingSize = textWidth / (word.text.length * CHARACTER_WIDTH_EM);
-    return clamp(WORD_FONT_SIZE * scale, MIN_WORD_FONT_SIZE, fittingSize);
-  }
-
-  function selectSuggestion(suggestion: Suggestion): void {
-    runtime.playFeedback('standard');
-    runtime.selectSuggestion(suggestion);
-  }
+  const isRightToLeft = useKeyboardState((state) => selectLanguage(state).direction === 'rtl');
+  const removalActions = useMemo(() => [{ name: 'remove', label: t('strip.remove') }], [t]);
 
   return (
     <View testID="suggestion-row" style={[styles.row, isRightToLeft && styles.rightToLeftRow]}>
@@ -76,11 +35,13 @@ export function SuggestionRow({
             role="button"
             aria-label={word.isAutomatic ? t('strip.automatic', { word: word.text }) : word.text}
             testID="suggestion"
-            onPress={() => selectSuggestion(word)}
-            onLongPress={word.kind === 'shortcut' ? undefined : () => onForgetRequest(word)}
+            onPress={() => runtime.selectSuggestion(word)}
+            onLongPress={isRemovable(word) ? () => onRemovalRequest(word) : undefined}
+            accessibilityActions={isRemovable(word) ? removalActions : undefined}
+            onAccessibilityAction={() => onRemovalRequest(word)}
             style={({ pressed }) => [
               styles.slot,
-              { flex: getSlotWeight(word) },
+              { flex: layout.weights[index] },
               pressed && { backgroundColor: colors.pressedFill },
             ]}
           >
@@ -89,7 +50,7 @@ export function SuggestionRow({
               ellipsizeMode={word.kind === 'shortcut' ? 'tail' : 'middle'}
               style={[
                 styles.word,
-                { color: colors.text, fontSize: getFontSize(word) },
+                { color: colors.text, fontSize: layout.fontSize },
                 (word.isAutomatic || words.length === 1) && styles.emphasizedWord,
               ]}
             >
@@ -97,24 +58,6 @@ export function SuggestionRow({
             </KeyboardText>
           </Pressable>
         </Fragment>
-      ))}
-      {emoji.map((suggestion) => (
-        <Pressable
-          key={suggestion.text}
-          role="button"
-          aria-label={suggestion.text}
-          testID="emoji-suggestion"
-          onPress={() => selectSuggestion(suggestion)}
-          style={({ pressed }) => [
-            styles.slot,
-            { width: EMOJI_WIDTH * scale },
-            pressed && { backgroundColor: colors.pressedFill },
-          ]}
-        >
-          <KeyboardText style={{ color: colors.text, fontSize: EMOJI_FONT_SIZE * scale }}>
-            {suggestion.text}
-          </KeyboardText>
-        </Pressable>
       ))}
     </View>
   );

@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { announceMessage } from '@/shared/hooks/use-announcement';
 
 import { selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardRuntime, useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
@@ -9,7 +11,7 @@ import { KeyboardText } from './keyboard-text';
 const BASE_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 45;
 
-/** A message at the top of the keyboard. It never covers a key, and a tap dismisses it. */
+/** A message over the strip or a panel's header. A tap dismisses it. */
 export function KeyboardToast(): ReactElement | null {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
@@ -20,7 +22,7 @@ export function KeyboardToast(): ReactElement | null {
 
   useEffect(() => {
     if (!text) return;
-    AccessibilityInfo.announceForAccessibility(text);
+    announceMessage(text);
     const durationMs = BASE_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS;
     const timer = setTimeout(() => runtime.showToast(null), durationMs);
     return () => clearTimeout(timer);
@@ -42,14 +44,14 @@ export function KeyboardToast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 3, left: 8, right: 8, alignItems: 'center', pointerEvents: 'box-none' },
+  layer: { position: 'absolute', top: 0, left: 4, right: 4, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
-    minHeight: 38,
-    maxWidth: '100%',
+    minHeight: 44,
+    width: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 3,
-    borderRadius: 19,
+    borderRadius: 14,
     boxShadow: '0px 2px 10px rgba(8, 12, 32, 0.25)',
   },
   text: { fontSize: 13, lineHeight: 16, fontWeight: '500', textAlign: 'center' },

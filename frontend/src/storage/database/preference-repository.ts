@@ -18,6 +18,7 @@ const keyboardPreferencesSchema = z.object({
   incognito: z.boolean().catch(false),
   oneHandedSide: z.enum(['left', 'right']).nullable().catch(null),
   splitLayout: z.boolean().catch(false),
+  fifthRowPageIndex: z.int().min(0).catch(0),
   clipboardHistory: z.boolean().catch(false),
   /** Languages for which the "no voice" notice was shown. */
   voiceNoticeLanguages: z.array(z.string()).catch([]),

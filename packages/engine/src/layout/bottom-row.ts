@@ -18,6 +18,7 @@ type BottomRowOptions = {
   readonly layer: LayerName;
   readonly fieldType: FieldType;
   readonly hasGlobeKey: boolean;
+  readonly isWide: boolean;
 };
 
 const ADDRESS_SYMBOLS: Partial<Record<FieldType, string>> = { url: '/', email: '@' };
@@ -44,12 +45,18 @@ function createAddressPeriodKey(): Key {
   return createPunctuationKey('.', { alternates });
 }
 
-export function createBottomRow({ language, layer, fieldType, hasGlobeKey }: BottomRowOptions): KeyRow {
+export function createBottomRow({
+  language,
+  layer,
+  fieldType,
+  hasGlobeKey,
+  isWide,
+}: BottomRowOptions): KeyRow {
   const isLetterLayer = layer === 'letters';
   const addressSymbol = ADDRESS_SYMBOLS[fieldType];
   const emojiKey = createActionKey({ type: 'emoji' }, STANDARD_KEY_WIDTH);
   const globeKey = createActionKey({ type: 'globe' }, STANDARD_KEY_WIDTH);
-  const commaKey = createPunctuationKey(language.rules.comma);
+  const commaKey = createPunctuationKey(language.rules.comma, { hasLanguageMenu: isLetterLayer });
   const layerKey = isLetterLayer
     ? createActionKey({ type: 'layer', layer: 'symbols' }, FUNCTION_KEY_WIDTH, '?123')
     : createActionKey(
@@ -65,9 +72,11 @@ export function createBottomRow({ language, layer, fieldType, hasGlobeKey }: Bot
   ];
   const languageKeys =
     isLetterLayer && !addressSymbol ? splitKeys(getLetterLayout(language).bottomRowKey) : [];
+  const hasLeadingComma = leadingKeys.includes(commaKey);
+  const hasTrailingComma = isWide && !hasLeadingComma && !addressSymbol && languageKeys.length === 0;
   const trailingKeys = [
-    ...languageKeys.map((text) => createPunctuationKey(text)),
-    addressSymbol ? createAddressPeriodKey() : createPeriodKey(language, leadingKeys.includes(commaKey)),
+    ...(hasTrailingComma ? [language.rules.comma] : languageKeys).map((text) => createPunctuationKey(text)),
+    addressSymbol ? createAddressPeriodKey() : createPeriodKey(language, hasLeadingComma || hasTrailingComma),
     createActionKey({ type: 'enter' }, FUNCTION_KEY_WIDTH),
   ];
   const spaceKey = createActionKey({ type: 'space' }, 1 - sumKeyWidths([...leadingKeys, ...trailingKeys]));

@@ -45,6 +45,7 @@ export function createKey(id: string, option: KeyOption, overrides: Partial<Key>
     width: STANDARD_KEY_WIDTH,
     alternates: [],
     hint: '',
+    hasLanguageMenu: false,
     ...overrides,
   };
 }
@@ -52,7 +53,11 @@ export function createKey(id: string, option: KeyOption, overrides: Partial<Key>
 export function createActionKey(action: KeyAction, width: number, label = ''): Key {
   const role: KeyRole = action.type === 'space' || action.type === 'enter' ? action.type : 'function';
   const id = action.type === 'layer' ? `layer-${action.layer}` : action.type;
-  return createKey(id, { action, label, shiftedLabel: label }, { role, width });
+  return createKey(
+    id,
+    { action, label, shiftedLabel: label },
+    { role, width, hasLanguageMenu: action.type === 'globe' },
+  );
 }
 
 export function sumKeyWidths(keys: readonly Key[]): number {

@@ -13,6 +13,8 @@ export type LayoutOptions = {
   readonly fieldType?: FieldType;
   /** Without a globe key, a comma key takes its position. */
   readonly hasGlobeKey?: boolean;
+  /** A wide keyboard has room for a comma key as well as the globe key. */
+  readonly isWide?: boolean;
   /** The visible page of `createFifthRowPages`. Keypad layers ignore it. */
   readonly fifthRow?: KeyRow;
   readonly customLayout?: CustomLayout;
@@ -40,6 +42,7 @@ export function createLayout({
   layer = 'letters',
   fieldType = 'text',
   hasGlobeKey = true,
+  isWide = false,
   fifthRow,
   customLayout = STANDARD_LAYOUT,
   longPressKeys = [],
@@ -51,7 +54,10 @@ export function createLayout({
     layer === 'letters'
       ? createLetterRows(language, customLayout, !fifthRow)
       : createSymbolRows(layer, language);
-  const bottomRow = makeKeyIdsUnique(createBottomRow({ language, layer, fieldType, hasGlobeKey }), mainRows);
+  const bottomRow = makeKeyIdsUnique(
+    createBottomRow({ language, layer, fieldType, hasGlobeKey, isWide }),
+    mainRows,
+  );
   const rows = [...mainRows, bottomRow].map((row) => ({
     ...row,
     keys: row.keys.map((key) => addLongPressKeys(key, longPressKeys)),

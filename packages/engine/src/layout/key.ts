@@ -39,6 +39,8 @@ export type Key = KeyOption & {
   readonly alternates: readonly KeyOption[];
   /** The small label in the key's corner, or an empty string. */
   readonly hint: string;
+  /** Whether a long-press lists the languages: true for the globe key, and for the comma key in its position. */
+  readonly hasLanguageMenu: boolean;
 };
 
 export type KeyRow = {

@@ -32,9 +32,10 @@ export function createKeypadRows(layer: KeypadLayerName): KeyRow[] {
   const [left, right, corner] = KEYPAD_SYMBOLS[layer].map((keys) =>
     createKeypadKey(keys, { role: 'function' }),
   );
+  const spaceKey: Key = { ...createActionKey({ type: 'space' }, KEY_WIDTH), role: 'function' };
   return [
     [...digits.slice(1, 4), corner],
-    [...digits.slice(4, 7), createActionKey({ type: 'space' }, KEY_WIDTH)],
+    [...digits.slice(4, 7), spaceKey],
     [...digits.slice(7, 10), createActionKey({ type: 'backspace' }, KEY_WIDTH)],
     [left, digits[0], right, createActionKey({ type: 'enter' }, KEY_WIDTH)],
   ].map((keys) => ({ kind: 'symbols', keys }));

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PanelCard } from '../panels/panel-card';
 import { useKeyboardStyle } from '../runtime/runtime-context';
@@ -14,10 +14,12 @@ const RESULT_ICONS: Record<SearchResult['kind'], KeyboardIconName> = {
   word: 'alphabetical-variant',
 };
 
+/** About three screens. Each key renders them all again, and the enter key lists the rest. */
+const MAX_CHIP_COUNT = 8;
+
 type SearchResultProps = { result: SearchResult; onPress: () => void };
 
-/** A result in the row above the keys. */
-export function SearchResultChip({ result, onPress }: SearchResultProps): ReactElement {
+function SearchResultChip({ result, onPress }: SearchResultProps): ReactElement {
   const { panel } = useKeyboardStyle();
   return (
     <Pressable
@@ -36,6 +38,42 @@ export function SearchResultChip({ result, onPress }: SearchResultProps): ReactE
         </View>
       )}
     </Pressable>
+  );
+}
+
+type SearchResultRowProps = {
+  results: readonly SearchResult[];
+  emptyText: string;
+  onSelect: (result: SearchResult) => void;
+};
+
+/** The best results, in the row above the keys. */
+export function SearchResultRow({ results, emptyText, onSelect }: SearchResultRowProps): ReactElement {
+  const { panel } = useKeyboardStyle();
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => void scrollView.current?.scrollTo({ x: 0, animated: false }), [results]);
+
+  if (results.length === 0) {
+    return (
+      <View style={styles.emptyRow}>
+        <KeyboardText numberOfLines={2} style={[styles.emptyText, { color: panel.secondaryText }]}>
+          {emptyText}
+        </KeyboardText>
+      </View>
+    );
+  }
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {/* Index keys let the next query's results reuse the native views. */}
+      {results.slice(0, MAX_CHIP_COUNT).map((result, index) => (
+        <SearchResultChip key={index} result={result} onPress={() => onSelect(result)} />
+      ))}
+    </ScrollView>
   );
 }
 
@@ -60,7 +98,10 @@ export function SearchResultCard({ result, onPress }: SearchResultProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  chipTarget: { height: 40, justifyContent: 'center' },
+  row: { gap: 6, paddingHorizontal: 8 },
+  emptyRow: { flex: 1, justifyContent: 'center', paddingHorizontal: 8 },
+  emptyText: { fontSize: 13, textAlign: 'center' },
+  chipTarget: { justifyContent: 'center' },
   chip: {
     height: 34,
     maxWidth: 220,
