@@ -61,9 +61,7 @@ test('Acceptance 11: the height stops at 130% and survives a restart', async ({ 
   await keyboard.openTool('resize');
   await expect.poll(() => getHostHeight(page)).toBeGreaterThan(DEFAULT_HEIGHT);
 
-  const handle = await keyboard.getCenter(page.getByTestId('resize-handle'));
-  await keyboard.drag([handle, { ...handle, y: handle.y - 250 }]);
-  await keyboard.release();
+  await keyboard.dragResizeHandle(-250);
   await expect(page.getByTestId('resize-value')).toHaveText('130%');
   await page.getByRole('button', { name: 'Done' }).tap();
   await phone.hideKeyboard();

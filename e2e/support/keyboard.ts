@@ -33,6 +33,12 @@ export class Keyboard {
     await this.page.touchscreen.tap(x, y);
   }
 
+  async doubleTapKey(keyId: string) {
+    const { x, y } = await this.getCenter(this.getKey(keyId));
+    await this.page.touchscreen.tap(x, y);
+    await this.page.touchscreen.tap(x, y);
+  }
+
   /** Uses shift and the symbol layers as `text` needs. `\n` is enter and `\b` is backspace. */
   async typeText(text: string) {
     for (const character of text) {
@@ -88,6 +94,13 @@ export class Keyboard {
     await this.page.getByTestId('tools-button').tap();
     await this.page.getByTestId('panel-back').waitFor();
     await this.page.getByTestId(`tool-${toolId}`).tap();
+  }
+
+  /** A negative `offsetY` makes the keyboard taller. */
+  async dragResizeHandle(offsetY: number) {
+    const handle = await this.getCenter(this.page.getByTestId('resize-handle'));
+    await this.drag([handle, { ...handle, y: handle.y + offsetY }]);
+    await this.release();
   }
 
   async getCenter(locator: Locator): Promise<Point> {

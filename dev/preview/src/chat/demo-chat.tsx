@@ -14,6 +14,7 @@ const FIELDS = {
   Email: { inputMode: 'email', enterKeyHint: 'next', autoCapitalize: 'none' },
   Number: { inputMode: 'decimal' },
   Phone: { inputMode: 'tel' },
+  Date: { 'data-field-type': 'date' },
   Incognito: { enterKeyHint: 'search', 'data-incognito': true },
 } as const;
 

@@ -14,6 +14,7 @@ const FIELD_TYPES: Record<string, FieldType> = {
   tel: 'phone',
   numeric: 'number',
   decimal: 'number',
+  date: 'date',
 };
 
 export function isTextElement(target: unknown): target is TextElement {
@@ -23,7 +24,8 @@ export function isTextElement(target: unknown): target is TextElement {
 function readTraits(element: TextElement): FieldTraits {
   const defaultAction = element instanceof HTMLTextAreaElement ? 'newline' : 'done';
   return {
-    fieldType: FIELD_TYPES[element.type] ?? FIELD_TYPES[element.inputMode] ?? 'text',
+    fieldType:
+      FIELD_TYPES[element.dataset.fieldType ?? element.type] ?? FIELD_TYPES[element.inputMode] ?? 'text',
     enterAction: (element.enterKeyHint || defaultAction) as EnterAction,
     capitalization: (element.getAttribute('autocapitalize') ?? 'sentences') as Capitalization,
     allowsAutocorrect: element.getAttribute('autocorrect') !== 'off',
