@@ -15,6 +15,11 @@ export function findVisibleElements(selector: string): HTMLElement[] {
     .filter((element) => !element.closest('[aria-hidden="true"]'));
 }
 
+/** A progress bar keeps changing until its task ends. */
+export function isProgressVisible(): boolean {
+  return findVisibleElements('[role="progressbar"][aria-valuenow]').length > 0;
+}
+
 /** From the parent outwards. */
 export function getAncestors({ parentElement }: HTMLElement): HTMLElement[] {
   return parentElement ? [parentElement, ...getAncestors(parentElement)] : [];

@@ -10,7 +10,12 @@ export type PhoneSetup = {
 declare global {
   interface Window {
     /** The simulated phone once it has started, for the studio's side panel and for end-to-end tests. */
-    phone: { device: SimulatedDevice; host: SimulatedTextInputHost; inspectScreen: () => Promise<string[]> };
+    phone: {
+      device: SimulatedDevice;
+      host: SimulatedTextInputHost;
+      inspectLayout: () => Promise<string[]>;
+      inspectMotion: () => Promise<string[]>;
+    };
     /** Set by end-to-end tests, which run one build against their own server. */
     phoneSetup?: PhoneSetup;
   }

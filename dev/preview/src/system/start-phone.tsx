@@ -6,7 +6,8 @@ import { APP_RESOURCES } from '@/i18n/app-resources';
 import { createI18n } from '@/i18n/create-i18n';
 import { KeyboardRoot } from '@/keyboard/keyboard-root';
 
-import { inspectScreen } from '../inspector/inspect-screen';
+import { inspectLayout } from '../inspector/inspect-layout';
+import { inspectMotion } from '../inspector/inspect-motion';
 import { createBrowserDevice } from '../services/browser-device';
 import { BROWSER_MEDIA_SERVICES } from '../services/browser-media';
 import { createBrowserInputHost } from './browser-input-host';
@@ -44,5 +45,10 @@ export async function startPhone(): Promise<void> {
 
   mountRoot('root', () => <ForegroundApp device={device} services={appServices} direction={direction} />);
   mountRoot('keyboard', () => <KeyboardRoot services={keyboardServices} />);
-  window.phone = { device, host, inspectScreen: () => inspectScreen(i18n.store.data[i18n.language]) };
+  window.phone = {
+    device,
+    host,
+    inspectMotion,
+    inspectLayout: () => inspectLayout(i18n.store.data[i18n.language]),
+  };
 }

@@ -3,11 +3,13 @@ import type { ResourceLanguage } from 'i18next';
 import { MIN_TOUCH_SIZE } from '@/shared/ui/tokens';
 
 import { getNativeProp, TEXT_SELECTOR } from '../system/native-props';
-import { CONTROL_SELECTOR, describeElement, findVisibleElements } from './elements';
-import { inspectMotion } from './inspect-motion';
+import { CONTROL_SELECTOR, describeElement, findVisibleElements, isProgressVisible } from './elements';
 import { InterfaceText } from './interface-text';
 import { findBrokenWords, findOverlappingPairs, isOverflowing, isTruncated } from './text-geometry';
+import { waitForIdleFrames } from './wait-for-idle';
 
+// A size that depends on `onLayout` arrives two frames after the render.
+const LAYOUT_FRAME_COUNT = 3;
 // Ten keys share the screen's width.
 const KEY_SELECTOR = '[data-testid^="key-"], [data-testid^="preview-key-"]';
 // A keyboard in landscape, or one that the user has lowered, shrinks its controls with its keys.
@@ -63,14 +65,14 @@ function inspectTranslations(interfaceText: InterfaceText): string[] {
     .map((text) => `unresolved text: "${text}"`);
 }
 
-/** Lists the defects of the current screen, whose translations are `namespaces`. */
-export async function inspectScreen(namespaces: ResourceLanguage): Promise<string[]> {
+/** Lists the layout defects of the current screen, whose translations are `namespaces`. */
+export async function inspectLayout(namespaces: ResourceLanguage): Promise<string[]> {
+  if (!isProgressVisible()) await waitForIdleFrames(LAYOUT_FRAME_COUNT);
   const interfaceText = new InterfaceText(namespaces);
   const problems = [
     ...inspectTextLayout(interfaceText),
     ...inspectTouchTargets(),
     ...inspectTranslations(interfaceText),
-    ...(await inspectMotion()),
   ];
   return [...new Set(problems)];
 }
