@@ -9,7 +9,7 @@ import { NO_NODE } from '../trie';
 import { getEditDistance } from './edit-distance';
 import type { LetterMap } from './letter-map';
 import { getErrorCost, getReadingKey, type Reading } from './reading';
-import type { Casing } from './typed-casing';
+import type { TypedInput } from './typed-casing';
 
 const MAX_EDIT_DISTANCE = 2;
 /** A correction needs at least twice the typed word's score. */
@@ -37,8 +37,6 @@ const JOINER_PATTERN = /[^\p{L}\p{M}]/gu;
 const DIGIT_PATTERN = /\p{N}/u;
 const LETTER_RUN_PATTERN = /(.)\1{2,}/g;
 
-export type TypedInput = { readonly text: string; readonly entry: LexiconEntry; readonly casing: Casing };
-
 /** Whether every part between apostrophes and hyphens is a word, as in "left-over". */
 function isCompound(lexicon: Lexicon, key: string): boolean {
   const parts = key.replace(JOINER_PATTERN, ' ').split(' ');
@@ -51,7 +49,6 @@ function isProtected(lexicon: Lexicon, { text, entry, casing }: TypedInput): boo
     casing === 'mixed' ||
     lexicon.isSuppressed(entry) ||
     DIGIT_PATTERN.test(text) ||
-    lexicon.isSecondaryWord(text) ||
     (entry.node === NO_NODE && isCompound(lexicon, entry.key))
   );
 }
@@ -138,5 +135,12 @@ export function chooseCorrection(
   const costLimit = getCostLimit(model, typed.entry, reading, isRestoration);
   if (reading.cost + getMargin(model, typed, reading) >= costLimit) return null;
   if (isProtected(lexicon, typed) || isEmphatic(lexicon, letterMap, typedKey, key)) return null;
-  return isRestoration || getEditDistance(typedKey, key) <= MAX_EDIT_DISTANCE ? reading : null;
+  if (isRestoration) {
+    return lexicon.isSecondaryPhrase(model.context.previousWords, typed.text, reading.entries[0])
+      ? null
+      : reading;
+  }
+  return !lexicon.isSecondaryWord(typed.text) && getEditDistance(typedKey, key) <= MAX_EDIT_DISTANCE
+    ? reading
+    : null;
 }

@@ -1,7 +1,7 @@
 import type { LetterGeometry, Point } from '../geometry';
 import { getLearnedCostOffset, type ContextModel, type Lexicon, type LexiconEntry } from '../model';
 import type { BeamSize, Frontier } from './beam';
-import { chooseCorrection, type TypedInput } from './choose-correction';
+import { chooseCorrection } from './choose-correction';
 import { findSplits } from './find-splits';
 import { createKeystroke, type Keystroke } from './keystroke';
 import { LetterMap } from './letter-map';
@@ -10,6 +10,7 @@ import { createReading, ReadingFinder } from './reading-finder';
 import { resolveTouch } from './resolve-touch';
 import { weighRestorations } from './restorations';
 import { TapSearch } from './tap-search';
+import type { TypedInput } from './typed-casing';
 
 const PACK_BEAM: BeamSize = { width: 16, maxCount: 176 };
 /** Narrower, because the pack's search covers every learned word that the pack lists. */

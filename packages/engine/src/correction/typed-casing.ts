@@ -1,10 +1,12 @@
-import type { Lexicon, LexiconEntry } from '../model';
+import type { ContextModel, LexiconEntry } from '../model';
 import { WORD_FLAGS } from '../pack';
 import { capitalize, toLowerCase, toAllCapitals, toUpperCase } from '../text';
 import { NO_NODE } from '../trie';
 
 /** `mixed` has a capital after the first letter, as in "macOS". A single capital is `capitalized`. */
 export type Casing = 'lower' | 'capitalized' | 'upper' | 'mixed';
+
+export type TypedInput = { readonly text: string; readonly entry: LexiconEntry; readonly casing: Casing };
 
 export function getCasing(text: string, language: string): Casing {
   const lowerCaseText = toLowerCase(text, language);
@@ -23,18 +25,18 @@ export function applyCasing(text: string, casing: Casing, language: string): str
 
 /** The typed word with the capitals that it needs: "i" gives "I", while "may", "May" and "MAY" all stay. */
 export function repairCasing(
-  lexicon: Lexicon,
-  entry: LexiconEntry,
-  typedText: string,
-  casing: Casing,
+  { lexicon, context }: ContextModel,
+  { text: typedText, entry, casing }: TypedInput,
 ): string {
+  const { pack } = lexicon;
+  if (entry.node === NO_NODE || casing === 'upper' || casing === 'mixed') return typedText;
+  const text = applyCasing(lexicon.getText(entry), casing, pack.language);
+  if (text === typedText.replace(/’/g, "'")) return typedText;
   const isProtected =
+    pack.hasFlag(entry.node, WORD_FLAGS.lowerCaseVariant) ||
     entry.learnedWord?.isAccepted ||
     lexicon.isSuppressed(entry) ||
     lexicon.isChatWord(entry) ||
-    lexicon.isSecondaryWord(typedText);
-  if (entry.node === NO_NODE || isProtected || casing === 'upper' || casing === 'mixed') return typedText;
-  if (lexicon.pack.hasFlag(entry.node, WORD_FLAGS.lowerCaseVariant)) return typedText;
-  const text = applyCasing(lexicon.getText(entry), casing, lexicon.pack.language);
-  return text === typedText.replace(/’/g, "'") ? typedText : text;
+    lexicon.isSecondaryPhrase(context.previousWords, typedText, entry);
+  return isProtected ? typedText : text;
 }

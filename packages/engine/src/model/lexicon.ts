@@ -1,12 +1,14 @@
 import { getLanguage, type TypingRules } from '../languages';
 import { toWordKey, WORD_FLAGS, type LanguagePack } from '../pack';
-import { findNode, findWordNode, getNodeKey, NO_NODE } from '../trie';
+import { COST_STEP, findNode, findWordNode, getNodeKey, NO_NODE } from '../trie';
 import type { LearnedVocabulary, LearnedWord } from '../vocabulary';
 
 /** A word that no pack lists is offered from its second use: one use may be an accident. */
 const MIN_SUGGESTION_COUNT = 2;
 /** From this many uses, a word that no pack lists counts as correctly spelled. */
 const MIN_VALID_COUNT = 3;
+/** In nats: above the rarest listed words. */
+const UNLISTED_WORD_COST = 18;
 
 /** What the pack and the learned vocabulary know about one lower-case spelling. */
 export type LexiconEntry = {
@@ -81,11 +83,28 @@ export class Lexicon {
     return this.secondaryPacks.some((pack) => pack.hasWord(text));
   }
 
+  /** Whether `text` after `previousWords` reads better in another enabled language than `entry` does in this one. */
+  isSecondaryPhrase(previousWords: readonly string[], text: string, entry: LexiconEntry): boolean {
+    return this.secondaryPacks.some(
+      (pack) =>
+        pack.hasWord(text) &&
+        sumWordCosts(pack, [...previousWords, text]) <=
+          sumWordCosts(this.pack, [...previousWords, entry.key]),
+    );
+  }
+
   isSecondaryPrefix(text: string): boolean {
     return this.secondaryPacks.some(
       ({ trie, language }) => findNode(trie, toWordKey(text, language)) !== NO_NODE,
     );
   }
+}
+
+function sumWordCosts({ trie, language }: LanguagePack, words: readonly string[]): number {
+  return words.reduce((sum, word) => {
+    const node = findWordNode(trie, toWordKey(word, language));
+    return sum + (node === NO_NODE ? UNLISTED_WORD_COST : trie.wordCosts[node] * COST_STEP);
+  }, 0);
 }
 
 function hasUses(learnedWord: LearnedWord | undefined, minCount: number): boolean {

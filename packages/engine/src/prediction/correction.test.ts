@@ -113,6 +113,21 @@ describe('auto-correction', () => {
     expect([typist, bilingualTypist].map((each) => each.predictWord('im').correction)).toEqual(["I'm", null]);
   });
 
+  test.each([
+    ['see you im', "I'm"],
+    ['see you london', 'London'],
+    ['wir im', null],
+  ])('with a secondary pack that lists the word, the previous words decide: %s', (typed, expected) => {
+    const secondaryPack = createTestPack({
+      language: 'de',
+      words: createWords({ im: 0.01, wir: 0.01, london: 1e-4 }),
+    });
+
+    expect(
+      new TestTypist(ENGLISH_PACK, { secondaryPacks: [secondaryPack] }).predictWord(typed).correction,
+    ).toBe(expected);
+  });
+
   test('never exceeds edit distance 2', () => {
     const typedText = fc.string({ unit: fc.constantFrom(...'etaoinshrwm'), minLength: 1, maxLength: 9 });
 

@@ -77,10 +77,10 @@ export class PackPredictor implements Predictor {
     const { readings, correction } = decoder.decode(model, typed, points, skippedKeys);
 
     const correctedText = correction
-      ? this.formatCandidate(correction, typed)
-      : repairCasing(lexicon, entry, text, typed.casing);
+      ? this.formatCandidate(model, correction, typed)
+      : repairCasing(model, typed);
     const selected = this.selectReadings(readings);
-    const candidates = selected.map((reading) => this.formatCandidate(reading, typed));
+    const candidates = selected.map((reading) => this.formatCandidate(model, reading, typed));
     const prediction = { candidates, correction: correctedText === text ? null : correctedText };
 
     const join =
@@ -173,8 +173,8 @@ export class PackPredictor implements Predictor {
     return entries.map((entry) => this.lexicon.getText(entry)).join(' ');
   }
 
-  private formatCandidate(reading: Reading, { text, entry, casing }: TypedInput): string {
-    if (getReadingKey(reading) === entry.key) return repairCasing(this.lexicon, entry, text, casing);
-    return applyCasing(this.getReadingText(reading), casing, this.lexicon.pack.language);
+  private formatCandidate(model: ContextModel, reading: Reading, typed: TypedInput): string {
+    if (getReadingKey(reading) === typed.entry.key) return repairCasing(model, typed);
+    return applyCasing(this.getReadingText(reading), typed.casing, this.lexicon.pack.language);
   }
 }

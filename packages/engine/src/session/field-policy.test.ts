@@ -83,3 +83,8 @@ test('a field can turn auto-correct off', () => {
       .getText(),
   ).toBe('teh ');
 });
+
+test('a field that turns auto-correct off teaches no words', () => {
+  const session = createTestSession({ traits: { allowsAutocorrect: false } });
+  expect(session.typeText('zorblax ').takeLearnedCounts()).toEqual({});
+});

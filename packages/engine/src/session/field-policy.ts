@@ -37,7 +37,8 @@ export function getFieldPolicy(traits: FieldTraits, isIncognitoEnabled: boolean)
     allowsSuggestions: hasWords,
     allowsAutocorrect: isProse && traits.allowsAutocorrect,
     isProse,
-    allowsLearning: isProse && !isIncognito,
+    // Fields that turn correction off hold user names, codes and search terms.
+    allowsLearning: isProse && traits.allowsAutocorrect && !isIncognito,
     allowsSwipe: hasWords,
     allowsKeyPreview: !isPassword,
     allowsNarration: !isPassword,
