@@ -45,7 +45,7 @@ const PAGINATION = { cursor: '', limit: 10 };
 
 /** Well-formed input for every route that takes any. An `id` parameter is filled in with a stored record's. */
 const SAMPLES: Record<string, Sample> = {
-  'POST /auth/code': { body: { email: 'writer@example.com' } },
+  'POST /auth/code': { body: { email: 'writer@example.com', language: 'ar' } },
   'POST /auth/verify': { body: { email: 'writer@example.com', code: '048213' } },
   'PATCH /account': { body: { displayName: 'Ana' } },
   'DELETE /account': { query: { userId: randomUUID() } },

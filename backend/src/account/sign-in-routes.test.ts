@@ -49,6 +49,15 @@ describe.each(STORAGE_KINDS)('sign-in routes on %s', (storageKind) => {
     expect(response.json().user).toMatchObject({ id: user.id, email: 'writer@münchen.example' });
   });
 
+  test.each([
+    ['fr', /^\d{6} est votre code Keyloom$/],
+    ['de', /^\d{6} is your Keyloom code$/],
+  ])('the mail for language %s has subject %s', async (language, expectedSubject) => {
+    await getBackend().app.inject({ method: 'POST', url: '/auth/code', payload: { email: EMAIL, language } });
+
+    expect(getBackend().sentMail[0].subject).toMatch(expectedSubject);
+  });
+
   test('an incorrect code is refused', async () => {
     const response = await verify(createIncorrectCode(await receiveCode()));
 

@@ -34,11 +34,11 @@ export function registerSignInRoutes(app: App, context: RouteContext): void {
       },
     },
     async (request) => {
-      const { email } = request.body;
+      const { email, language } = request.body;
       await rateLimiter.limitClient(SIGN_IN_LIMITS.codesPerClient, request);
       await rateLimiter.limitSubject(SIGN_IN_LIMITS.codesPerEmail, email);
       await rateLimiter.limitSubject(SIGN_IN_LIMITS.dailyCodesPerEmail, email);
-      const expiresAt = await sendSignInCode(context, email);
+      const expiresAt = await sendSignInCode(context, email, language);
       return { expiresAt: expiresAt.toISOString() };
     },
   );

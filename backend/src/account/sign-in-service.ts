@@ -11,8 +11,8 @@ import {
 import type { AppDependencies } from '../dependencies';
 import { addMilliseconds, MINUTE_MS } from '../durations';
 import { HttpError } from '../http/http-error';
-import { composeMail } from '../mail/compose-mail';
 import { startSession } from './sessions';
+import { composeSignInMail } from './sign-in-mail';
 
 const SALT_BYTE_COUNT = 16;
 const HASH_BYTE_COUNT = 32;
@@ -29,7 +29,11 @@ function createExpiredCodeError(): HttpError {
 }
 
 /** Mails a new code, which replaces any earlier one, and returns its expiry time. */
-export async function sendSignInCode(dependencies: AppDependencies, email: string): Promise<Date> {
+export async function sendSignInCode(
+  dependencies: AppDependencies,
+  email: string,
+  language?: string,
+): Promise<Date> {
   const { repositories, mailer, getCurrentTime } = dependencies;
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const salt = randomBytes(SALT_BYTE_COUNT).toString('base64url');
@@ -37,16 +41,7 @@ export async function sendSignInCode(dependencies: AppDependencies, email: strin
   const expiresAt = addMilliseconds(getCurrentTime(), SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS);
 
   await repositories.signInCodes.replaceCode({ email, codeHash, salt, attemptCount: 0, expiresAt });
-  await mailer.sendMail(
-    composeMail({
-      to: email,
-      subject: `${code} is your Keyloom code`,
-      introduction: 'Enter this code in Keyloom to sign in.',
-      highlight: code,
-      highlightKind: 'code',
-      footnote: `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.`,
-    }),
-  );
+  await mailer.sendMail(composeSignInMail(email, code, language));
   return expiresAt;
 }
 

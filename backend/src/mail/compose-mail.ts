@@ -24,9 +24,9 @@ export function composeMail(content: MailContent): MailMessage {
     text: [introduction, highlight, footnote].join('\n\n'),
     html: `<div style="max-width:480px;margin:auto;padding:24px;font:16px/1.5 sans-serif;color:#18233d">
 <p style="font:700 24px Georgia,serif">Keyloom</p>
-<p>${escapeHtml(introduction)}</p>
+<p dir="auto">${escapeHtml(introduction)}</p>
 <p dir="auto" style="padding:20px;border-radius:16px;background:#eef4ff;${HIGHLIGHT_STYLES[highlightKind]}">${escapeHtml(highlight)}</p>
-<p style="font-size:14px;color:#5a6988">${escapeHtml(footnote)}</p>
+<p dir="auto" style="font-size:14px;color:#5a6988">${escapeHtml(footnote)}</p>
 </div>`,
   };
 }

@@ -19,13 +19,14 @@ const FIELD_ERROR_CODES = [
 
 /** The mutation's variable is the email. */
 export function useRequestCode(): UseMutationResult<CodeResponse, Error, string> {
+  const { i18n } = useTranslation();
   const { anonymousApi, signInPrompt } = useBackendConnection();
   return useMutation({
     mutationFn: (email: string) =>
       anonymousApi.requestJson({
         method: 'POST',
         path: '/auth/code',
-        body: { email },
+        body: { email, language: i18n.language },
         schema: codeResponseSchema,
       }),
     onSettled: (_response, error) => signInPrompt.recordOutcome(error),
