@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_MAX_WIDTHS, SPACING } from '@/shared/ui/tokens';
+import { CONTENT_MAX_WIDTHS, SHORT_WINDOW_MAX_HEIGHT, SPACING } from '@/shared/ui/tokens';
 
 const WIDE_WINDOW_MIN_WIDTH = 700;
 
@@ -10,6 +10,8 @@ type ContentLayout = {
   contentWidth: number;
   /** The window has room for two panes. */
   isWide: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
   fontScale: number;
 };
 
@@ -20,6 +22,7 @@ export function useContentLayout(width: keyof typeof CONTENT_MAX_WIDTHS = 'readi
   return {
     contentWidth: Math.min(safeWidth, CONTENT_MAX_WIDTHS[width]) - 2 * SPACING.md,
     isWide: safeWidth >= WIDE_WINDOW_MIN_WIDTH,
+    isShort: window.height <= SHORT_WINDOW_MAX_HEIGHT,
     fontScale: window.fontScale,
   };
 }

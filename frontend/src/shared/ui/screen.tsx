@@ -54,7 +54,9 @@ export function Screen({
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer && isFooterFixed ? <View style={[column, styles.bar]}>{footer}</View> : null}
+        {footer && isFooterFixed ? (
+          <View style={[styles.column, styles.bar, styles.footer]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { alignSelf: 'center', gap: SPACING.md, paddingHorizontal: SPACING.md, width: '100%' },
   bar: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  footer: { maxWidth: CONTENT_MAX_WIDTHS.reading },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl, paddingTop: SPACING.xxs },
 });
