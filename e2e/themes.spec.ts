@@ -223,6 +223,27 @@ test('a shared photo theme is announced, and installs from its link without an a
   );
 });
 
+test('a share whose response was lost gives the same link when it is repeated', async ({ phone, page }) => {
+  const theme = createOwnTheme();
+  await phone.launch({ path: '/themes', stores: createThemeStores(theme) });
+  await runThemeAction(phone, theme.name, 'share');
+  let lostLink = '';
+  await page.route(
+    '**/shares',
+    async (route) => {
+      lostLink = (await (await route.fetch()).json()).url;
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.tapButton('Create link');
+  await page.getByText("You're offline.").waitFor();
+
+  await phone.tapButton('Create link');
+
+  await expect(page.getByTestId('share-link')).toContainText(lostLink);
+});
+
 test('a link that was turned off no longer opens', async ({ phone, page }) => {
   const theme = createOwnTheme();
   await phone.launch({ path: '/themes', stores: createThemeStores(theme) });

@@ -106,13 +106,16 @@ test('request list', async ({ phone, page }) => {
 
 test('moderation', async ({ phone, page }) => {
   const { t } = phone;
-  await createRequest();
+  const { sender } = await createRequest();
   await phone.launch({ path: '/moderation' });
   await page.getByText(t('moderation:restricted.title')).waitFor();
   await phone.capture('moderation-restricted');
 
   await launchSignedIn(phone, { path: '/moderation', session: await createModeratorSession() });
-  const ticket = page.getByRole('button', { name: QUESTION }).first();
+  const ticket = page
+    .getByRole('button', { name: QUESTION })
+    .filter({ hasText: sender.user.displayName })
+    .first();
   await ticket.waitFor();
   await phone.capture('moderation-support-inbox');
 

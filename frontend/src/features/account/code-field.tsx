@@ -3,18 +3,25 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
 import { ErrorText } from '@/shared/ui/error-text';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
-type CodeFieldProps = { code: string; error?: string; onChangeText: (text: string) => void };
+type CodeFieldProps = {
+  code: string;
+  error?: string;
+  confirmation?: string;
+  onChangeText: (text: string) => void;
+};
 
 /** Shows one cell per digit under a single invisible input, so that paste and autofill work as in any field. */
-export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactElement {
+export function CodeField({ code, error, confirmation, onChangeText }: CodeFieldProps): ReactElement {
   const { t, i18n } = useTranslation('account');
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(confirmation);
   // Digits read from left to right in every language.
   const flexDirection = i18n.dir() === 'rtl' ? 'row-reverse' : 'row';
 
@@ -53,6 +60,11 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
         />
       </View>
       {error !== undefined && <ErrorText message={error} />}
+      {confirmation !== undefined && (
+        <AppText variant="small" color="success">
+          {confirmation}
+        </AppText>
+      )}
     </View>
   );
 }

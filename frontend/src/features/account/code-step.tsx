@@ -8,6 +8,7 @@ import { RequestErrorBanner } from '@/api/query-error-state';
 import { useAppServices } from '@/services/services-context';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
+import { isolateDirection } from '@/shared/ui/text-direction';
 import { useShowToast } from '@/shared/ui/toast';
 import { SPACING } from '@/shared/ui/tokens';
 
@@ -38,6 +39,7 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
   const needsNewCode = isUnusableCodeError(verification.error);
 
   function submitCode(completeCode: string): void {
+    codeRequest.reset();
     verification.mutate(completeCode, { onError: (error) => isRefusalError(error) && setCode('') });
   }
 
@@ -61,7 +63,6 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
         setCode('');
         verification.reset();
         restartCountdown();
-        showToast({ message: t('signIn.codeResent') });
       },
     });
   }
@@ -115,9 +116,17 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
       <SignInIntroduction
         icon="email-fast-outline"
         title={t('signIn.codeTitle')}
-        message={t('signIn.codeMessage', { email, count: SIGN_IN_CODE_LIFETIME_MINUTES })}
+        message={t('signIn.codeMessage', {
+          email: isolateDirection(email),
+          count: SIGN_IN_CODE_LIFETIME_MINUTES,
+        })}
       />
-      <CodeField code={code} error={codeError} onChangeText={changeCode} />
+      <CodeField
+        code={code}
+        error={codeError}
+        confirmation={codeRequest.isSuccess ? t('signIn.codeResent') : undefined}
+        onChangeText={changeCode}
+      />
       {!codeError && <RequestErrorBanner error={verification.error} onRetry={() => submitCode(code)} />}
       <RequestErrorBanner error={codeRequest.error} />
       {renderMainButton()}

@@ -10,6 +10,8 @@ import { SPACING } from '@/shared/ui/tokens';
 
 /** At a font scale of 1. With less room, a value moves below its label. */
 const CELL_MIN_WIDTH = 110;
+// Unlike a comma, it is the same in every script.
+const LIST_SEPARATOR = ' · ';
 
 function getLanguageName(code: string): string {
   return findLanguage(code)?.nativeName ?? code;
@@ -27,11 +29,11 @@ function formatDiagnostics(
     platform: t(`diagnostics.platforms.${diagnostics.platform}`),
     osVersion: diagnostics.osVersion,
     interfaceLanguage: getLanguageName(diagnostics.interfaceLanguage),
-    activeLanguages: diagnostics.activeLanguages.map(getLanguageName).join(', '),
+    activeLanguages: diagnostics.activeLanguages.map(getLanguageName).join(LIST_SEPARATOR),
     isKeyboardEnabled: formatBoolean(diagnostics.isKeyboardEnabled),
     isKeyboardSelected: formatBoolean(diagnostics.isKeyboardSelected),
     hasFullAccess: formatBoolean(diagnostics.hasFullAccess),
-    enabledFeatures: featureNames.join(', ') || t('diagnostics.none'),
+    enabledFeatures: featureNames.join(LIST_SEPARATOR) || t('diagnostics.none'),
   };
 }
 

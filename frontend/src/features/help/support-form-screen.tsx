@@ -8,7 +8,7 @@ import { Button } from '@/shared/ui/button';
 import { ChipGroup } from '@/shared/ui/chip-group';
 import { ErrorText } from '@/shared/ui/error-text';
 import { ListGroup } from '@/shared/ui/list-group';
-import { Panes } from '@/shared/ui/panes';
+import { Panes, useHasTwoPanes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { ToggleRow } from '@/shared/ui/toggle-row';
@@ -24,6 +24,7 @@ import { useSupportForm } from './use-support-form';
 export function SupportFormScreen(): ReactElement {
   const { t } = useTranslation('help');
   const user = useUser();
+  const hasTwoPanes = useHasTwoPanes();
   const diagnostics = useDiagnostics();
   const { control, isSubmitting, submitForm } = useSupportForm(diagnostics);
   const topic = useController({ control, name: 'topic' });
@@ -52,6 +53,7 @@ export function SupportFormScreen(): ReactElement {
         error={message.fieldState.error}
         onChangeText={message.field.onChange}
       />
+      {hasTwoPanes && sendButton}
     </>
   );
   const options = (
@@ -73,7 +75,7 @@ export function SupportFormScreen(): ReactElement {
   return (
     <Screen
       header={<StackHeader title={t('form.title')} />}
-      footer={sendButton}
+      footer={!hasTwoPanes && sendButton}
       width="wide"
       testID="support-form-screen"
     >

@@ -11,7 +11,7 @@ import { useColors } from '@/shared/ui/use-colors';
 import { describeTopic } from './topics';
 
 /** At a font scale of 1. With less room, the badge moves to the next line. */
-const HEADER_TEXT_MIN_WIDTH = 110;
+const HEADER_TEXT_MIN_WIDTH = 88;
 
 function formatDateTime(isoDateTime: string, language: string): string {
   const date = new Date(isoDateTime);

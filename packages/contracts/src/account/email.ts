@@ -38,4 +38,6 @@ export const emailSchema = z
   .trim()
   .max(MAX_EMAIL_LENGTH, { abort: true })
   .overwrite(normalizeEmail)
+  // Normalization can expand one character into several.
+  .max(MAX_EMAIL_LENGTH)
   .refine(isEmail, 'must be an email address');

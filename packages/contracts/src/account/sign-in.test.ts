@@ -31,3 +31,7 @@ test.each([' 048 213\n', '048-213', '٠٤٨٢١٣', '۰۴۸ ۲۱۳', '\u200e0482
     expect(verificationRequestSchema.parse({ email: 'ana@example.com', code }).code).toBe('048213');
   },
 );
+
+test('an email that normalization makes too long is refused', () => {
+  expect(emailSchema.safeParse(`${'ﬃ'.repeat(100)}@example.com`).success).toBe(false);
+});
