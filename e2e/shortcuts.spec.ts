@@ -52,7 +52,7 @@ test('a long-press key types its text', async ({ phone, page }) => {
   await page.getByRole('tab', { name: 'Long press' }).tap();
   await page.getByTestId('preview-key-m').tap();
   await phone.tapButton('Save');
-  await expect(page.getByText(/Hold m · .name@example\.com/)).toBeVisible();
+  await expect(page.getByText(/Hold “m” · .name@example\.com/)).toBeVisible();
   const field = await phone.openChat();
 
   await new Keyboard(page).longPress('m', '@me');
