@@ -26,7 +26,13 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic', '--overscroll-history-navigation=0'],
+      // Phones draw text without hinting, which would round the width of each glyph.
+      args: [
+        '--font-render-hinting=none',
+        '--disable-gpu',
+        '--disable-quic',
+        '--overscroll-history-navigation=0',
+      ],
     },
   },
   webServer: {

@@ -6,6 +6,12 @@ export const WORD_PATTERN = /(?<![\p{L}\p{M}@./])[\p{L}\p{M}]+/gu;
 const DIRECTION_MARK_PATTERN = /[\u2066-\u2069]/g;
 const UNFILLED_VALUE_PATTERN = /\{\{|\$t\(|\bundefined\b|\bNaN\b|\[object Object\]/;
 const KEY_PATTERN = /^(?:\w+:)?(\w+)(?:\.[\w-]+)+$/;
+const NUMBER_PATTERN = /\{\{(count|\w+, number)\}\}|\p{Nd}+([.,\s]\p{Nd}+)*/gu;
+
+/** Gives a message and the text that it renders the same form, whatever numbers it shows. */
+function normalizeText(text: string): string {
+  return text.replace(DIRECTION_MARK_PATTERN, '').replace(NUMBER_PATTERN, '0');
+}
 
 function listMessages(resource: unknown): string[] {
   return typeof resource === 'string' ? [resource] : Object.values(resource as object).flatMap(listMessages);
@@ -19,13 +25,13 @@ export class InterfaceText {
 
   constructor(namespaces: ResourceLanguage) {
     const messages = listMessages(namespaces);
-    this.messages = new Set(messages);
+    this.messages = new Set(messages.map(normalizeText));
     this.words = new Set(messages.join(' ').match(WORD_PATTERN));
     this.topLevelKeys = new Set(Object.values(namespaces).flatMap((namespace) => Object.keys(namespace)));
   }
 
   hasMessage(text: string): boolean {
-    return this.messages.has(text.replace(DIRECTION_MARK_PATTERN, ''));
+    return this.messages.has(normalizeText(text));
   }
 
   hasWord(word: string): boolean {

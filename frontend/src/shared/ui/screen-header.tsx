@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
+
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from './tokens';
@@ -13,6 +15,8 @@ type HeaderProps = { title: string; /** Icon buttons at the trailing edge. */ ac
 export function StackHeader({ title, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Without the system's header, a screen reader does not name the new screen.
+  useAnnouncement(title);
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />

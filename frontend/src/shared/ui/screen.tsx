@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTHS, SHORT_WINDOW_MAX_HEIGHT, SPACING } from './tokens';
 import { useColors } from './use-colors';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 type ScreenProps = {
   /** Stays in view above the content. */
@@ -32,6 +34,7 @@ export function Screen({
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   // In a short window, a fixed footer above the keyboard would leave no room for a field.
   const isFooterFixed = useWindowDimensions().height > SHORT_WINDOW_MAX_HEIGHT || !isScrollable;
+  const [isScrolled, setIsScrolled] = useState(false);
   const column = [styles.column, { maxWidth: CONTENT_MAX_WIDTHS[width] }];
   const safeArea = {
     paddingTop: insets.top,
@@ -43,9 +46,12 @@ export function Screen({
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]} testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ? <View style={[column, styles.bar]}>{header}</View> : null}
+        {isScrollable && <View style={[styles.divider, isScrolled && { backgroundColor: colors.border }]} />}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
             contentContainerStyle={[column, styles.scrollContent]}
           >
             {children}
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   column: { alignSelf: 'center', gap: SPACING.md, paddingHorizontal: SPACING.md, width: '100%' },
   bar: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   footer: { maxWidth: CONTENT_MAX_WIDTHS.reading },
+  divider: { height: 1, marginTop: -1 },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl, paddingTop: SPACING.xxs },
 });

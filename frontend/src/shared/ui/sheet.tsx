@@ -18,6 +18,7 @@ import { useReducedMotion } from '@/shared/hooks/use-reduced-motion';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { SlideInView } from './slide-in-view';
 import { SheetToast } from './toast';
 import { RADIUS, SPACING } from './tokens';
 import { useColors } from './use-colors';
@@ -70,7 +71,7 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, isWide && styles.wideFrame]}>
-          <View
+          <SlideInView
             onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
@@ -93,7 +94,7 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-          </View>
+          </SlideInView>
         </KeyboardAvoidingView>
         <SheetToast />
       </GestureHandlerRootView>
