@@ -25,7 +25,7 @@ const selectTab = (phone, kind) =>
 
 test('Shortcuts and keys', async ({ phone, page }) => {
   await phone.launch({ path: '/shortcuts', stores: { 'saved-texts': SAVED_TEXTS } });
-  await expect(page.getByText('On my way')).toBeVisible();
+  await expect(page.getByRole('button', { name: /omw/ })).toBeVisible();
   await phone.capture('shortcuts');
 
   await phone.tapButton(phone.t('shortcuts:shortcuts.add'));

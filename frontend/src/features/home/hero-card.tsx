@@ -21,8 +21,13 @@ function getStatusName(status: KeyboardStatus | undefined): 'on' | 'notEnabled' 
   return status.isEnabled ? 'notSelected' : 'notEnabled';
 }
 
-/** `isStacked` puts the preview below the text, where there is no room beside it. */
-export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
+type HeroCardProps = {
+  /** Puts the preview below the text, where there is no room beside it. */
+  isStacked: boolean;
+  isLarge: boolean;
+};
+
+export function HeroCard({ isStacked, isLarge }: HeroCardProps): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const colors = useColors();
@@ -33,7 +38,7 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
   const defaultTheme = getDefaultTheme(useIsDarkMode());
 
   return (
-    <Card variant="hero" style={!isStacked && styles.row}>
+    <Card variant="hero" style={[!isStacked && styles.row, isLarge && styles.large]}>
       <View style={[styles.texts, !isStacked && styles.textColumn]}>
         <View style={styles.status}>
           <Icon name={isOn ? 'check-circle' : 'alert-circle'} color={statusColor} size={16} />
@@ -41,7 +46,7 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
             {t(`hero.${statusName}`)}
           </AppText>
         </View>
-        <AppText variant="section" color="onHero" numberOfLines={2}>
+        <AppText variant={isLarge ? 'title' : 'section'} color="onHero" numberOfLines={2}>
           {activeTheme?.name ?? t('hero.systemTheme')}
         </AppText>
         <Button
@@ -63,11 +68,12 @@ export function HeroCard({ isStacked }: { isStacked: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
+  large: { padding: SPACING.xxl },
   texts: { alignItems: 'flex-start', gap: SPACING.xxs },
   textColumn: { flex: 4, minWidth: 136 },
   status: { alignItems: 'center', flexDirection: 'row', gap: 5 },
   statusText: { flexShrink: 1 },
   button: { marginTop: SPACING.xxs },
   preview: { borderRadius: RADIUS.small, overflow: 'hidden' },
-  previewColumn: { flex: 5, maxWidth: 280 },
+  previewColumn: { flex: 5, maxWidth: 480 },
 });

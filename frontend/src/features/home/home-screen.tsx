@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { Button } from '@/shared/ui/button';
@@ -22,13 +22,16 @@ const MAX_COLUMN_COUNT = 3;
 const MIN_TILE_WIDTH = 100;
 const MIN_HERO_ROW_WIDTH = 280;
 const MAX_HERO_ROW_WIDTH = 440;
+const MIN_LARGE_HERO_WIDTH = 640;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const tiles = useHomeTiles();
   const { contentWidth, fontScale } = useContentLayout('wide');
-  const hasTwoPanes = useHasTwoPanes();
+  const { width, height } = useWindowDimensions();
+  // Two panes would leave half of an upright tablet empty.
+  const hasTwoPanes = useHasTwoPanes() && width > height;
   const paneWidth = hasTwoPanes ? (contentWidth - SPACING.xl) / 2 : contentWidth;
   const fittingColumnCount = Math.floor((paneWidth + TILE_GAP) / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
@@ -40,7 +43,10 @@ export function HomeScreen(): ReactElement {
       <View style={[styles.panes, hasTwoPanes && styles.sideBySide]}>
         <View style={paneStyle}>
           <HeroCard
-            isStacked={paneWidth > MAX_HERO_ROW_WIDTH || paneWidth < MIN_HERO_ROW_WIDTH * fontScale}
+            isLarge={paneWidth > MIN_LARGE_HERO_WIDTH}
+            isStacked={
+              (hasTwoPanes && paneWidth > MAX_HERO_ROW_WIDTH) || paneWidth < MIN_HERO_ROW_WIDTH * fontScale
+            }
           />
           <TestField />
         </View>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { CUSTOM_LAYOUTS_STORE } from '@/features/typing/custom-layouts-store';
 import { KeyboardPreview } from '@/keyboard/keyboard-preview';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
@@ -34,6 +35,8 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
   const customLayout = usePersistedState(CUSTOM_LAYOUTS_STORE)[language.code];
   const layoutOptions = useMemo(() => ({ language, customLayout }), [language, customLayout]);
   const name = useLanguageName()(language.code);
+  const theme = getDefaultTheme(useIsDarkMode());
+  const { isShort } = useContentLayout();
   const index = activeLanguages.indexOf(language.code);
 
   function runAndClose(action: () => void): () => void {
@@ -62,11 +65,7 @@ export function LanguageOptionsSheet({ language, onClose }: LanguageOptionsSheet
   const hasOptions = canEnable || canDisable || canRemove;
   return (
     <Sheet isVisible title={name} onClose={onClose} replacement={confirmationContent}>
-      <KeyboardPreview
-        theme={getDefaultTheme(useIsDarkMode())}
-        layoutOptions={layoutOptions}
-        style={styles.preview}
-      />
+      {!isShort && <KeyboardPreview theme={theme} layoutOptions={layoutOptions} style={styles.preview} />}
       <AppText variant="small" color="secondaryText" isCentered>
         {t('options.wordCount', { count: wordCount })}
       </AppText>

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { BrandMark } from '@/shared/ui/brand-mark';
 import { Button } from '@/shared/ui/button';
 import { IconButton } from '@/shared/ui/icon-button';
@@ -40,6 +41,8 @@ export function OnboardingScreen(): ReactElement {
   const systemActions = useSystemActions();
   const systemAction = isSystemStep ? systemActions[name] : undefined;
   const hasTwoPanes = useHasTwoPanes();
+  // A short window's footer ends the content, which would put the main action below every language.
+  const { isShort } = useContentLayout();
   const { height, fontScale } = useWindowDimensions();
   const hasWelcomeCard =
     isSystemStep && (hasTwoPanes || height >= WELCOME_CARD_MIN_WINDOW_HEIGHT * fontScale);
@@ -60,6 +63,7 @@ export function OnboardingScreen(): ReactElement {
     }, [goBack]),
   );
 
+  const mainAction = systemAction ?? { label: t(isLastStep ? 'finish' : 'continue'), onPress: goForward };
   const header = (
     <View style={styles.header}>
       {stepIndex === 0 ? (
@@ -73,16 +77,16 @@ export function OnboardingScreen(): ReactElement {
           <Button label={t(isLastStep ? 'skip' : 'later')} variant="text" isCompact onPress={goForward} />
         )}
       </View>
+      {isShort && <Button {...mainAction} isCompact />}
     </View>
   );
-  const mainAction = systemAction ?? { label: t(isLastStep ? 'finish' : 'continue'), onPress: goForward };
 
   return (
     <Screen
       key={name}
       width="wide"
       header={header}
-      footer={<Button {...mainAction} style={styles.mainAction} />}
+      footer={!isShort && <Button {...mainAction} />}
       testID="onboarding-screen"
     >
       {hasWelcomeCard ? (
@@ -101,5 +105,4 @@ const styles = StyleSheet.create({
   // Keeps the indicator's width from step to step.
   skip: { minWidth: 72 },
   centered: { flexGrow: 1, justifyContent: 'center' },
-  mainAction: { alignSelf: 'center', maxWidth: 440, width: '100%' },
 });

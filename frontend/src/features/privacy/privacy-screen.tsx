@@ -66,7 +66,9 @@ export function PrivacyScreen(): ReactElement {
           style={styles.viewButton}
         />
       </VocabularyCard>
-      {!hasFullAccess && (
+      {hasFullAccess ? (
+        <LearningSources />
+      ) : (
         <Banner
           message={t('noFullAccess')}
           action={{
@@ -75,12 +77,11 @@ export function PrivacyScreen(): ReactElement {
           }}
         />
       )}
-      <LearningSources />
     </>
   );
   const controls = (
     <>
-      {hasFullAccess && <KeyboardPrivacyGroup />}
+      {hasFullAccess ? <KeyboardPrivacyGroup /> : <LearningSources />}
       <Button
         label={t('clear.action')}
         icon="trash-can-outline"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { TestField } from '@/features/home/test-field';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { ListCell } from '@/shared/ui/list-cell';
@@ -36,6 +37,7 @@ export function ShortcutsScreen(): ReactElement {
   const [kind, setKind] = useState<SavedTextKind>('shortcuts');
   const { editor, icon, tint } = KINDS[kind];
   const hasTwoPanes = useHasTwoPanes();
+  const { isShort } = useContentLayout();
 
   const rowsByKind: Record<SavedTextKind, Row[]> = {
     shortcuts: shortcuts.map(({ id, trigger, expansion }) => ({
@@ -52,9 +54,17 @@ export function ShortcutsScreen(): ReactElement {
   };
   const rows = rowsByKind[kind];
 
+  const addButton = (
+    <Button
+      label={t(`${kind}.add`)}
+      icon="plus"
+      isCompact={isShort}
+      onPress={() => navigation.navigate(editor, {})}
+    />
+  );
   const header = (
     <>
-      <StackHeader title={t('title')} />
+      <StackHeader title={t('title')} actions={isShort && addButton} />
       <SegmentedControl
         options={(Object.keys(KINDS) as SavedTextKind[]).map((value) => ({
           value,
@@ -83,12 +93,7 @@ export function ShortcutsScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      isScrollable={false}
-      width="wide"
-      header={header}
-      footer={<Button label={t(`${kind}.add`)} icon="plus" onPress={() => navigation.navigate(editor, {})} />}
-    >
+    <Screen isScrollable={false} width="wide" header={header} footer={!isShort && addButton}>
       <View style={styles.panes}>
         {hasTwoPanes && overview && (
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.pane}>
@@ -103,7 +108,7 @@ export function ShortcutsScreen(): ReactElement {
           style={styles.pane}
           ListHeaderComponent={(!hasTwoPanes && overview) || null}
           ListEmptyComponent={explanation}
-          contentContainerStyle={rows.length === 0 && styles.emptyList}
+          contentContainerStyle={rows.length === 0 ? styles.emptyList : styles.list}
           renderItem={({ item: { id, title, subtitle }, index }) => (
             <ListCell index={index} itemCount={rows.length}>
               <ListRow
@@ -126,5 +131,6 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
   pane: { flex: 1 },
   overview: { gap: SPACING.sm, marginBottom: SPACING.md },
+  list: { paddingBottom: SPACING.md },
   emptyList: { flexGrow: 1, justifyContent: 'center' },
 });
