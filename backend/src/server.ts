@@ -5,6 +5,7 @@ import { applyMigrations } from './database/migrations';
 import { createPostgresRepositories } from './database/postgres-repositories';
 import type { AppDependencies } from './dependencies';
 import { scheduleCleanup } from './expired-records';
+import { schedulePrerendering } from './expressions/expression-module';
 import type { App } from './http/route-context';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import { seedThemes } from './themes/theme-module';
@@ -36,6 +37,7 @@ export async function startServer(configuration: Configuration): Promise<App> {
   const app = createApp(dependencies, { level: configuration.logLevel });
   app.addHook('onClose', () => database.destroy());
   scheduleCleanup(app, dependencies);
+  schedulePrerendering(app, dependencies.repositories.expressions);
 
   const appliedMigrations = await prepareDatabase(configuration.databaseUrl, dependencies);
   app.log.info({ appliedMigrations }, 'database schema is current');

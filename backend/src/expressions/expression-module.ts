@@ -3,6 +3,7 @@ import type { ExpressionRepository } from './expression-repository';
 import { PostgresExpressionRepository } from './postgres-expression-repository';
 
 export { registerExpressionRoutes } from './expression-routes';
+export { schedulePrerendering } from './prerender';
 export type { ExpressionTables } from './postgres-expression-repository';
 
 export interface ExpressionRepositories {

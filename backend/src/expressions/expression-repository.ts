@@ -10,6 +10,7 @@ export interface ImportedGif {
 
 export interface ExpressionRepository {
   findMedia(key: string): Promise<Buffer | undefined>;
+  hasMedia(key: string): Promise<boolean>;
   /** Keeps the existing content when `key` is already stored. */
   saveMedia(key: string, content: Buffer): Promise<void>;
   /** Stores `gif` with its images, or updates its title and tags when its id exists. */

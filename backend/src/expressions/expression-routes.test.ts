@@ -72,8 +72,8 @@ describe('GET /stickers-gifs', () => {
     expect(page.gifs[0].altText).toContain('Pizza');
   });
 
-  test('a query without matches returns empty lists', async () => {
-    const page = await searchCatalogue(getBackend(), { q: 'qqqqqq' });
+  test.each(['qqqqqq', '...'])('the query "%s" without matches returns empty lists', async (q) => {
+    const page = await searchCatalogue(getBackend(), { q });
 
     expect(page).toEqual({ gifs: [], stickers: [], nextCursor: null });
   });
@@ -150,6 +150,16 @@ describe.each(STORAGE_KINDS)('an imported GIF on %s', (storageKind) => {
     const response = await getBackend().app.inject(gif.previewUrl);
 
     expect(await sharp(response.rawPayload).metadata()).toMatchObject({ width: 180, height: 90, pages: 2 });
+  });
+
+  test('has a still preview for reduced motion', async () => {
+    await importTestGif();
+    const [gif] = await findGifs('zorblax');
+
+    const response = await getBackend().app.inject(`${gif.previewUrl}?still=true`);
+
+    const { width, pages = 1 } = await sharp(response.rawPayload).metadata();
+    expect([width, pages]).toEqual([180, 1]);
   });
 
   test('is not sent again to a client that has its ETag', async () => {

@@ -1,4 +1,5 @@
 import { cataloguePageSchema, catalogueQuerySchema } from '@keyloom/contracts/expressions';
+import sharp from 'sharp';
 import { z } from 'zod';
 
 import { DAY_MS, SECOND_MS } from '../durations';
@@ -16,6 +17,10 @@ const mediaParametersSchema = z.object({
   variant: z.enum(MEDIA_VARIANTS),
   id: z.string(),
   extension: z.string(),
+});
+
+const mediaQuerySchema = z.object({
+  still: z.stringbool().default(false).describe('Returns the first frame as WebP, for reduced motion.'),
 });
 
 export function registerExpressionRoutes(app: App, { repositories }: RouteContext): void {
@@ -40,7 +45,12 @@ export function registerExpressionRoutes(app: App, { repositories }: RouteContex
   app.get(
     '/stickers-gifs/:variant/:id.:extension',
     {
-      schema: { summary: 'Download a GIF or sticker', tags: ['expressions'], params: mediaParametersSchema },
+      schema: {
+        summary: 'Download a GIF or sticker',
+        tags: ['expressions'],
+        params: mediaParametersSchema,
+        querystring: mediaQuerySchema,
+      },
     },
     async (request, reply) => {
       const { variant, id, extension } = request.params;
@@ -50,9 +60,11 @@ export function registerExpressionRoutes(app: App, { repositories }: RouteContex
         entry && format?.extension === extension && (await mediaService.getMedia(entry, variant));
       if (!content) throw new HttpError(404, 'not_found', 'No GIF or sticker has this id and extension.');
 
-      const etag = `"${getMediaKey(entry, variant)}"`;
+      const { still: isStill } = request.query;
+      const etag = `"${getMediaKey(entry, variant)}${isStill ? '/still' : ''}"`;
       reply.headers({ etag, 'cache-control': MEDIA_CACHE_CONTROL, 'x-content-type-options': 'nosniff' });
       if (request.headers['if-none-match'] === etag) return reply.code(304).send();
+      if (isStill) return reply.type('image/webp').send(await sharp(content).webp().toBuffer());
       return reply.type(format.mimeType).send(content);
     },
   );

@@ -29,6 +29,15 @@ export class PostgresExpressionRepository implements ExpressionRepository {
     return row?.content;
   }
 
+  async hasMedia(key: string): Promise<boolean> {
+    const row = await this.database
+      .selectFrom('expressionMedia')
+      .select('key')
+      .where('key', '=', key)
+      .executeTakeFirst();
+    return row !== undefined;
+  }
+
   saveMedia(key: string, content: Buffer): Promise<void> {
     return insertMedia(this.database, key, content);
   }

@@ -5,12 +5,10 @@ import { parseArgs } from 'node:util';
 
 import { createDatabase } from '../../database/database';
 import { applyMigrations } from '../../database/migrations';
-import { BUILT_IN_ENTRIES } from '../catalogue/built-in-entries';
 import type { ExpressionRepository } from '../expression-repository';
 import { importGif } from '../import-gif';
-import { MediaService } from '../media-service';
 import { PostgresExpressionRepository } from '../postgres-expression-repository';
-import { MEDIA_VARIANTS } from '../rendering/design';
+import { listAllImages, prerenderImages } from '../prerender';
 import { createWorkerRenderer } from '../rendering/worker-renderer';
 
 const USAGE = `Usage: npm run expressions -- <command>
@@ -64,14 +62,12 @@ const removeImports: Command = async (repository, { operands }) => {
 
 const renderBuiltInImages: Command = async (repository) => {
   const renderer = createWorkerRenderer();
-  const mediaService = new MediaService(repository, renderer);
+  const images = listAllImages();
   try {
-    for (let index = 0; index < BUILT_IN_ENTRIES.length; index += RENDER_BATCH_SIZE) {
-      const entries = BUILT_IN_ENTRIES.slice(index, index + RENDER_BATCH_SIZE);
-      await Promise.all(
-        entries.flatMap((entry) => MEDIA_VARIANTS.map((variant) => mediaService.getMedia(entry, variant))),
-      );
-      console.log(`${index + entries.length} of ${BUILT_IN_ENTRIES.length} items are cached.`);
+    for (let index = 0; index < images.length; index += RENDER_BATCH_SIZE) {
+      const batch = images.slice(index, index + RENDER_BATCH_SIZE);
+      await prerenderImages(repository, renderer, batch);
+      console.log(`${index + batch.length} of ${images.length} images are cached.`);
     }
   } finally {
     await renderer.close();

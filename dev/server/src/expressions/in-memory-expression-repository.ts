@@ -14,6 +14,10 @@ export class InMemoryExpressionRepository implements ExpressionRepository {
     return this.media.get(key);
   }
 
+  async hasMedia(key: string): Promise<boolean> {
+    return this.media.has(key);
+  }
+
   async saveMedia(key: string, content: Buffer): Promise<void> {
     if (!this.media.has(key)) this.media.set(key, content);
   }
