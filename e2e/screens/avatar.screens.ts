@@ -1,3 +1,5 @@
+import { CATEGORY_IDS } from '@/features/avatar/editor/part-categories';
+
 import { AVATAR_STORES, getOption, openComposer, RENDERING_TIMEOUT } from '../support/avatars';
 import { expect, test } from '../support/fixtures';
 
@@ -9,11 +11,14 @@ test('Avatar editor', async ({ phone }) => {
 
   await phone.tapButton(t('avatar:welcome.action'));
   await expect(phone.page.getByTestId('avatar-preview')).toBeVisible();
-  await phone.capture('avatar-editor-face');
-  for (const categoryId of ['hair', 'accessory', 'earrings'] as const) {
+  for (const categoryId of CATEGORY_IDS) {
     await getOption(phone, t(`avatar:categories.${categoryId}`)).tap();
     await phone.capture(`avatar-editor-${categoryId}`);
   }
+
+  await phone.setSystem({ isStorageFull: true });
+  await phone.tapButton(t('avatar:editor.save'));
+  await phone.capture('avatar-editor-save-failed');
 });
 
 test('Avatar GIF', async ({ phone, page }) => {
@@ -21,6 +26,9 @@ test('Avatar GIF', async ({ phone, page }) => {
   await phone.launch({ path: '/avatar', stores: AVATAR_STORES });
   await expect(page.getByText(t('avatar:tabs.moves'), { exact: true })).toBeVisible();
   await phone.capture('avatar-moves');
+  await page.getByText(t('avatar:tabs.gifs'), { exact: true }).tap();
+  await phone.capture('avatar-gifs-empty');
+  await phone.tapButton(t('avatar:gifs.emptyAction'));
 
   await phone.tapButton(t('avatar:moves.laugh.name'));
   await phone.tapButton(t('common:share'));
@@ -36,6 +44,7 @@ test('Avatar GIF', async ({ phone, page }) => {
   await phone.setSystem({ isStorageFull: false });
   await phone.tapButton(t('avatar:maker.save'));
   await expect(page.getByText(t('avatar:maker.savedMessage'))).toBeVisible();
+  await phone.capture('avatar-gif-saved');
   await phone.restart('/avatar');
   await page.getByText(t('avatar:tabs.gifs'), { exact: true }).tap();
   const texts = { move: t('avatar:moves.laugh.name'), caption: t('avatar:moves.laugh.caption') };
@@ -46,6 +55,8 @@ test('Avatar GIF', async ({ phone, page }) => {
 test('Animated message', async ({ phone, page }) => {
   const { t } = phone;
   await phone.launch({ path: '/animated-message' });
+  await phone.tapButton(t('animation:copy'));
+  await phone.capture('animated-message-empty');
   await page.getByRole('textbox', { name: t('animation:message') }).fill('صباح الخير ☀️');
   await page.getByRole('textbox', { name: t('animation:message') }).press('Enter');
   await expect(getOption(phone, t('animation:effects.bounce'))).toContainText('صباح');

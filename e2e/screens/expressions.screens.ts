@@ -1,4 +1,10 @@
-import { ExpressionPanel, waitForImages } from '../support/expression-panel';
+import { setFault } from '../support/backend';
+import {
+  AVATAR_GIF_STORES,
+  ExpressionPanel,
+  waitForImages,
+  writeAvatarGif,
+} from '../support/expression-panel';
 import { expect, test } from '../support/fixtures';
 
 test('Expression Panel', async ({ phone }) => {
@@ -10,9 +16,16 @@ test('Expression Panel', async ({ phone }) => {
   await phone.capture('panel-emoji');
 
   await panel.selectCategory(t('expressions:emojiCategories.people'));
-  await panel.longPress(panel.getCell('waving hand'));
+  await panel.longPress(panel.getEmojiCell('👋'));
   await phone.capture('panel-tones');
   await panel.popup.getByLabel(t('expressions:tones.medium'), { exact: true }).tap();
+  await panel.selectCategory(t('expressions:emojiCategories.food'));
+  await panel.longPress(panel.getEmojiCell('🍉'));
+  await phone.capture('panel-favorite-popup');
+  await phone.tapButton(t('expressions:favorites.add'));
+  await panel.closePopup();
+  await panel.selectCategory(t('expressions:sections.recent'));
+  await phone.capture('panel-recents');
 
   for (const type of ['gif', 'sticker'] as const) {
     await panel.selectTab(type);
@@ -26,10 +39,63 @@ test('Expression Panel', async ({ phone }) => {
   await phone.capture('panel-art');
   await panel.selectCategory(t('expressions:artCategories.happyFaces'));
   await phone.capture('panel-art-faces');
+  await panel.selectCategory(t('expressions:artCategories.stars'));
+  await phone.capture('panel-art-symbols');
 
   await phone.setSystem({ isOnline: false });
   await panel.selectTab('gif');
   await phone.capture('panel-offline');
+});
+
+test('Expression Panel with a failing server', async ({ phone, page }) => {
+  const { t } = phone;
+  const panel = new ExpressionPanel(phone);
+  await phone.launch();
+  await phone.openChat();
+  await panel.open();
+  await setFault(phone, { mode: 'slow', pathPrefix: '/stickers-gifs' });
+  await panel.selectTab('sticker');
+  await phone.capture('panel-loading');
+
+  await setFault(phone, { mode: 'unavailable', pathPrefix: '/stickers-gifs' });
+  await panel.selectTab('gif');
+  await expect(panel.root.getByText(t('expressions:failed.title'))).toBeVisible();
+  await phone.capture('panel-server-error');
+
+  await setFault(phone, { mode: 'unavailable', pathPrefix: '/stickers-gifs/' });
+  await phone.tapButton(t('expressions:retry'));
+  await expect(page.getByTestId('image-failed').first()).toBeVisible();
+  await panel.getCells('gif').first().tap();
+  await expect(page.getByText(t('expressions:send.failed'))).toBeVisible();
+  await phone.capture('panel-images-failed');
+
+  await setFault(phone, { mode: 'slow', pathPrefix: '/stickers-gifs/full' });
+  await panel.selectCategory(t('expressions:topics.greetings'));
+  await expect(page.getByTestId('image-loaded').first()).toBeVisible({ timeout: 60_000 });
+  await panel.getCells('gif').first().tap();
+  await phone.capture('panel-sending');
+});
+
+test('Expression Panel on iOS without Full Access', async ({ phone, page }) => {
+  const panel = new ExpressionPanel(phone);
+  await phone.launch({
+    system: { platform: 'ios', hasFullAccess: false, acceptsImages: false },
+    stores: AVATAR_GIF_STORES,
+  });
+  await writeAvatarGif(phone);
+  await phone.openChat();
+  await panel.open();
+  await panel.selectTab('gif');
+  await phone.capture('panel-no-full-access');
+
+  await panel.selectTab('avatar');
+  await waitForImages(phone);
+  await phone.capture('panel-avatar');
+  await panel.getCells('avatar').tap();
+  await expect(page.getByText(phone.t('expressions:send.needsFullAccess'))).toBeVisible();
+  await phone.capture('panel-avatar-not-copied');
+  await phone.tapButton(phone.t('animation:title'));
+  await phone.capture('composer-no-full-access');
 });
 
 test('Expression Panel search', async ({ phone }) => {
@@ -37,6 +103,17 @@ test('Expression Panel search', async ({ phone }) => {
   await phone.launch({ system: { acceptsImages: false } });
   await phone.openChat();
   await panel.open();
+  await panel.typeQuery('');
+  await phone.capture('panel-search-empty');
+  await panel.keyboard.typeText('qqq');
+  await expect(
+    panel.root.getByText(phone.t('expressions:search.emptyTitle', { query: 'qqq' })),
+  ).toBeVisible();
+  await phone.capture('panel-search-typing-no-results');
+  await panel.keyboard.tapKey('enter');
+  await phone.capture('panel-search-no-results');
+
+  await phone.tapButton(phone.t('keyboard:search.clear'));
   await panel.typeQuery('love');
   await expect(panel.getCells('gif').first()).toBeVisible();
   await waitForImages(phone);
@@ -74,7 +151,7 @@ test('Expression Panel at 70% height', async ({ phone, page }) => {
   await panel.selectTab('emoji');
   await panel.typeQuery('handshake');
   await phone.capture('panel-short-search');
-  await panel.longPress(panel.getCell('handshake'));
+  await panel.longPress(panel.getEmojiCell('🤝'));
   await phone.capture('panel-short-pair-tones');
 });
 
@@ -89,6 +166,15 @@ test('Emoji and expressions screen', async ({ phone, page }) => {
   await page.getByRole('tab', { name: t('expressions:tabs.art'), exact: true }).click();
   await phone.capture('expressions-art');
 
+  await page.getByRole('tab', { name: t('expressions:tabs.avatar'), exact: true }).click();
+  await phone.capture('expressions-avatar-empty');
+  for (const type of ['sticker', 'gif'] as const) {
+    await page.getByRole('tab', { name: t(`expressions:tabs.${type}`), exact: true }).click();
+    await expect(page.getByTestId(`${type}-cell`).first()).toBeVisible();
+    await waitForImages(phone);
+    await phone.capture(`expressions-${type}`);
+  }
+
   await page.getByRole('tab', { name: t('expressions:tabs.emoji'), exact: true }).click();
   await page.getByRole('searchbox').fill('hello');
   await phone.hideKeyboard();
@@ -102,7 +188,17 @@ test('Emoji and expressions screen', async ({ phone, page }) => {
   await page.getByTestId('gif-cell').first().click();
   await waitForImages(phone);
   await phone.capture('expressions-gif-sheet');
+  await phone.tapButton(t('expressions:favorites.add'));
+  await phone.setSystem({ isOnline: false });
+  await phone.tapButton(t('expressions:details.share'));
+  await expect(page.getByText(t('expressions:details.offline'))).toBeVisible();
+  await phone.capture('expressions-share-failed');
   await page.getByRole('button', { name: t('common:close'), exact: true }).click();
+  await phone.capture('expressions-search-offline');
+  await page.getByRole('tab', { name: t('expressions:tabs.gif'), exact: true }).click();
+  await phone.capture('expressions-offline');
+  await phone.tapButton(t('expressions:tabs.favorites'));
+  await phone.capture('expressions-favorites');
 
   await page.getByRole('button', { name: t('expressions:options.title') }).click();
   await phone.capture('expressions-options');

@@ -43,6 +43,11 @@ export class ExpressionPanel {
     return this.root.getByRole('button', { name, exact: true }).first();
   }
 
+  /** Finds the cell by its content, which is the same in every interface language. */
+  getEmojiCell(emoji: string): Locator {
+    return this.getCells('emoji').filter({ hasText: emoji }).first();
+  }
+
   /** Holds `cell` until its popup opens, and leaves the finger down. */
   async hold(cell: Locator) {
     await this.keyboard.pressAt(await this.keyboard.getCenter(cell));
@@ -51,6 +56,13 @@ export class ExpressionPanel {
 
   async longPress(cell: Locator) {
     await this.hold(cell);
+    await this.keyboard.release();
+  }
+
+  /** Taps the panel beside the popup. */
+  async closePopup() {
+    await this.keyboard.pressAt(await this.keyboard.getCenter(this.root.getByTestId('expression-tab-emoji')));
+    await expect(this.popup).toBeHidden();
     await this.keyboard.release();
   }
 

@@ -23,7 +23,7 @@ export type AvatarExpression = { type: 'avatar'; label: string; gif: AvatarGif }
 
 export type TextExpression = EmojiExpression | ArtExpression;
 export type ImageExpression = CatalogueExpression | AvatarExpression;
-/** Anything that the user can pick. `label` is read out by screen readers. */
+/** Anything that the user can pick. `label` describes it in words. */
 export type Expression = TextExpression | ImageExpression;
 
 export function isTextExpression(expression: Expression): expression is TextExpression {
@@ -42,10 +42,4 @@ export function createCatalogueExpression(item: CatalogueItem): CatalogueExpress
 
 export function createAvatarExpression(gif: AvatarGif): AvatarExpression {
   return { type: 'avatar', label: gif.description, gif };
-}
-
-/** A short name for headings. */
-export function getExpressionName(expression: Expression): string {
-  const name = 'item' in expression ? expression.item.title : expression.label;
-  return name.charAt(0).toUpperCase() + name.slice(1);
 }

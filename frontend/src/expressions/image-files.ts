@@ -1,6 +1,7 @@
 import type { CatalogueItem } from '@keyloom/contracts/expressions';
 
 import { createApiClient, resolveApiUrl } from '@/api/api-client';
+import { isOfflineError } from '@/api/api-error';
 import type { CommonServices } from '@/services';
 import type { Clipboard } from '@/services/clipboard';
 import type { RichContent } from '@/services/text-input-host';
@@ -9,6 +10,14 @@ import type { ImageExpression } from './expression';
 
 /** Allows for a slow connection, and for the server's first render of the image. */
 const DOWNLOAD_TIMEOUT_MS = 30_000;
+
+class CacheWriteError extends Error {}
+
+/** Names the cause of an error from `ImageSource.getFile` or from handing the file over. */
+export function getImageFailure(error: unknown): 'offline' | 'storageFull' | 'failed' {
+  if (error instanceof CacheWriteError) return 'storageFull';
+  return isOfflineError(error) ? 'offline' : 'failed';
+}
 
 /** An image to send, copy or share. */
 export type ImageSource = {
@@ -33,7 +42,9 @@ async function downloadItem(services: CommonServices, { id, url, mimeType }: Cat
   const fileName = `expressions/${id.replace(/[^\w-]/g, '_')}.${mimeType.split('/')[1]}`;
   if (!(await services.cacheFiles.exists(fileName))) {
     const bytes = await createApiClient(services).requestBytes({ path: url, timeoutMs: DOWNLOAD_TIMEOUT_MS });
-    await services.cacheFiles.write(fileName, bytes);
+    await services.cacheFiles.write(fileName, bytes).catch((cause: unknown) => {
+      throw new CacheWriteError(`fileName "${fileName}" could not be written`, { cause });
+    });
   }
   return services.cacheFiles.getUri(fileName);
 }

@@ -1,5 +1,6 @@
 import { GifReader } from 'omggif';
 
+import { extractFirstFrame } from './first-frame';
 import { GifBuilder } from './gif-builder';
 
 const SIZE = 32;
@@ -14,7 +15,7 @@ function drawStripe(top: number): number[] {
   }).flat();
 }
 
-function buildGif(frames: number[][]): GifReader {
+function buildGif(frames: number[][]): Uint8Array {
   const builder = new GifBuilder(70);
   for (const rgba of frames) {
     builder.addFrame({ width: SIZE, height: SIZE, pixels: new Int32Array(Uint8Array.from(rgba).buffer) });
@@ -22,13 +23,13 @@ function buildGif(frames: number[][]): GifReader {
   const steps = builder.encode();
   let step = steps.next();
   while (!step.done) step = steps.next();
-  return new GifReader(step.value);
+  return step.value;
 }
 
 test('an independent decoder reproduces every frame', () => {
   const frames = [0, 4, 20, 20, 0].map(drawStripe);
 
-  const reader = buildGif(frames);
+  const reader = new GifReader(buildGif(frames));
 
   const canvas = new Uint8Array(SIZE * SIZE * 4);
   const decodedFrames = frames.map((_, frameIndex) => {
@@ -39,14 +40,14 @@ test('an independent decoder reproduces every frame', () => {
 });
 
 test('the GIF loops forever at the given delay', () => {
-  const reader = buildGif([0, 4].map(drawStripe));
+  const reader = new GifReader(buildGif([0, 4].map(drawStripe)));
 
   expect(reader.loopCount()).toBe(0);
   expect(reader.frameInfo(1).delay).toBe(7);
 });
 
 test('an unchanged frame stores no pixels', () => {
-  const reader = buildGif([4, 4].map(drawStripe));
+  const reader = new GifReader(buildGif([4, 4].map(drawStripe)));
   const pixels = new Uint8Array(SIZE * SIZE * 4);
 
   reader.decodeAndBlitFrameRGBA(1, pixels);
@@ -61,4 +62,13 @@ test('a frame of another size is refused', () => {
   expect(() => builder.addFrame({ width: 1, height: 1, pixels: new Int32Array(1) })).toThrow(
     'frame size must be 2x2, received 1x1',
   );
+});
+
+test('the first frame of a built GIF is a complete GIF of its own', () => {
+  const reader = new GifReader(extractFirstFrame(buildGif([0, 4].map(drawStripe))));
+  const pixels = new Uint8Array(SIZE * SIZE * 4);
+
+  reader.decodeAndBlitFrameRGBA(0, pixels);
+
+  expect([reader.numFrames(), [...pixels]]).toEqual([1, drawStripe(0)]);
 });

@@ -1,13 +1,23 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { KeyboardIcon, type KeyboardIconName } from '@/keyboard/ui/keyboard-icon';
 import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
+import { TAB_ROLE } from '@/shared/ui/tab-role';
 
 import { useExpressionAppearance } from '../appearance';
 
 /** The selected category is kept this far from the bar's start, so that its neighbours show. */
 const SCROLL_MARGIN = 96;
+
+const MINIMUM_TARGET_WIDTH = 44;
+
+/** When the icons overflow, the bar's edge cuts one in half, which shows that it scrolls. */
+function getIconWidth(barWidth: number, iconCount: number): number {
+  const fittingCount = barWidth / MINIMUM_TARGET_WIDTH;
+  if (fittingCount < 1 || fittingCount >= iconCount) return MINIMUM_TARGET_WIDTH;
+  return barWidth / (Math.round(fittingCount) - 0.5);
+}
 
 export type Category = { id: string; title: string; icon?: KeyboardIconName };
 
@@ -20,6 +30,8 @@ type CategoryBarProps = {
 export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarProps): ReactElement {
   const { colors, Label } = useExpressionAppearance();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const iconWidth = getIconWidth(barWidth, categories.length);
   const offsetsRef = useRef<Record<string, number>>({});
 
   useEffect(() => {
@@ -33,6 +45,7 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
       role="tablist"
       style={[styles.bar, LEFT_TO_RIGHT_STYLE]}
       contentContainerStyle={styles.content}
@@ -43,14 +56,14 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
         return (
           <Pressable
             key={id}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => onSelect(id)}
             onLayout={(event) => void (offsetsRef.current[id] = event.nativeEvent.layout.x)}
             style={({ pressed }) => [
               styles.target,
-              !icon && styles.textTarget,
+              icon ? { minWidth: iconWidth } : styles.textTarget,
               pressed && { backgroundColor: colors.pressedSurface },
             ]}
           >
@@ -70,7 +83,13 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
 const styles = StyleSheet.create({
   bar: { alignSelf: 'stretch', flex: 1 },
   content: { flexGrow: 1 },
-  target: { alignItems: 'center', borderRadius: 12, flexGrow: 1, justifyContent: 'center', minWidth: 36 },
+  target: {
+    alignItems: 'center',
+    borderRadius: 12,
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: MINIMUM_TARGET_WIDTH,
+  },
   textTarget: { flexGrow: 0, paddingHorizontal: 11 },
   indicator: { borderRadius: 2, bottom: 3, height: 3, position: 'absolute', width: 20 },
 });

@@ -11,6 +11,8 @@ import type { BrowserContent } from './use-browser-content';
 type ExpressionBrowserProps = CellHandlers & {
   content: BrowserContent;
   barHeight: number;
+  /** The grid's size where the host knows it, which saves waiting a frame for the layout. */
+  initialGridSize?: GridSize;
   /** Controls before and after the categories, in the same row. */
   barStart?: ReactNode;
   barEnd?: ReactNode;
@@ -21,16 +23,29 @@ type ExpressionBrowserProps = CellHandlers & {
 
 /** A category bar above a grid of expressions, for the keyboard's panel and the app's screen. */
 export function ExpressionBrowser(props: ExpressionBrowserProps): ReactElement {
-  const { content, barHeight, barStart, barEnd, busyId = null, isScrollEnabled = true, ...handlers } = props;
+  const {
+    content,
+    barHeight,
+    initialGridSize,
+    barStart,
+    barEnd,
+    busyId = null,
+    isScrollEnabled = true,
+    ...handlers
+  } = props;
   const { StateMessage } = useExpressionAppearance();
   const { key, sections, state, categories, topics, onEndReached } = content;
   const gridRef = useRef<GridHandle>(null);
-  const [gridSize, setGridSize] = useState<GridSize | null>(null);
+  const [gridSize, setGridSize] = useState(initialGridSize);
   const [visibleSectionId, setVisibleSectionId] = useState<string>();
 
   function showSection(sectionId: string): void {
     gridRef.current?.scrollToSection(sectionId);
     setVisibleSectionId(sectionId);
+  }
+
+  function updateGridSize({ width, height }: GridSize): void {
+    if (width !== gridSize?.width || height !== gridSize.height) setGridSize({ width, height });
   }
 
   const selection = topics ?? { selectedId: visibleSectionId, onSelect: showSection };
@@ -49,9 +64,7 @@ export function ExpressionBrowser(props: ExpressionBrowserProps): ReactElement {
       <View
         testID="expression-content"
         style={styles.fill}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setGridSize({ width: layout.width, height: layout.height })
-        }
+        onLayout={({ nativeEvent }) => updateGridSize(nativeEvent.layout)}
       >
         {state && <StateMessage {...state} />}
         {!state && gridSize && gridSize.width > 0 && (

@@ -4,7 +4,7 @@ import {
   type CatalogueItemType,
 } from '@keyloom/contracts/expressions';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { createApiClient } from '@/api/api-client';
 import { isOfflineError } from '@/api/api-error';
@@ -14,7 +14,11 @@ import { useDebouncedValue } from '@/shared/hooks/use-debounced-value';
 import { createCatalogueExpression, type CatalogueExpression } from '../expression';
 
 export const SEARCH_DEBOUNCE_MS = 200;
+/** Without a network a retry fails at once, so it shows as loading for this long. */
+const MINIMUM_RETRY_DURATION_MS = 500;
 const STALE_TIME_MS = 5 * 60_000;
+/** Half of an emoji that the length limit has cut, which a URL cannot hold. */
+const LEADING_SURROGATE_AT_END = /[\ud800-\udbff]$/;
 
 export type CatalogueStatus = 'loading' | 'ready' | 'offline' | 'failed';
 
@@ -45,7 +49,12 @@ export function useCatalogueSearch({ query, language, type, isEnabled }: SearchO
     useCallback((listener: () => void) => services.network.subscribe(listener), [services]),
     () => services.network.isOnline(),
   );
-  const searchText = query.trim().slice(0, MAXIMUM_EXPRESSION_QUERY_LENGTH);
+  const searchText = query
+    .trim()
+    .slice(0, MAXIMUM_EXPRESSION_QUERY_LENGTH)
+    .replace(LEADING_SURROGATE_AT_END, '');
+  const [retryCount, setRetryCount] = useState(0);
+  const isRetrying = useDebouncedValue(retryCount, MINIMUM_RETRY_DURATION_MS) !== retryCount;
   const hasTypingPaused = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS) === searchText;
 
   // Each search text has its own key, so a late response cannot replace the results of a newer one.
@@ -72,7 +81,10 @@ export function useCatalogueSearch({ query, language, type, isEnabled }: SearchO
     [data],
   );
   const loadNextPage = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
-  const retry = useCallback(() => void refetch(), [refetch]);
+  const retry = useCallback(() => {
+    setRetryCount((count) => count + 1);
+    void refetch();
+  }, [refetch]);
 
   function getRequestStatus(idleStatus: CatalogueStatus): CatalogueStatus {
     if (isFetching) return 'loading';
@@ -80,8 +92,9 @@ export function useCatalogueSearch({ query, language, type, isEnabled }: SearchO
     return isOfflineError(error) ? 'offline' : 'failed';
   }
   const onlineStatus = expressions ? 'ready' : getRequestStatus('loading');
+  const offlineStatus = isRetrying ? 'loading' : 'offline';
   return {
-    status: isOnline ? onlineStatus : 'offline',
+    status: isOnline ? onlineStatus : offlineStatus,
     expressions: (isOnline && expressions) || NO_EXPRESSIONS,
     nextPageStatus: result.hasNextPage ? getRequestStatus('ready') : 'complete',
     loadNextPage,

@@ -118,10 +118,9 @@ const styles = StyleSheet.create({
   option: {
     alignItems: 'center',
     borderRadius: 12,
-    height: TONE_OPTION_SIZE - 2,
-    margin: 1,
+    height: TONE_OPTION_SIZE,
     justifyContent: 'center',
-    width: TONE_OPTION_SIZE - 2,
+    width: TONE_OPTION_SIZE,
   },
   emoji: { fontSize: 27, includeFontPadding: false, lineHeight: 34 },
   results: { borderRadius: 14, borderWidth: 1, margin: -1 },

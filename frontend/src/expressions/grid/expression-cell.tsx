@@ -1,9 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { useExpressionAppearance } from '../appearance';
-import { getTones } from '../emoji/skin-tones';
 import type { Expression } from '../expression';
 import { ExpressionPreview, PREVIEW_RADIUS } from './expression-preview';
 import { getCellKind } from './grid-layout';
@@ -20,21 +18,20 @@ export type CellHandlers = {
   onLongPress: (expression: Expression, frame: CellFrame, touchX: number) => void;
 };
 
-type ExpressionCellProps = CellHandlers & CellFrame & { expression: Expression; isBusy: boolean };
+type ExpressionCellProps = CellHandlers &
+  CellFrame & { expression: Expression; label: string; isBusy: boolean };
 
 export const ExpressionCell = memo(function ExpressionCell(props: ExpressionCellProps) {
-  const { expression, left, top, width, height, isBusy, onPress, onLongPress } = props;
-  const { t } = useTranslation('expressions');
+  const { expression, label, left, top, width, height, isBusy, onPress, onLongPress } = props;
   const { colors } = useExpressionAppearance();
   const kind = getCellKind(expression);
   const isCard = kind === 'face' || kind === 'picture';
   const inset = kind === 'emoji' ? 1 : CELL_INSET;
   const hasTones = expression.type === 'emoji' && expression.personCount > 0;
-  const tone = hasTones ? getTones(expression)[0] : 'none';
   return (
     <Pressable
       role="button"
-      aria-label={tone === 'none' ? expression.label : `${expression.label}, ${t(`tones.${tone}`)}`}
+      aria-label={label}
       aria-busy={isBusy}
       testID={`${expression.type}-cell`}
       delayLongPress={LONG_PRESS_TIMEOUT_MS}
@@ -53,7 +50,7 @@ export const ExpressionCell = memo(function ExpressionCell(props: ExpressionCell
         >
           <ExpressionPreview expression={expression} width={width - 2 * inset} height={height - 2 * inset} />
           {hasTones && <View style={[styles.toneMark, { borderBottomColor: colors.secondaryText }]} />}
-          {isBusy && <ActivityIndicator color="#ffffff" style={styles.spinner} />}
+          {isBusy && <ActivityIndicator aria-hidden color="#ffffff" style={styles.spinner} />}
         </View>
       )}
     </Pressable>

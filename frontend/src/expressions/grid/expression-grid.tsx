@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -58,11 +59,13 @@ export function ExpressionGrid(props: ExpressionGridProps): ReactElement {
   const anchorRef = useRef({ sectionId: sections[0].id, sectionTop: 0, offset: 0 });
   // The top of the first visible row: it changes once a row, not on every scroll event.
   const [windowTop, setWindowTop] = useState(0);
+  // The first frame has only the visible rows.
+  const overscan = useDeferredValue(OVERSCAN, 0);
 
   const lastRow = rows[rows.length - 1];
   const topRow = rows[findRowIndex(rows, windowTop)];
-  const firstIndex = findRowIndex(rows, windowTop - OVERSCAN * size.height);
-  const lastIndex = findRowIndex(rows, windowTop + topRow.height + (1 + OVERSCAN) * size.height - 1);
+  const firstIndex = findRowIndex(rows, windowTop - overscan * size.height);
+  const lastIndex = findRowIndex(rows, windowTop + topRow.height + (1 + overscan) * size.height - 1);
 
   function trackOffset(offset: number): void {
     // One point of tolerance: a scroll position is rounded to device pixels.

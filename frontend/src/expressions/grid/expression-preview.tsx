@@ -7,10 +7,20 @@ import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
 import { useCommonServices } from '@/services/services-context';
 
 import { useExpressionAppearance } from '../appearance';
-import { isTextExpression, type Expression, type ImageExpression, type TextExpression } from '../expression';
+import {
+  getExpressionId,
+  isTextExpression,
+  type Expression,
+  type ImageExpression,
+  type TextExpression,
+} from '../expression';
 import { getImageUri } from '../image-files';
+import { usePreviewUri } from './use-preview-uri';
 
 export const PREVIEW_RADIUS = 10;
+
+/** From this width, an image that failed to load shows its name. */
+const CAPTIONED_FAILURE_MINIMUM_WIDTH = 68;
 
 // Sizes relative to the font size.
 const EMOJI_ADVANCE = 1.3;
@@ -46,16 +56,24 @@ function TextPreview(props: PreviewProps<TextExpression>): ReactElement {
   );
 }
 
-function ImagePreview({ uri, expression, width, height }: PreviewProps<ImageExpression> & { uri: string }) {
+function ImagePreview(props: PreviewProps<ImageExpression> & { isFullSize: boolean }): ReactElement {
+  const { expression, width, height, isFullSize } = props;
   const { colors } = useExpressionAppearance();
+  const services = useCommonServices();
+  const previewUri = usePreviewUri(expression);
+  const uri = isFullSize ? getImageUri(services, expression, 'url') : previewUri;
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const isSticker = expression.type === 'sticker';
   const backgroundColor = isSticker && status === 'loaded' ? 'transparent' : colors.surface;
   return (
     <View testID={`image-${status}`} style={[styles.imageFrame, { width, height, backgroundColor }]}>
-      {status === 'failed' ? (
-        <KeyboardIcon name="image-off-outline" color={colors.secondaryText} />
-      ) : (
+      {status === 'failed' && <KeyboardIcon name="image-off-outline" color={colors.secondaryText} />}
+      {status === 'failed' && width >= CAPTIONED_FAILURE_MINIMUM_WIDTH && (
+        <KeyboardText numberOfLines={2} style={[styles.failedName, { color: colors.secondaryText }]}>
+          {'item' in expression ? expression.item.title : expression.label}
+        </KeyboardText>
+      )}
+      {status !== 'failed' && uri !== undefined && (
         <Image
           source={{ uri }}
           resizeMode="contain"
@@ -74,14 +92,20 @@ export function ExpressionPreview({
   isFullSize = false,
   ...size
 }: PreviewProps<Expression> & { isFullSize?: boolean }): ReactElement {
-  const services = useCommonServices();
   if (isTextExpression(expression)) return <TextPreview expression={expression} {...size} />;
-  const uri = getImageUri(services, expression, isFullSize ? 'url' : 'previewUrl');
-  return <ImagePreview key={uri} uri={uri} expression={expression} {...size} />;
+  return (
+    <ImagePreview
+      key={getExpressionId(expression)}
+      isFullSize={isFullSize}
+      expression={expression}
+      {...size}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false, textAlign: 'center', writingDirection: 'ltr' },
+  failedName: { fontSize: 12, paddingHorizontal: 4, textAlign: 'center' },
   imageFrame: {
     alignItems: 'center',
     borderRadius: PREVIEW_RADIUS,

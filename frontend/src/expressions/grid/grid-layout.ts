@@ -37,7 +37,7 @@ const HEADER_HEIGHT = 26;
 /** In a shorter grid, sections with `showAll` shrink so that several are in view. */
 const SHORT_GRID_HEIGHT = 320;
 const SHORT_ACTION_HEADER_HEIGHT = 32;
-const SHORT_SQUARE_SIZE = 84;
+const SHORT_SQUARE_SIZE = 68;
 
 /** `height` is fixed where given. Other cells are square, and shrink so that a whole row fits in the grid. */
 const CELL_METRICS: Record<CellKind, { minimumWidth: number; height?: number }> = {

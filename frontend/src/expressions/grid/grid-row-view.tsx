@@ -2,11 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
+
 import { useExpressionAppearance } from '../appearance';
 import { getExpressionId } from '../expression';
+import { useExpressionLabels } from '../use-expression-labels';
 import { CELL_INSET, ExpressionCell, type CellHandlers } from './expression-cell';
 import { PREVIEW_RADIUS } from './expression-preview';
 import type { GridRow } from './grid-layout';
+
+/** Makes a button in a condensed header 44 points high. */
+const BUTTON_HIT_SLOP = { top: 6, bottom: 6 };
 
 type GridRowViewProps = CellHandlers & {
   row: GridRow;
@@ -20,6 +26,7 @@ function TextButton({ label, onPress }: { label: string; onPress: () => void }):
     <Pressable
       role="button"
       onPress={onPress}
+      hitSlop={BUTTON_HIT_SLOP}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Label color={colors.highlightText}>{label}</Label>
@@ -27,10 +34,26 @@ function TextButton({ label, onPress }: { label: string; onPress: () => void }):
   );
 }
 
+function PlaceholderRow({ count, cellWidth }: { count: number; cellWidth: number }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useExpressionAppearance();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.cellRow}>
+      {Array.from({ length: count }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.placeholder, { width: cellWidth - 2 * CELL_INSET, backgroundColor: colors.surface }]}
+        />
+      ))}
+    </View>
+  );
+}
+
 /** The content of a row, without its position. */
 export const GridRowView = memo(function GridRowView({ row, busyId, ...handlers }: GridRowViewProps) {
-  const { t } = useTranslation();
   const { colors, Label } = useExpressionAppearance();
+  const { getLabel } = useExpressionLabels();
+  useAnnouncement(row.type === 'notice' ? row.notice.message : undefined);
   switch (row.type) {
     case 'header':
       return (
@@ -43,25 +66,13 @@ export const GridRowView = memo(function GridRowView({ row, busyId, ...handlers 
       );
     case 'notice':
       return (
-        <View role="status" style={[styles.textRow, styles.card, { backgroundColor: colors.surface }]}>
+        <View style={[styles.textRow, styles.card, { backgroundColor: colors.surface }]}>
           <Label color={colors.text}>{row.notice.message}</Label>
           <TextButton label={row.notice.actionLabel} onPress={row.notice.onPress} />
         </View>
       );
     case 'placeholders':
-      return (
-        <View accessible role="progressbar" aria-label={t('loading')} style={styles.cellRow}>
-          {Array.from({ length: row.count }, (_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.placeholder,
-                { width: row.cellWidth - 2 * CELL_INSET, backgroundColor: colors.surface },
-              ]}
-            />
-          ))}
-        </View>
-      );
+      return <PlaceholderRow count={row.count} cellWidth={row.cellWidth} />;
     case 'cells':
       return (
         <View style={styles.cellRow}>
@@ -69,6 +80,7 @@ export const GridRowView = memo(function GridRowView({ row, busyId, ...handlers 
             <ExpressionCell
               key={index}
               expression={expression}
+              label={getLabel(expression)}
               left={index * row.cellWidth}
               top={row.top}
               width={row.cellWidth}

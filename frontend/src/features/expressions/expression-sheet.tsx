@@ -3,19 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isOfflineError } from '@/api/api-error';
 import { applyTone, getTones } from '@/expressions/emoji/skin-tones';
 import { PairTonePicker, ToneRow } from '@/expressions/emoji/tone-picker';
-import {
-  getExpressionName,
-  isTextExpression,
-  type EmojiExpression,
-  type Expression,
-} from '@/expressions/expression';
+import { isTextExpression, type EmojiExpression, type Expression } from '@/expressions/expression';
 import { ExpressionPreview } from '@/expressions/grid/expression-preview';
 import { getCellKind, type CellKind } from '@/expressions/grid/grid-layout';
-import { copyImage, createImageSource } from '@/expressions/image-files';
+import { copyImage, createImageSource, getImageFailure } from '@/expressions/image-files';
 import type { ExpressionLibrary } from '@/expressions/library/use-expression-library';
+import { useExpressionLabels } from '@/expressions/use-expression-labels';
 import { useAppServices } from '@/services/services-context';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
@@ -47,6 +42,7 @@ type ExpressionSheetProps = {
 export function ExpressionSheet({ initialExpression, library, onClose }: ExpressionSheetProps): ReactElement {
   const { t } = useTranslation('expressions');
   const services = useAppServices();
+  const { getName } = useExpressionLabels();
   const showToast = useShowToast();
   const [expression, setExpression] = useState(initialExpression);
   const isFavorite = library.isFavorite(expression);
@@ -83,7 +79,7 @@ export function ExpressionSheet({ initialExpression, library, onClose }: Express
   }
 
   return (
-    <Sheet isVisible title={getExpressionName(expression)} onClose={onClose}>
+    <Sheet isVisible title={getName(expression) ?? t(`types.${expression.type}`)} onClose={onClose}>
       <Card style={styles.preview}>
         <View aria-hidden style={[styles.artwork, { height }]}>
           <ExpressionPreview
@@ -104,12 +100,7 @@ export function ExpressionSheet({ initialExpression, library, onClose }: Express
           <PairTonePicker emoji={expression} onSelect={selectTone} />
         )}
       </Card>
-      {action.error && (
-        <Banner
-          tone="danger"
-          message={t(isOfflineError(action.error) ? 'details.offline' : 'details.failed')}
-        />
-      )}
+      {action.error && <Banner tone="danger" message={t(`details.${getImageFailure(action.error)}`)} />}
       <View style={styles.actions}>
         <IconButton
           icon={isFavorite ? 'star' : 'star-outline'}

@@ -30,7 +30,7 @@ import { useSearchLanguage } from './use-search-language';
 type ScreenTab = ExpressionTab | 'favorites';
 
 const LONG_PLACEHOLDER_MINIMUM_WIDTH = 340;
-/** In a shorter window, the animated message is a header button instead of a card. */
+/** In a shorter or a wide window, the animated message is a header button instead of a card. */
 const TALL_WINDOW_MINIMUM_HEIGHT = 640;
 
 export function ExpressionsScreen(): ReactElement {
@@ -58,15 +58,21 @@ export function ExpressionsScreen(): ReactElement {
     onOpenAvatarStudio: () => linkTo('/avatar'),
   });
 
+  function toggleFavorites(): void {
+    setQuery('');
+    selectTab(view === 'favorites' ? 'emoji' : 'favorites');
+  }
+
   const isTall = window.height / window.fontScale >= TALL_WINDOW_MINIMUM_HEIGHT;
   const { isWide: isSingleRow, contentWidth } = useContentLayout('wide');
+  const hasMessageCard = isTall && !isSingleRow;
   const searchLabel = t(
     contentWidth < LONG_PLACEHOLDER_MINIMUM_WIDTH ? 'search.short' : 'search.placeholder',
   );
   const openAnimatedMessage = () => linkTo('/animated-message');
   const headerActions = (
     <>
-      {!isTall && (
+      {!hasMessageCard && (
         <IconButton icon="creation" label={t('animatedMessage.title')} onPress={openAnimatedMessage} />
       )}
       <IconButton icon="tune-variant" label={t('options.title')} onPress={() => setAreOptionsOpen(true)} />
@@ -80,17 +86,6 @@ export function ExpressionsScreen(): ReactElement {
         width="wide"
         header={<StackHeader title={t('title')} actions={headerActions} />}
       >
-        {isTall && query === '' && (
-          <ListGroup>
-            <ListRow
-              icon="creation"
-              tint="violet"
-              title={t('animatedMessage.title')}
-              subtitle={t('animatedMessage.subtitle')}
-              onPress={openAnimatedMessage}
-            />
-          </ListGroup>
-        )}
         <View style={styles.fill}>
           <View style={[styles.filters, isSingleRow && styles.filterRow]}>
             <View style={[styles.filterRow, isSingleRow && styles.fill]}>
@@ -101,9 +96,20 @@ export function ExpressionsScreen(): ReactElement {
                 icon={view === 'favorites' ? 'star' : 'star-outline'}
                 color={view === 'favorites' ? 'primary' : 'text'}
                 label={t('tabs.favorites')}
-                onPress={() => selectTab('favorites')}
+                onPress={toggleFavorites}
               />
             </View>
+            {hasMessageCard && query === '' && (
+              <ListGroup>
+                <ListRow
+                  icon="creation"
+                  tint="violet"
+                  title={t('animatedMessage.title')}
+                  subtitle={t('animatedMessage.subtitle')}
+                  onPress={openAnimatedMessage}
+                />
+              </ListGroup>
+            )}
             <View style={isSingleRow && styles.fill}>
               <SegmentedControl
                 options={EXPRESSION_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

@@ -13,9 +13,9 @@ jest.mock('react-native-svg', () =>
 
 const pressControl = (label: string) => actAndWait(() => fireEvent.press(screen.getByLabelText(label)));
 
-async function openComposer() {
+async function openComposer(options?: Parameters<typeof openPanel>[0]) {
   resetCapture();
-  const keyboard = await openPanel();
+  const keyboard = await openPanel(options);
   await selectTab('avatar');
   await pressControl('Animated message');
   return keyboard;
@@ -52,4 +52,10 @@ test('moving to another field during the rendering ends it', async () => {
   await actAndWait(() => host.setFocusedField(createTestField({}, ['image/gif'])));
 
   expect(screen.queryByText('Making your GIF…')).toBeNull();
+});
+
+test('without Full Access the composer says so before a message is typed', async () => {
+  await openComposer({ system: { platform: 'ios', hasFullAccess: false } });
+
+  expect(screen.getByText(/Your GIF is copied so that you can paste it/)).toBeOnTheScreen();
 });

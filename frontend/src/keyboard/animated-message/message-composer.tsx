@@ -13,8 +13,10 @@ import { useMessageAnimations } from '@/animation/message/use-message-animations
 import { limitText } from '@/animation/scene/text-limit';
 
 import { useSendImage } from '../expressions/use-expression-sender';
+import { PanelHeader } from '../panels/panel-header';
+import { FullAccessMessage } from '../panels/panel-message';
 import type { PanelProps } from '../panels/panel-props';
-import { useKeyboardRuntime } from '../runtime/runtime-context';
+import { useKeyboardRuntime, useKeyboardState } from '../runtime/runtime-context';
 import { QueryKeyboard } from '../search/query-keyboard';
 import { EffectList } from './effect-list';
 import { PreviewView } from './preview-view';
@@ -24,6 +26,7 @@ import { RenderingView } from './rendering-view';
 export function MessageComposer({ onClose, ...size }: PanelProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('animation');
   const runtime = useKeyboardRuntime();
+  const hasFullAccess = useKeyboardState((state) => state.environment.hasFullAccess);
   const sendImage = useSendImage();
   const [input, setInput] = useState('');
   const [isEditing, setIsEditing] = useState(true);
@@ -60,6 +63,14 @@ export function MessageComposer({ onClose, ...size }: PanelProps & { onClose: ()
     if (await sendImage({ mimeType: GIF_MIME_TYPE, getFile: async () => file })) onClose();
   }
 
+  if (!hasFullAccess) {
+    return (
+      <>
+        <PanelHeader onBack={onClose}>{null}</PanelHeader>
+        <FullAccessMessage reason={t('fullAccessReason')} />
+      </>
+    );
+  }
   if (captureRequest)
     return <RenderingView request={captureRequest} progress={progress} onCancel={cancelExport} />;
   if (!isEditing) {

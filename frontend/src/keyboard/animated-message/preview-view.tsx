@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { MessageEffectId } from '@/animation/message/message-effects';
 import type { MessageAnimations } from '@/animation/message/use-message-animations';
 import { AnimationView } from '@/animation/scene/scene-view';
-import { useSystemReducedMotion } from '@/shared/hooks/use-reduced-motion';
+import { useReducedMotion } from '@/shared/hooks/use-reduced-motion';
 
 import type { PanelProps } from '../panels/panel-props';
 import { useKeyboardMetrics, useKeyboardStyle } from '../runtime/runtime-context';
@@ -36,7 +36,7 @@ export function PreviewView(props: PreviewViewProps): ReactElement {
   const { t } = useTranslation('animation');
   const { stripHeight } = useKeyboardMetrics();
   const { panel } = useKeyboardStyle();
-  const isMotionReduced = useSystemReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const previewSize = Math.floor(Math.min(height - stripHeight - PADDING, width * PREVIEW_WIDTH_SHARE));
   const listWidth = width - previewSize - 3 * PADDING;
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(listWidth / MIN_TILE_SIZE));

@@ -13,7 +13,6 @@ import { useKeyboardStyle } from '../runtime/runtime-context';
 import { QueryField } from '../search/query-field';
 import { KeyboardButton } from '../ui/keyboard-button';
 import { KeyboardIconButton } from '../ui/keyboard-icon-button';
-import { COMPOSERS, type Composer } from './composers';
 import { getPanelLayout, PANEL_PADDING } from './panel-layout';
 import { PanelTabs } from './panel-tabs';
 
@@ -29,13 +28,12 @@ type BrowseViewProps = CellHandlers & {
   onSelectTab: (tab: ExpressionTab) => void;
   onEditQuery: () => void;
   onClearQuery: () => void;
-  onOpenComposer: (composer: Composer) => void;
+  onOpenComposer: () => void;
 };
 
-type ComposerButtonProps = { composer: Composer; showsLabel: boolean; onPress: () => void };
-
-function ComposerButton({ composer, showsLabel, onPress }: ComposerButtonProps): ReactElement {
-  const buttonProps = { icon: composer.icon, label: composer.useLabel(), onPress };
+function ComposerButton({ showsLabel, onPress }: { showsLabel: boolean; onPress: () => void }): ReactElement {
+  const { t } = useTranslation('animation');
+  const buttonProps = { icon: 'creation', label: t('title'), onPress } as const;
   if (!showsLabel) return <KeyboardIconButton {...buttonProps} />;
   return (
     <View style={styles.composerButton}>
@@ -53,6 +51,7 @@ export function BrowseView(props: BrowseViewProps): ReactElement {
   const { isCompact, hasSearchRow, hasSingleBar, barHeight } = getPanelLayout(size);
   const hasCategories = content.categories.length > 0;
   const gridTop = hasSearchRow && hasCategories ? 2 * barHeight : barHeight;
+  const gridHeight = size.height - gridTop - (hasSingleBar ? 0 : barHeight);
 
   const reportLongPress = useCallback<CellHandlers['onLongPress']>(
     (expression, frame, touchX) =>
@@ -88,14 +87,9 @@ export function BrowseView(props: BrowseViewProps): ReactElement {
     );
   }
 
-  const composerButtons = (view === 'avatar' || view === 'gif' ? COMPOSERS : []).map((composer) => (
-    <ComposerButton
-      key={composer.icon}
-      composer={composer}
-      showsLabel={view === 'avatar' && !isCompact}
-      onPress={() => onOpenComposer(composer)}
-    />
-  ));
+  const composerButton = (view === 'avatar' || view === 'gif') && (
+    <ComposerButton showsLabel={view === 'avatar' && !isCompact} onPress={onOpenComposer} />
+  );
   const tabs = (
     <PanelTabs view={view} showsIcons={isCompact} isStretched={!hasSingleBar} onSelect={onSelectTab} />
   );
@@ -104,19 +98,20 @@ export function BrowseView(props: BrowseViewProps): ReactElement {
       {hasSearchRow && (
         <View style={[styles.bar, { height: barHeight }]}>
           {renderSearch()}
-          {composerButtons}
+          {composerButton}
         </View>
       )}
       <ExpressionBrowser
         content={content}
         barHeight={barHeight}
+        initialGridSize={{ width: size.width - 2 * PANEL_PADDING, height: gridHeight }}
         barStart={
           !hasSearchRow && (
             <>
               {hasSingleBar && tabs}
               {hasSingleBar && <View style={[styles.divider, { backgroundColor: panel.divider }]} />}
               {renderSearch()}
-              {composerButtons}
+              {composerButton}
             </>
           )
         }

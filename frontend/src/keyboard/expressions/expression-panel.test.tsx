@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Image } from 'react-native';
 
 import { listExpressions } from '@/storage/database/expression-repository';
 
@@ -160,4 +161,30 @@ test('the empty Avatar tab opens Avatar Studio', async () => {
   await pressControl('Open Avatar Studio');
 
   expect(device.getCalls('openApp')).toMatchObject([{ value: 'keyloom://avatar' }]);
+});
+
+test('a screen reader in another language gets the emoji itself instead of its English name', async () => {
+  await openPanel({ system: { locales: ['es-ES'] } });
+
+  expect(getCellLabels('emoji')[0]).toBe('😀');
+});
+
+test('Retry without a network shows that it is trying', async () => {
+  await openPanel({ system: { isOnline: false } });
+  await selectTab('gif');
+
+  await pressControl('Retry');
+
+  expect(screen.getAllByRole('progressbar')).not.toHaveLength(0);
+});
+
+test('with reduced motion a GIF preview is a still image', async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
+  await openPanel();
+
+  await selectTab('gif');
+
+  expect(within(screen.getByTestId('gif-cell')).UNSAFE_getByType(Image).props.source.uri).toBe(
+    'https://api.test/preview/gif-featured?still=true',
+  );
 });

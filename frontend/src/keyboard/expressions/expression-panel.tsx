@@ -8,12 +8,12 @@ import { useBrowserContent } from '@/expressions/browser/use-browser-content';
 import type { EmojiExpression } from '@/expressions/expression';
 import { useExpressionLibrary, type ExpressionLibrary } from '@/expressions/library/use-expression-library';
 
+import { MessageComposer } from '../animated-message/message-composer';
 import type { PanelProps } from '../panels/panel-props';
 import { selectCurrentModel, selectLanguage } from '../runtime/keyboard-state';
 import { useKeyboardMetrics, useKeyboardRuntime, useKeyboardState } from '../runtime/runtime-context';
 import { QueryKeyboard } from '../search/query-keyboard';
 import { BrowseView } from './browse-view';
-import type { Composer } from './composers';
 import { ExpressionPopup } from './expression-popup';
 import { PanelAppearanceProvider } from './panel-appearance';
 import { ResultRow } from './result-row';
@@ -28,7 +28,7 @@ function PanelContent({ size, library }: { size: PanelProps; library: Expression
   const pack = useKeyboardState(selectCurrentModel)?.pack ?? null;
   const [query, setQuery] = useState('');
   const [isEditingQuery, setIsEditingQuery] = useState(false);
-  const [composer, setComposer] = useState<Composer | null>(null);
+  const [isComposing, setIsComposing] = useState(false);
   const { tab, view, selectTab } = useTabSelection<ExpressionTab>('emoji', query);
   const content = useBrowserContent({
     library,
@@ -47,7 +47,7 @@ function PanelContent({ size, library }: { size: PanelProps; library: Expression
     void library.rememberTone(emoji);
   }
 
-  if (composer) return <composer.View {...size} onClose={() => setComposer(null)} />;
+  if (isComposing) return <MessageComposer {...size} onClose={() => setIsComposing(false)} />;
   return (
     <View testID="expression-panel" style={styles.panel} {...touchHandlers}>
       {isEditingQuery ? (
@@ -89,7 +89,7 @@ function PanelContent({ size, library }: { size: PanelProps; library: Expression
           onSelectTab={selectTab}
           onEditQuery={() => setIsEditingQuery(true)}
           onClearQuery={() => setQuery('')}
-          onOpenComposer={setComposer}
+          onOpenComposer={() => setIsComposing(true)}
         />
       )}
       {popup && (

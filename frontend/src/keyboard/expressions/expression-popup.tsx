@@ -4,7 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { applyTone, getTones } from '@/expressions/emoji/skin-tones';
 import { PairTonePicker, ToneRow } from '@/expressions/emoji/tone-picker';
-import { getExpressionName, type EmojiExpression } from '@/expressions/expression';
+import type { EmojiExpression } from '@/expressions/expression';
+import { useExpressionLabels } from '@/expressions/use-expression-labels';
 
 import { useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardIconButton } from '../ui/keyboard-icon-button';
@@ -26,6 +27,8 @@ export function ExpressionPopup(props: ExpressionPopupProps): ReactElement {
   const { t } = useTranslation(['expressions', 'common']);
   const style = useKeyboardStyle();
   const { expression, frame, hoveredTone } = popup;
+  const { getName } = useExpressionLabels();
+  const favoriteLabel = t(isFavorite ? 'favorites.remove' : 'favorites.add');
 
   function selectTone(emoji: EmojiExpression): void {
     onClose();
@@ -36,7 +39,7 @@ export function ExpressionPopup(props: ExpressionPopupProps): ReactElement {
     if (expression.type !== 'emoji' || expression.personCount === 0) {
       return (
         <KeyboardText numberOfLines={2} style={[styles.name, { color: style.popup.text }]}>
-          {getExpressionName(expression)}
+          {getName(expression) ?? favoriteLabel}
         </KeyboardText>
       );
     }
@@ -56,7 +59,8 @@ export function ExpressionPopup(props: ExpressionPopupProps): ReactElement {
         role="button"
         aria-label={t('common:close')}
         onPressIn={onClose}
-        onAccessibilityTap={onClose}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onClose}
         style={StyleSheet.absoluteFill}
       />
       <View testID="expression-popup" style={[styles.popup, frame, { backgroundColor: style.popup.fill }]}>
@@ -65,7 +69,7 @@ export function ExpressionPopup(props: ExpressionPopupProps): ReactElement {
           icon={isFavorite ? 'star' : 'star-outline'}
           variant={isFavorite ? 'accent' : 'plain'}
           color={style.popup.text}
-          label={t(isFavorite ? 'favorites.remove' : 'favorites.add')}
+          label={favoriteLabel}
           onPress={onToggleFavorite}
         />
       </View>

@@ -7,6 +7,7 @@ import {
   type LabelProps,
   type StateMessageProps,
 } from '@/expressions/appearance';
+import { ReducedMotionContext, useSystemReducedMotion } from '@/shared/hooks/use-reduced-motion';
 
 import { FullAccessMessage, PanelMessage } from '../panels/panel-message';
 import { useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
@@ -24,14 +25,19 @@ function StateMessage({ isOffline, ...props }: StateMessageProps): ReactElement 
   return <PanelMessage {...props} />;
 }
 
-/** Gives the shared expression components the keyboard's theme. */
+/** Gives the shared expression components the keyboard's theme and the system's motion setting. */
 export function PanelAppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const { panel, accent, accentText } = useKeyboardStyle();
   const appearance = useMemo(
     () => ({ colors: { ...panel, accent, accentText }, Label, StateMessage }),
     [panel, accent, accentText],
   );
-  return <ExpressionAppearanceContext value={appearance}>{children}</ExpressionAppearanceContext>;
+  const isMotionReduced = useSystemReducedMotion();
+  return (
+    <ExpressionAppearanceContext value={appearance}>
+      <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+    </ExpressionAppearanceContext>
+  );
 }
 
 const styles = StyleSheet.create({

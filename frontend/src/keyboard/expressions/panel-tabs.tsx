@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { EXPRESSION_TABS, TAB_ICONS, type BrowserView, type ExpressionTab } from '@/expressions/browser/tabs';
+import { TAB_ROLE } from '@/shared/ui/tab-role';
 
 import { useKeyboardRuntime, useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardIcon } from '../ui/keyboard-icon';
@@ -39,7 +40,7 @@ export function PanelTabs({ view, showsIcons, isStretched, onSelect }: PanelTabs
           return (
             <Pressable
               key={tab}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${tab}`)}
               aria-selected={isSelected}
               testID={`expression-tab-${tab}`}
@@ -77,11 +78,11 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     borderRadius: 12,
     justifyContent: 'center',
-    width: 48,
+    width: 44,
   },
-  tabs: { alignSelf: 'stretch', marginHorizontal: 4, flexDirection: 'row', justifyContent: 'center' },
+  tabs: { alignSelf: 'stretch', flexDirection: 'row', justifyContent: 'center' },
   stretched: { flex: 1 },
-  tab: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', maxWidth: 110, minWidth: 42 },
+  tab: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', maxWidth: 110, minWidth: 44 },
   pill: {
     alignItems: 'center',
     borderRadius: 16,

@@ -7,6 +7,7 @@ import type { SearchResults } from '@/expressions/browser/use-search-results';
 import { getExpressionId, type Expression } from '@/expressions/expression';
 import { ExpressionCell, type CellHandlers } from '@/expressions/grid/expression-cell';
 import { getCellKind } from '@/expressions/grid/grid-layout';
+import { useExpressionLabels } from '@/expressions/use-expression-labels';
 
 import { useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardIcon } from '../ui/keyboard-icon';
@@ -48,6 +49,7 @@ export function ResultRow(props: ResultRowProps): ReactElement {
   const { query, results, firstTab, height, busyId, onShowAll, ...handlers } = props;
   const { t } = useTranslation(['expressions', 'common']);
   const { panel } = useKeyboardStyle();
+  const { getLabel } = useExpressionLabels();
   const { matches, catalogue } = results;
   const hasQuery = query.trim() !== '';
   const [width, setWidth] = useState(Infinity);
@@ -89,6 +91,7 @@ export function ResultRow(props: ResultRowProps): ReactElement {
             renderItem={({ item }) => (
               <ExpressionCell
                 expression={item}
+                label={getLabel(item)}
                 left={0}
                 top={0}
                 {...getCellSize(item, height)}

@@ -108,3 +108,12 @@ test('a deleted avatar GIF leaves the recents', async () => {
 
   expect(getCellLabels('avatar')).toEqual([]);
 });
+
+test('full storage is named as the reason for a failed send', async () => {
+  const { device } = await openGifTab(['image/gif']);
+  device.state.setState({ isStorageFull: true });
+
+  await pressCell('featured gif');
+
+  expect(screen.getByText(/no room for that image/)).toBeOnTheScreen();
+});

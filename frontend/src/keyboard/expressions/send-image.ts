@@ -1,5 +1,4 @@
-import { isOfflineError } from '@/api/api-error';
-import { copyImage, type ImageSource } from '@/expressions/image-files';
+import { copyImage, getImageFailure, type ImageSource } from '@/expressions/image-files';
 import type { KeyboardServices } from '@/services';
 
 export type SendOutcome =
@@ -10,6 +9,7 @@ export type SendOutcome =
   | 'cancelled'
   | 'needsFullAccess'
   | 'offline'
+  | 'storageFull'
   | 'failed';
 
 function isMimeTypeAccepted(mimeType: string, acceptedMimeTypes: readonly string[]): boolean {
@@ -34,7 +34,7 @@ export async function sendImage(services: KeyboardServices, source: ImageSource)
       ? await copyImage(services.clipboard, source)
       : 'needsFullAccess';
   } catch (error) {
-    return isOfflineError(error) ? 'offline' : 'failed';
+    return getImageFailure(error);
   } finally {
     unsubscribe();
   }

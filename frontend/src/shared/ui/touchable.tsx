@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
-import {
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { TAB_ROLE } from './tab-role';
 
 type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
@@ -19,8 +14,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   return (
     <Pressable
-      // iOS has no trait for a tab, and VoiceOver would read it as plain text.
-      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      role={role === 'tab' ? TAB_ROLE : role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

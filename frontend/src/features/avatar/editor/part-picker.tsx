@@ -20,16 +20,30 @@ const SWATCH_SIZE = 38;
 
 type PickerProps = { parts: AvatarParts; onChange: (parts: AvatarParts) => void };
 
+/** Names the current choice, because neighbouring options can look alike. */
+function ChoiceTitle({ title, choice }: { title: string; choice: string | undefined }): ReactElement {
+  return (
+    <View style={styles.title}>
+      <AppText variant="smallLabel">{title}</AppText>
+      <AppText variant="small" color="secondaryText">
+        {choice}
+      </AppText>
+    </View>
+  );
+}
+
 function ColorPicker({ part, parts, onChange }: PickerProps & { part: ColorPartName }): ReactElement {
   const { t } = useTranslation('avatar');
   const colors = useColors();
   const colorNames: Record<string, string> = t('colorNames', { returnObjects: true });
+  const namedColors = Object.entries(PART_COLORS[part]);
+  const selectedName = namedColors.find(([, color]) => color === parts[part])?.[0];
   const title = t(`colors.${part}`);
   return (
-    <View style={styles.colorPicker}>
-      <AppText variant="smallLabel">{title}</AppText>
+    <View style={styles.group}>
+      <ChoiceTitle title={title} choice={selectedName && colorNames[selectedName]} />
       <ScrollView horizontal role="radiogroup" aria-label={title} showsHorizontalScrollIndicator={false}>
-        {Object.entries(PART_COLORS[part]).map(([colorName, color]) => (
+        {namedColors.map(([colorName, color]) => (
           <Tile
             key={color}
             label={colorNames[colorName]}
@@ -53,6 +67,13 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
   const { t } = useTranslation('avatar');
   const { part, options = PART_OPTIONS[part], colorPart, crop, thumbnailParts } = PART_CATEGORIES[categoryId];
   const optionNames: Record<string, string> = t(`options.${categoryId}`, { returnObjects: true });
+  const getOptionName = (option: string) => (option === NO_PART ? t('editor.none') : optionNames[option]);
+  const header = (
+    <View style={styles.group}>
+      {colorPart && <ColorPicker part={colorPart} parts={parts} onChange={onChange} />}
+      <ChoiceTitle title={t(`categories.${categoryId}`)} choice={getOptionName(parts[part])} />
+    </View>
+  );
 
   return (
     <TileGrid
@@ -60,11 +81,11 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
       items={options}
       width={width}
       minTileWidth={MIN_TILE_WIDTHS[options.length <= SHORT_LIST_LENGTH ? 'shortList' : 'longList']}
-      header={colorPart && <ColorPicker part={colorPart} parts={parts} onChange={onChange} />}
+      header={header}
       getKey={(option) => option}
       renderTile={(option, size) => (
         <Tile
-          label={option === NO_PART ? t('editor.none') : optionNames[option]}
+          label={getOptionName(option)}
           size={size}
           isSelected={parts[part] === option}
           onPress={() => onChange({ ...parts, [part]: option })}
@@ -77,6 +98,7 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
 }
 
 const styles = StyleSheet.create({
-  colorPicker: { gap: SPACING.xxs },
+  group: { gap: SPACING.xxs },
+  title: { alignItems: 'baseline', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
   swatch: { borderRadius: RADIUS.pill, borderWidth: 1, height: SWATCH_SIZE, width: SWATCH_SIZE },
 });
