@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listWords } from '@/storage/database/word-list-repository';
 import { renderScreen } from '@/test-support/render-screen';
@@ -8,9 +8,9 @@ import { PrivacyScreen } from './privacy-screen';
 
 async function openScreen(state = {}) {
   const device = await createTestDevice({ state: { contactNames: ['Zarmina Khattak'], ...state } });
-  const { database } = await renderScreen(PrivacyScreen, createTestAppServices(device));
+  const { database, stores } = await renderScreen(PrivacyScreen, createTestAppServices(device));
   await screen.findByText('0 learned words');
-  return { device, readWords: () => listWords(database, { search: '', limit: 10 }) };
+  return { device, database, stores, readWords: () => listWords(database, { search: '', limit: 10 }) };
 }
 
 const pressSwitch = (name) => fireEvent.press(screen.getByRole('switch', { name }));
@@ -40,6 +40,18 @@ test('turning contacts off deletes their names', async () => {
 
   await screen.findByText('0 learned words');
   expect(await readWords()).toEqual([]);
+});
+
+test('a source whose words cannot be deleted stays on', async () => {
+  const { database, stores } = await openScreen();
+  pressSwitch('Contacts');
+  await screen.findAllByText('2 learned words');
+  jest.spyOn(database, 'write').mockRejectedValue(new Error('disk I/O error'));
+
+  pressSwitch('Contacts');
+
+  await waitFor(() => expect(stores.problems.getState().latest).toBe('saveFailed'));
+  await screen.findByRole('switch', { name: 'Contacts', checked: true });
 });
 
 test('reading again replaces the names instead of counting them twice', async () => {

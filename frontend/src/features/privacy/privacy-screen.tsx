@@ -35,11 +35,12 @@ export function PrivacyScreen(): ReactElement {
   const hasFullAccess = useKeyboardStatus()?.hasFullAccess ?? true;
 
   const clearMutation = useMutation({
-    async mutationFn() {
-      // Turning the sources off first also cancels a running import.
-      await stores.getStore(LEARNING_SOURCES_STORE).update(() => LEARNING_SOURCES_STORE.initialState);
-      await requestOperation(stores, database, 'clearLearnedData');
-    },
+    mutationFn: () =>
+      Promise.all([
+        requestOperation(stores, database, 'clearLearnedData'),
+        // Turning the sources off also cancels a running import.
+        stores.getStore(LEARNING_SOURCES_STORE).update(() => LEARNING_SOURCES_STORE.initialState),
+      ]),
     onSuccess: () => showToast({ message: t('clear.done') }),
     onError: () => showToast({ message: t('clear.failed'), isError: true }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: [VOCABULARY_QUERY_KEY] }),

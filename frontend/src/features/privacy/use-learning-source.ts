@@ -80,8 +80,13 @@ export function useLearningSource(source: PersonalTextSource): LearningSource {
   const isImporting = useIsMutating({ mutationKey }) > 0;
 
   async function disable(): Promise<void> {
-    if (!(await saveIsEnabled(false))) return;
-    await removeWords().catch(() => stores.reportProblem('saveFailed'));
+    // The removal is requested first, and a failure turns the switch back on, so no words stay behind an off switch.
+    try {
+      await Promise.all([removeWords(), saveIsEnabled(false)]);
+    } catch {
+      stores.reportProblem('saveFailed');
+      await saveIsEnabled(true);
+    }
     await refreshWords();
   }
 
