@@ -75,9 +75,9 @@ function getMisspellingMargin(lexicon: Lexicon, entry: LexiconEntry, reading: Re
   if (errorCost < MIN_MISSPELLING_COST) return 0;
   const isUnlistedLetter = entry.key.length === 1 && entry.node === NO_NODE;
   if (isUnlistedLetter || lexicon.isChatWord(entry)) return Infinity;
-  if (!lexicon.pack.ngrams.isSparse) return 0;
-  if (entry.node !== NO_NODE) return Infinity;
-  return reading.languageCost > MAX_COMMON_WORD_COST ? SPARSE_MISSPELLING_WEIGHT * errorCost : 0;
+  const { isSparse } = lexicon.pack.ngrams;
+  if (entry.node !== NO_NODE) return isSparse || lexicon.rules.syllables ? Infinity : 0;
+  return isSparse && reading.languageCost > MAX_COMMON_WORD_COST ? SPARSE_MISSPELLING_WEIGHT * errorCost : 0;
 }
 
 function getMargin(

@@ -17,7 +17,7 @@ import { decodeText, StringTable } from './string-table';
 
 export const EMOJI_SEPARATOR = ' ';
 
-const RATE_SAMPLE_COUNT = 4000;
+const RATE_SAMPLE_COUNT = 40_000;
 const MAX_UNKNOWN_WORD_RATE = 0.08;
 
 /** The form under which packs and the learned vocabulary store a word: lower case, NFC, U+0027 apostrophes. */
@@ -32,11 +32,12 @@ export function toWordKey(text: string, language: string): string {
  */
 function estimateUnknownWordRate(wordCosts: Uint8Array, wordCount: number): number {
   const stride = Math.ceil(wordCosts.length / RATE_SAMPLE_COUNT);
-  const samples: number[] = [];
-  for (let node = 0; node < wordCosts.length; node += stride) {
-    if (wordCosts[node] !== NO_COST) samples.push(wordCosts[node]);
-  }
-  const quartileCost = Uint8Array.from(samples).sort()[samples.length >> 2] ?? 0;
+  const countByCost = new Uint32Array(NO_COST + 1);
+  for (let node = 0; node < wordCosts.length; node += stride) countByCost[wordCosts[node]] += 1;
+  const sampledWordCount = Math.ceil(wordCosts.length / stride) - countByCost[NO_COST];
+  let quartileCost = 0;
+  for (let count = countByCost[0]; count <= sampledWordCount / 4; count += countByCost[quartileCost])
+    quartileCost += 1;
   return Math.min(MAX_UNKNOWN_WORD_RATE, (wordCount / 4) * dequantizeProbability(quartileCost));
 }
 

@@ -122,6 +122,8 @@ test.each([
   ['fr', 'cest', "c'est"],
   ['es', 'tambien', 'también'],
   ['de', 'fur', 'für'],
+  ['it', 'perche', 'perché'],
+  ['pt', 'amanha', 'amanhã'],
 ])('the %s pack restores the marks of "%s"', (code, typed, expected) => {
   expect(predictWord(openPack(readPackBytes(code)), typed).correction).toBe(expected);
 });

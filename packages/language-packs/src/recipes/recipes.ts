@@ -118,7 +118,7 @@ export function getRecipe(languageCode: string): Recipe {
     idTranslation: ID_TRANSLATIONS[code],
     naughtyWords: NAUGHTY_WORDS[code],
     cldrAnnotations: ['eo', 'oc'].includes(code) ? undefined : (CLDR_ANNOTATIONS[code] ?? code),
-    hasWordPairs: ['de', 'en', 'es', 'fr', 'it', 'pt'].includes(code),
+    hasWordPairs: ['de', 'en', 'es', 'fr', 'it', 'pt', 'vi'].includes(code),
     hasEnglishSources: code === 'en',
     sharesWordfreq: WORDFREQ[code] === 'sh',
     hasLenientDictionary: code === 'ar',

@@ -157,3 +157,18 @@ describe('offensive words', () => {
     expect(words.darning.isOffensive).toBe(false);
   });
 });
+
+test('a German noun keeps a lower-case variant only if that is common too', () => {
+  const countByPair = { 'das Haus': 8, 'das haus': 2, 'das Essen': 8, 'zu essen': 3 };
+  const wordPairs = Object.entries(countByPair).flatMap(([pair, count]) => Array<string>(count).fill(pair));
+
+  const words = buildWords({ frequencies: createDistribution({ haus: 1e-3, essen: 1e-3 }), wordPairs }, 'de');
+
+  expect([words.Haus.caseVariants, words.Essen.caseVariants]).toEqual([[], ['essen']]);
+});
+
+test('a Vietnamese syllable stays although a far more frequent one has more marks', () => {
+  const frequencies = createDistribution({ bé: 1e-2, be: 1e-5 });
+
+  expect(buildWords({ frequencies, lexicon: ['be'] }, 'vi')).toHaveProperty('be');
+});

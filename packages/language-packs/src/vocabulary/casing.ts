@@ -30,6 +30,8 @@ const VERIFIED_LOWER_CASE_FACTOR = 3;
 const LOWER_CASE_FACTOR = 2;
 const MINIMUM_VARIANT_VOTES = 3;
 const MINIMUM_VARIANT_SHARE = 0.1;
+/** Web text often has nouns in lower case. With this many times the votes, and more than its ending's, a noun has no such variant. */
+const MINIMUM_NOUN_RATIO = 1.5;
 const MINIMUM_ENDING_LENGTH = 2;
 const MAXIMUM_NAME_RATIO = 4;
 const UNCOUNTED_NAME_PROBABILITY = 1e-5;
@@ -92,8 +94,10 @@ export class CasingModel {
 
     const [[text, textVotes], ...others] = sortByWeight(votes);
     const minimumVotes = Math.max(MINIMUM_VARIANT_VOTES, MINIMUM_VARIANT_SHARE * textVotes);
-    const variants = others.filter(
-      ([form, count]) => count >= minimumVotes || (form === key && isValidLowerCase),
+    const variants = others.filter(([form, count]) =>
+      form === key && this.inputs.recipe.capitalizesNouns
+        ? textVotes <= Math.max(VOTES.nounEnding, MINIMUM_NOUN_RATIO * count)
+        : count >= minimumVotes || (form === key && isValidLowerCase),
     );
     return { text, caseVariants: variants.map(([form]) => form), isVerified };
   }

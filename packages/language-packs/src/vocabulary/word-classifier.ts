@@ -108,7 +108,9 @@ export class WordClassifier {
   /** For a language without a spell checker. */
   private classifyUnchecked(candidate: Candidate): WordStatus {
     const { key, probability } = candidate;
-    const isUnmarkedForm = this.typoIndex.getMarkedFormProbability(key) >= TYPO_RATIO * probability;
+    const isUnmarkedForm =
+      this.typoIndex.getMarkedFormProbability(key) >= TYPO_RATIO * probability &&
+      !this.isAttestedSyllable(key);
     const isTransposition =
       key.length >= MINIMUM_TRANSPOSED_WORD_LENGTH &&
       this.typoIndex.getTranspositionProbability(key) >= STRICT_TYPO_RATIO * probability;
@@ -121,7 +123,13 @@ export class WordClassifier {
     return isCommon || (isCounted && !hasFrequentNeighbor) ? 'correctionTarget' : 'completionOnly';
   }
 
+  /** In Vietnamese most syllables differ from a far more frequent one by a mark alone, as "đen" does from "đến". */
+  private isAttestedSyllable(key: string): boolean {
+    return this.inputs.language.rules.syllables !== null && this.evidence.lexiconForms.has(key);
+  }
+
   private isForeign({ key, text, probability }: Candidate): boolean {
+    if (this.inputs.language.rules.syllables?.pattern.test(key)) return false;
     const minimumProbability = text === key ? MINIMUM_FOREIGN_PROBABILITY : MAXIMUM_NAME_PROBABILITY;
     const threshold = Math.max(minimumProbability, FOREIGN_RATIO * probability);
     return this.inputs.foreignFrequencies.some((frequencies) => (frequencies.get(key) ?? 0) >= threshold);
