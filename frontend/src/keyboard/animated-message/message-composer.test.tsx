@@ -57,5 +57,5 @@ test('moving to another field during the rendering ends it', async () => {
 test('without Full Access the composer says so before a message is typed', async () => {
   await openComposer({ system: { platform: 'ios', hasFullAccess: false } });
 
-  expect(screen.getByText(/Your GIF is copied so that you can paste it/)).toBeOnTheScreen();
+  expect(screen.getByText(/needs it to copy your GIF/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
-import { RADIUS, SPACING } from './tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
 
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: 40,
+    minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxs,
   },

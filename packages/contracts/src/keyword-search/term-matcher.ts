@@ -17,6 +17,9 @@ const PREFIX_COVERAGE_QUALITY = 0.25;
 const EMOJI_RANK_PENALTY = 0.07;
 const MINIMUM_EMOJI_QUALITY = 0.55;
 
+/** Bounds the work for a short prefix: hundreds of Arabic keywords start with the article. */
+const MAXIMUM_EMOJI_KEYWORD_COUNT = 100;
+
 /** Scores by document index. */
 export type Scores = Map<number, number>;
 
@@ -77,8 +80,10 @@ export class TermMatcher {
     if (scores.size === 0 && term.length >= MINIMUM_TYPO_TERM_LENGTH) {
       this.addMatches(scores, term[0], getTypoQuality);
     }
-    if (scores.size === 0 && term.length >= MINIMUM_FIRST_LETTER_TYPO_TERM_LENGTH) {
-      this.addMatches(scores, '', getTypoQuality);
+    // This scans every keyword, so a long query does it for its last term only.
+    if (scores.size === 0 && isUnfinished && term.length >= MINIMUM_FIRST_LETTER_TYPO_TERM_LENGTH) {
+      const ending = term.slice(2);
+      this.addMatches(scores, '', (keyword) => (keyword.endsWith(ending) ? getTypoQuality(keyword) : 0));
     }
     return scores;
   }
@@ -90,9 +95,12 @@ export class TermMatcher {
       addPostings(scores, index.postings[keywordIndex], quality),
     );
     if (!emojiKeywords) return scores;
-    visitMatches(emojiKeywords.keywords, prefix, getQuality, (keywordIndex, quality) =>
-      this.addEmojiMatches(scores, emojiKeywords.spellings[keywordIndex], quality),
-    );
+    let keywordCount = 0;
+    visitMatches(emojiKeywords.keywords, prefix, getQuality, (keywordIndex, quality) => {
+      keywordCount += 1;
+      if (keywordCount > MAXIMUM_EMOJI_KEYWORD_COUNT) return;
+      this.addEmojiMatches(scores, emojiKeywords.spellings[keywordIndex], quality);
+    });
     return scores;
   }
 
