@@ -8,9 +8,9 @@ const PAGE_STYLE = `
   * { box-sizing: border-box; margin: 0; }
   body { min-height: 100vh; display: grid; place-items: center; padding: 20px; background: #151b3b;
     color: #fff; font: 16px/1.5 system-ui, sans-serif; text-align: center; }
-  main { width: 100%; max-width: 440px; display: grid; gap: 20px; }
+  main { width: 100%; max-width: 440px; display: grid; gap: min(20px, 2.5vh); }
   header { font: 700 24px Georgia, serif; }
-  img { width: 100%; height: auto; border-radius: 20px; box-shadow: 0 0 0 1px #ffffff22, 0 24px 60px #0008; }
+  img { width: min(100%, 60vh); height: auto; justify-self: center; border-radius: 20px; box-shadow: 0 0 0 1px #ffffff22, 0 24px 60px #0008; }
   h1 { font-size: 30px; line-height: 1.2; overflow-wrap: anywhere; }
   p { color: #b9c2e6; overflow-wrap: anywhere; }
   a { padding: 14px; border-radius: 16px; background: #c9f36a; color: #151b3b; font-weight: 700; text-decoration: none; }

@@ -46,7 +46,7 @@ export const MarketCard = memo(function MarketCard({ theme, width }: MarketCardP
       <RemoteImage path={theme.previewUrl} />
       <View style={styles.caption}>
         <View style={styles.line}>
-          <AppText variant="label" numberOfLines={1} style={styles.fill}>
+          <AppText variant="label" numberOfLines={2} style={styles.fill}>
             {theme.name}
           </AppText>
           {isInstalled && <Icon name="check-circle" color={colors.success} size={16} />}
@@ -87,7 +87,13 @@ export function MarketSkeleton({ rowCount }: { rowCount: number }): ReactElement
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.medium, borderWidth: 1, padding: CARD_INSET - 1 },
-  caption: { gap: 2, padding: SPACING.xxs, paddingTop: SPACING.xs },
+  caption: {
+    flexGrow: 1,
+    gap: 2,
+    justifyContent: 'space-between',
+    padding: SPACING.xxs,
+    paddingTop: SPACING.xs,
+  },
   line: { alignItems: 'center', flexDirection: 'row', gap: 2 },
   fill: { flex: 1 },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },

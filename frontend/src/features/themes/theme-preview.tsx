@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { KeyboardPreview } from '@/keyboard/keyboard-preview';
 import { useAppServices } from '@/services/services-context';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { RADIUS } from '@/shared/ui/tokens';
 
 import { getImageUri } from './theme-images';
@@ -32,6 +33,11 @@ export function ThemePreview({ theme, width, isThumbnail = false }: ThemePreview
       style={isThumbnail ? styles.thumbnail : styles.full}
     />
   );
+}
+
+/** Omitted in a short window, where it would fill the sheet and hide the actions. */
+export function SheetPreview({ theme }: { theme: ThemeAppearance }): ReactElement | null {
+  return useContentLayout().isShort ? null : <ThemePreview theme={theme} />;
 }
 
 const styles = StyleSheet.create({

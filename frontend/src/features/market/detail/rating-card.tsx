@@ -1,10 +1,11 @@
 import type { ThemeDetail } from '@keyloom/contracts/market';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOfflineQueue, useQueuedPayloads, useUser } from '@/api/api-hooks';
 import { useAppServices } from '@/services/services-context';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
 import { Card } from '@/shared/ui/card';
 import { Icon } from '@/shared/ui/icon';
@@ -24,16 +25,18 @@ export function RatingCard({ theme: { remoteId, ownStars } }: { theme: ThemeDeta
   const queue = useOfflineQueue();
   const queuedRating = useQueuedPayloads(RATING_HANDLER).find((rating) => rating.remoteId === remoteId);
   const shownStars = queuedRating?.stars ?? ownStars ?? 0;
+  const [hasRated, setHasRated] = useState(false);
 
   function getHint(): string {
     if (queuedRating) return t(user ? 'rating.queued' : 'rating.queuedSignedOut');
     if (ownStars !== null) return t('rating.saved');
     return t(user ? 'rating.prompt' : 'rating.signedOut');
   }
+  useAnnouncement(hasRated ? getHint() : undefined);
 
   function rateTheme(stars: number): void {
     haptics.playSelection();
-    void queue.enqueue(RATING_HANDLER, { remoteId, stars });
+    void queue.enqueue(RATING_HANDLER, { remoteId, stars }).then(setHasRated);
   }
 
   return (
@@ -57,7 +60,7 @@ export function RatingCard({ theme: { remoteId, ownStars } }: { theme: ThemeDeta
           </Touchable>
         ))}
       </View>
-      <AppText variant="small" color="secondaryText" isCentered aria-live="polite">
+      <AppText variant="small" color="secondaryText" isCentered>
         {getHint()}
       </AppText>
     </Card>

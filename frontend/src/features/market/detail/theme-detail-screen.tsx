@@ -12,12 +12,12 @@ import { QueryErrorState } from '@/api/query-error-state';
 import { useIsOnboardingComplete } from '@/features/onboarding/onboarding-store';
 import { LinkCard } from '@/features/themes/sharing/link-card';
 import { useAppServices } from '@/services/services-context';
-import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { AppText } from '@/shared/ui/app-text';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { IconButton } from '@/shared/ui/icon-button';
+import { Panes, useHasTwoPanes } from '@/shared/ui/panes';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { Sheet } from '@/shared/ui/sheet';
@@ -55,12 +55,18 @@ export function ThemeDetailScreen({ route }: StaticScreenProps<{ remoteId: strin
   if (query.data && !isUnavailable) return <LoadedTheme key={path} theme={query.data} />;
 
   return (
-    <Screen header={<StackHeader title={t('detail.title')} />}>
+    <Screen width="wide" header={<StackHeader title={t('detail.title')} />}>
       {query.isLoading && (
-        <Skeleton style={styles.column}>
-          <SkeletonBlock height={310} radius={RADIUS.large} />
-          <SkeletonBlock width="55%" height={44} />
-          <SkeletonBlock height={120} radius={RADIUS.medium} />
+        <Skeleton>
+          <Panes
+            start={<SkeletonBlock height={310} radius={RADIUS.large} />}
+            end={
+              <>
+                <SkeletonBlock width="55%" height={44} />
+                <SkeletonBlock height={120} radius={RADIUS.medium} />
+              </>
+            }
+          />
         </Skeleton>
       )}
       {isUnavailable && (
@@ -80,7 +86,7 @@ export function ThemeDetailScreen({ route }: StaticScreenProps<{ remoteId: strin
 function LoadedTheme({ theme }: { theme: ThemeDetail }): ReactElement {
   const { t } = useTranslation(['market', 'themes']);
   const { apiBaseUrl } = useAppServices();
-  const { isWide } = useContentLayout('wide');
+  const hasTwoPanes = useHasTwoPanes();
   const [openSheet, setOpenSheet] = useState<'share' | 'report' | null>(null);
   const { remoteId, name, appearance, status } = theme;
   const imageUri = theme.imageUrl === null ? undefined : resolveApiUrl(apiBaseUrl, theme.imageUrl);
@@ -93,46 +99,44 @@ function LoadedTheme({ theme }: { theme: ThemeDetail }): ReactElement {
     />
   );
   const installButton = <InstallButton theme={theme} />;
+  const details = (
+    <>
+      {status === 'unlisted' ? (
+        <Banner icon="link-variant" message={t('detail.unlisted')} />
+      ) : (
+        <View style={styles.summary}>
+          <View style={styles.creator}>
+            <AppText variant="caption" color="secondaryText">
+              {t('detail.creator')}
+            </AppText>
+            <AppText variant="heading">{theme.creatorName}</AppText>
+          </View>
+          <ThemeStatistics theme={theme} />
+        </View>
+      )}
+      {hasTwoPanes && installButton}
+      {status === 'published' && <RatingCard theme={theme} />}
+      {isPublic ? (
+        <Button
+          label={t('report.title')}
+          icon="flag-outline"
+          variant="text"
+          isCompact
+          onPress={() => setOpenSheet('report')}
+        />
+      ) : (
+        <Banner tone="warning" icon="eye-off-outline" message={t('detail.private')} />
+      )}
+    </>
+  );
 
   return (
     <Screen
       width="wide"
       header={<StackHeader title={name} actions={isPublic && shareButton} />}
-      footer={!isWide && installButton}
+      footer={!hasTwoPanes && installButton}
     >
-      <View style={isWide ? styles.panes : styles.column}>
-        <View style={isWide && styles.pane}>
-          <ThemeTrial appearance={appearance} imageUri={imageUri} />
-        </View>
-        <View style={[styles.column, isWide && styles.pane]}>
-          {status === 'unlisted' ? (
-            <Banner icon="link-variant" message={t('detail.unlisted')} />
-          ) : (
-            <View style={styles.summary}>
-              <View style={styles.creator}>
-                <AppText variant="caption" color="secondaryText">
-                  {t('detail.creator')}
-                </AppText>
-                <AppText variant="heading">{theme.creatorName}</AppText>
-              </View>
-              <ThemeStatistics theme={theme} />
-            </View>
-          )}
-          {isWide && installButton}
-          {status === 'published' && <RatingCard theme={theme} />}
-          {isPublic ? (
-            <Button
-              label={t('report.title')}
-              icon="flag-outline"
-              variant="text"
-              isCompact
-              onPress={() => setOpenSheet('report')}
-            />
-          ) : (
-            <Banner tone="warning" icon="eye-off-outline" message={t('detail.private')} />
-          )}
-        </View>
-      </View>
+      <Panes start={<ThemeTrial appearance={appearance} imageUri={imageUri} />} end={details} />
       {status === 'published' && <SimilarThemes theme={theme} />}
       <Sheet
         isVisible={openSheet === 'share'}
@@ -156,9 +160,6 @@ function LoadedTheme({ theme }: { theme: ThemeDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.md },
-  panes: { flexDirection: 'row', gap: SPACING.xl },
-  pane: { flex: 1 },
   summary: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -166,5 +167,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xxs,
   },
-  creator: { flexBasis: 96, flexGrow: 1 },
+  creator: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSampleWords } from '@/features/themes/theme-preview';
 import { InteractiveKeyboardPreview } from '@/keyboard/interactive-keyboard-preview';
+import { LEFT_TO_RIGHT_STYLE } from '@/keyboard/ui/layout-direction';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
 import { Card } from '@/shared/ui/card';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
@@ -42,14 +44,16 @@ export function ThemeTrial({ appearance, imageUri }: ThemeTrialProps): ReactElem
   const sampleWords = useSampleWords();
   const [characters, pressKey] = useReducer(applyKeyAction, []);
   const text = characters.slice(-VISIBLE_CHARACTER_COUNT).join('');
+  useAnnouncement(text);
   const caret = <View style={[styles.caret, { backgroundColor: colors.primary }]} />;
   return (
     <Card style={styles.card}>
-      <View style={[styles.field, { backgroundColor: colors.background }]}>
+      <View
+        style={[styles.field, text !== '' && LEFT_TO_RIGHT_STYLE, { backgroundColor: colors.background }]}
+      >
         {text === '' && caret}
         <AppText
           testID="trial-field"
-          aria-live="polite"
           color={text ? 'text' : 'secondaryText'}
           numberOfLines={1}
           ellipsizeMode="head"

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ApiRequest } from '@/api/api-client';
 import { useApi } from '@/api/api-hooks';
 import { RequestErrorBanner } from '@/api/query-error-state';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { AppText } from '@/shared/ui/app-text';
 import { Badge } from '@/shared/ui/badge';
 import { Button } from '@/shared/ui/button';
@@ -29,6 +30,8 @@ export function ModerationCard({ item, queueName, onHandled }: ModerationCardPro
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const [isRejecting, setIsRejecting] = useState(false);
+  const { isWide } = useContentLayout();
+  const paneStyle = [styles.pane, isWide && styles.widePane];
   const path = `/moderation${getThemePath(item.remoteId)}`;
   const approvalRequest: ApiRequest =
     queueName === 'themes'
@@ -53,41 +56,45 @@ export function ModerationCard({ item, queueName, onHandled }: ModerationCardPro
   });
 
   return (
-    <Card testID={`moderation-card-${item.remoteId}`}>
-      <RemoteImage path={item.previewUrl} isPrivate />
-      {item.imageUrl !== null && (
-        <RemoteImage path={item.imageUrl} aspectRatio={THEME_IMAGE_ASPECT_RATIO} isPrivate />
-      )}
-      <View>
-        <AppText variant="heading">{item.name}</AppText>
-        <AppText variant="small" color="secondaryText">
-          {item.status === 'unlisted'
-            ? t('moderation.unlisted')
-            : t('moderation.creator', { name: item.creatorName })}
-        </AppText>
+    <Card testID={`moderation-card-${item.remoteId}`} style={isWide && styles.wideCard}>
+      <View style={paneStyle}>
+        <RemoteImage path={item.previewUrl} isPrivate />
+        {item.imageUrl !== null && (
+          <RemoteImage path={item.imageUrl} aspectRatio={THEME_IMAGE_ASPECT_RATIO} isPrivate />
+        )}
       </View>
-      {item.reports.map(({ reason, details }, index) => (
-        <View key={index} style={styles.report}>
-          <Badge label={t(`report.reasons.${reason}`)} tone="warning" icon="flag-outline" />
-          {details !== '' && <AppText variant="small">{details}</AppText>}
+      <View style={paneStyle}>
+        <View>
+          <AppText variant="heading">{item.name}</AppText>
+          <AppText variant="small" color="secondaryText">
+            {item.status === 'unlisted'
+              ? t('moderation.unlisted')
+              : t('moderation.creator', { name: item.creatorName })}
+          </AppText>
         </View>
-      ))}
-      <RequestErrorBanner error={approval.error} />
-      <View style={styles.buttons}>
-        <Button
-          label={t(`moderation.${queueName}.reject`)}
-          variant="danger"
-          isCompact
-          onPress={() => setIsRejecting(true)}
-          style={styles.button}
-        />
-        <Button
-          label={t(`moderation.${queueName}.approve`)}
-          isCompact
-          isLoading={approval.isPending}
-          onPress={() => approval.mutate()}
-          style={styles.button}
-        />
+        {item.reports.map(({ reason, details }, index) => (
+          <View key={index} style={styles.report}>
+            <Badge label={t(`report.reasons.${reason}`)} tone="warning" icon="flag-outline" />
+            {details !== '' && <AppText variant="small">{details}</AppText>}
+          </View>
+        ))}
+        <RequestErrorBanner error={approval.error} />
+        <View style={styles.buttons}>
+          <Button
+            label={t(`moderation.${queueName}.reject`)}
+            variant="danger"
+            isCompact
+            onPress={() => setIsRejecting(true)}
+            style={styles.button}
+          />
+          <Button
+            label={t(`moderation.${queueName}.approve`)}
+            isCompact
+            isLoading={approval.isPending}
+            onPress={() => approval.mutate()}
+            style={styles.button}
+          />
+        </View>
       </View>
       <RejectionSheet
         isVisible={isRejecting}
@@ -101,6 +108,9 @@ export function ModerationCard({ item, queueName, onHandled }: ModerationCardPro
 }
 
 const styles = StyleSheet.create({
+  wideCard: { flexDirection: 'row', gap: SPACING.md },
+  pane: { gap: SPACING.sm },
+  widePane: { flex: 1 },
   report: { gap: SPACING.xxs },
   buttons: { flexDirection: 'row', gap: SPACING.xs },
   button: { flex: 1 },

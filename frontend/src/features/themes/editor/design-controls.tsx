@@ -65,7 +65,12 @@ function DesignThumbnail({
           <ThemeBackground theme={thumbnail} width={THUMBNAIL_WIDTH} height={THUMBNAIL_HEIGHT} />
         </View>
       </View>
-      <AppText variant="caption" color={isSelected ? 'primary' : 'secondaryText'} isCentered>
+      <AppText
+        variant="caption"
+        color={isSelected ? 'primary' : 'secondaryText'}
+        isCentered
+        style={styles.name}
+      >
         {t(`designs.${kind}`)}
       </AppText>
     </Touchable>
@@ -136,6 +141,7 @@ export function DesignControls({ theme, onChange }: DesignControlsProps): ReactE
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   ring: { alignSelf: 'center', borderRadius: RADIUS.small + 2, borderWidth: 2, padding: 2 },
+  name: { paddingHorizontal: SPACING.xxs },
   thumbnail: {
     borderRadius: RADIUS.small - 2,
     height: THUMBNAIL_HEIGHT,

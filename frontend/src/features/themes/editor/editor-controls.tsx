@@ -30,7 +30,12 @@ function getContrastFix(theme: ThemeAppearance): Partial<ThemeAppearance> {
   return { keyOpacity: fixed.keyOpacity, keyTextColor: ensureContrast(keyTextColor, getKeySurfaces(fixed)) };
 }
 
-export function EditorControls({ theme, onChange }: PanelProps): ReactElement {
+type EditorControlsProps = PanelProps & {
+  /** Shows only the open panel, so that its text field fits above the keyboard. */
+  isCompact: boolean;
+};
+
+export function EditorControls({ theme, onChange, isCompact }: EditorControlsProps): ReactElement {
   const { t } = useTranslation('themes');
   const [tab, setTab] = useState<(typeof TABS)[number]>('background');
   const [hasCustomKeys, setHasCustomKeys] = useState(false);
@@ -42,11 +47,13 @@ export function EditorControls({ theme, onChange }: PanelProps): ReactElement {
 
   return (
     <View style={styles.controls}>
-      <SegmentedControl
-        options={TABS.map((value) => ({ value, label: t(`editor.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      {!isCompact && (
+        <SegmentedControl
+          options={TABS.map((value) => ({ value, label: t(`editor.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
       <ScrollView key={tab} keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
         <Card>
           {tab === 'background' && (
@@ -57,7 +64,7 @@ export function EditorControls({ theme, onChange }: PanelProps): ReactElement {
           {tab === 'accent' && <AccentPanel theme={theme} onChange={changeKeys} />}
         </Card>
       </ScrollView>
-      {getKeyContrast(theme) < KEY_CONTRAST_WARNING_RATIO && (
+      {!isCompact && getKeyContrast(theme) < KEY_CONTRAST_WARNING_RATIO && (
         // Below the controls, so that it never moves a slider that is being dragged.
         <Banner
           tone="warning"

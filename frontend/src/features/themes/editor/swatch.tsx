@@ -1,9 +1,13 @@
+import { applyOpacity } from '@keyloom/contracts/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/ui/tokens';
 import { Touchable } from '@/shared/ui/touchable';
 import { useColors } from '@/shared/ui/use-colors';
+
+/** Keeps a swatch of the card's own colour visible. */
+const OUTLINE_OPACITY = 0.22;
 
 type SwatchProps = {
   label: string;
@@ -25,7 +29,7 @@ export function Swatch({
   onPress,
   children,
 }: SwatchProps): ReactElement {
-  const { primary, border } = useColors();
+  const { primary, text } = useColors();
   return (
     <Touchable
       {...(isExpanded === undefined
@@ -35,7 +39,7 @@ export function Swatch({
       onPress={onPress}
       style={[styles.ring, { borderColor: isSelected ? primary : 'transparent' }]}
     >
-      <View style={[styles.disc, { borderColor: border }]}>
+      <View style={[styles.disc, { borderColor: applyOpacity(text, OUTLINE_OPACITY) }]}>
         {colors.map((color, index) => (
           <View key={index} style={[styles.stripe, { backgroundColor: color }]} />
         ))}

@@ -11,12 +11,13 @@ import type { ConfirmRequest } from '@/shared/ui/confirm-prompt';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
+import { Sheet } from '@/shared/ui/sheet';
 import { useShowToast } from '@/shared/ui/toast';
 import { SPACING } from '@/shared/ui/tokens';
 import { useConfirm } from '@/shared/ui/use-confirm';
 
 import { usePublishing } from '../publishing/use-publishing';
-import { ShareSheet } from '../sharing/share-sheet';
+import { SharePanel } from '../sharing/share-panel';
 import { FULL_PREVIEW_ASPECT_RATIO, ThemePreview } from '../theme-preview';
 import { EditorControls } from './editor-controls';
 import { RenameSheet } from './rename-sheet';
@@ -25,6 +26,8 @@ import { useThemeDraft } from './use-theme-draft';
 /** The preview shrinks on short screens and above the keyboard, so that the controls keep the rest. */
 const MAX_PREVIEW_HEIGHT_SHARE = 0.42;
 
+/** Only an open keyboard leaves the body less than this share of the window's height. */
+const COMPACT_BODY_HEIGHT_SHARE = 0.45;
 const TWO_PANE_MIN_WIDTH = 560;
 
 type Completion = 'save' | 'publish';
@@ -94,6 +97,7 @@ export function ThemeEditorScreen({
       <Button label={t('editor.save')} onPress={() => completeEditing('save')} style={styles.save} />
     </View>
   );
+  const isCompact = bodyHeight < height * COMPACT_BODY_HEIGHT_SHARE;
   const paneWidth = hasTwoPanes ? (contentWidth - SPACING.xl) / 2 : contentWidth;
   const maxPreviewHeight = bodyHeight * (hasTwoPanes ? 0.7 : MAX_PREVIEW_HEIGHT_SHARE);
   const previewWidth = Math.min(paneWidth, maxPreviewHeight * FULL_PREVIEW_ASPECT_RATIO);
@@ -111,9 +115,9 @@ export function ThemeEditorScreen({
       >
         <View style={[styles.previewPane, { width: paneWidth }]}>
           <ThemePreview theme={draft} width={previewWidth} />
-          {hasTwoPanes && buttons}
+          {hasTwoPanes && !isCompact && buttons}
         </View>
-        <EditorControls theme={draft} onChange={changeDraft} />
+        <EditorControls theme={draft} onChange={changeDraft} isCompact={isCompact} />
       </View>
       {openSheet === 'rename' && (
         <RenameSheet
@@ -122,7 +126,11 @@ export function ThemeEditorScreen({
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === 'share' && <ShareSheet theme={draft} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'share' && (
+        <Sheet isVisible title={t('share.title', { name: draft.name })} onClose={() => setOpenSheet(null)}>
+          <SharePanel theme={draft} />
+        </Sheet>
+      )}
       {confirmationSheet}
       {discardSheet}
     </Screen>

@@ -1,8 +1,9 @@
 import type { Theme } from '@keyloom/contracts/theme';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import type { IconName } from '@/shared/ui/icon';
@@ -13,7 +14,7 @@ import { Touchable } from '@/shared/ui/touchable';
 
 import { PublishBanner } from '../publishing/publish-status';
 import type { PublishStatus } from '../publishing/use-publishing';
-import { ThemePreview } from '../theme-preview';
+import { SheetPreview } from '../theme-preview';
 
 const ACTION_STYLES = {
   edit: { icon: 'pencil-outline', tint: 'blue' },
@@ -29,19 +30,20 @@ const ACTION_STYLES = {
 type MenuAction = keyof typeof ACTION_STYLES;
 export type ThemeAction = MenuAction | 'apply' | 'signIn';
 
-const PUBLISH_ACTIONS: Record<PublishStatus, MenuAction[]> = {
-  local: ['publish'],
-  rejected: ['publish'],
-  queued: ['cancelPublish'],
-  pending: ['withdraw'],
-  published: ['viewListing', 'withdraw'],
+const PUBLISH_ACTIONS: Record<PublishStatus, MenuAction> = {
+  local: 'publish',
+  rejected: 'publish',
+  queued: 'cancelPublish',
+  pending: 'withdraw',
+  published: 'withdraw',
 };
+
+const ACTION_MIN_WIDTH = 52;
 
 function getActions({ origin }: Theme, status: PublishStatus): MenuAction[] {
   const commonActions: MenuAction[] = ['edit', 'duplicate', 'share'];
   if (origin === 'builtIn') return commonActions;
-  if (origin === 'own') return [...commonActions, ...PUBLISH_ACTIONS[status], 'delete'];
-  return [...commonActions, 'viewListing', 'delete'];
+  return [...commonActions, origin === 'own' ? PUBLISH_ACTIONS[status] : 'viewListing', 'delete'];
 }
 
 type ThemeMenuProps = {
@@ -51,8 +53,6 @@ type ThemeMenuProps = {
   onAction: (action: ThemeAction) => void;
   onClose: () => void;
   replacement: SheetContent | null;
-  /** Sheets that open over the menu. */
-  children: ReactNode;
 };
 
 export function ThemeMenu({
@@ -62,22 +62,20 @@ export function ThemeMenu({
   onAction,
   onClose,
   replacement,
-  children,
 }: ThemeMenuProps): ReactElement {
   const { t } = useTranslation('themes');
+  const { fontScale } = useContentLayout();
   return (
     <Sheet isVisible title={theme.name} onClose={onClose} replacement={replacement}>
-      <ThemePreview theme={theme} />
-      {status !== 'local' && (
-        <PublishBanner theme={theme} status={status} onSignIn={() => onAction('signIn')} />
-      )}
+      <SheetPreview theme={theme} />
+      {status !== 'local' && <PublishBanner theme={theme} status={status} onAction={onAction} />}
       <View style={styles.actions}>
         {getActions(theme, status).map((action) => (
           <Touchable
             key={action}
             aria-label={t(`actions.${action}`)}
             onPress={() => onAction(action)}
-            style={styles.action}
+            style={[styles.action, { minWidth: ACTION_MIN_WIDTH * fontScale }]}
           >
             <TintedIcon name={ACTION_STYLES[action].icon} tint={ACTION_STYLES[action].tint} size={48} />
             <AppText variant="caption" isCentered>
@@ -92,12 +90,11 @@ export function ThemeMenu({
         variant={isActive ? 'soft' : 'primary'}
         onPress={() => onAction('apply')}
       />
-      {children}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  action: { alignItems: 'center', flexGrow: 1, gap: 6, minWidth: 52, paddingHorizontal: 2 },
+  action: { alignItems: 'center', flexGrow: 1, gap: 6, paddingHorizontal: 2 },
 });

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequireSignIn } from '@/api/api-hooks';
 import { useAppServices } from '@/services/services-context';
+import type { SheetContent } from '@/shared/ui/sheet';
 import { useShowToast } from '@/shared/ui/toast';
 import { useConfirm } from '@/shared/ui/use-confirm';
 import { usePersistedState, usePersistedStore } from '@/storage/stores/store-hooks';
 
 import { usePublishing } from '../publishing/use-publishing';
-import { ShareSheet } from '../sharing/share-sheet';
+import { SharePanel } from '../sharing/share-panel';
 import { createOwnTheme, createUniqueName } from '../theme-copies';
 import { getImageName, removeUnusedImage } from '../theme-images';
 import { findTheme, removeTheme, THEME_STORE, upsertTheme } from '../theme-store';
@@ -113,6 +114,14 @@ export function useThemeActions(): ThemeActions {
     handlers[action]();
   }
 
+  function getShareContent(theme: Theme): SheetContent {
+    return {
+      title: t('share.title', { name: theme.name }),
+      onClose: () => setIsSharing(false),
+      children: <SharePanel theme={theme} />,
+    };
+  }
+
   const sheets = menuTheme ? (
     <ThemeMenu
       theme={menuTheme}
@@ -120,10 +129,8 @@ export function useThemeActions(): ThemeActions {
       isActive={menuTheme.id === state.themeId}
       onAction={(action) => runAction(menuTheme, action)}
       onClose={() => setMenuThemeId(undefined)}
-      replacement={confirmationContent}
-    >
-      {isSharing && <ShareSheet theme={menuTheme} onClose={() => setIsSharing(false)} />}
-    </ThemeMenu>
+      replacement={isSharing ? getShareContent(menuTheme) : confirmationContent}
+    />
   ) : (
     confirmationSheet
   );

@@ -9,7 +9,7 @@ import { RADIUS } from '@/shared/ui/tokens';
 import { getCropWidth, type CropState } from './crop-geometry';
 
 /** The frame captures drags, so in landscape it must leave room to scroll the sheet. */
-const MAX_HEIGHT_SHARE = 0.4;
+const MAX_HEIGHT_SHARE = 0.33;
 
 type CropFrameProps = {
   image: PickedImage;

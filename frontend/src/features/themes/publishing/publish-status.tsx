@@ -1,11 +1,12 @@
 import type { Theme } from '@keyloom/contracts/theme';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUser } from '@/api/api-hooks';
 import { Badge } from '@/shared/ui/badge';
 import { Banner } from '@/shared/ui/banner';
 import type { IconName } from '@/shared/ui/icon';
+import { isolateDirection } from '@/shared/ui/text-direction';
 import type { Tone } from '@/shared/ui/tokens';
 
 import type { PublishStatus } from './use-publishing';
@@ -26,17 +27,22 @@ export function PublishBadge({ status }: { status: SubmittedStatus }): ReactElem
   return <Badge label={t(`status.${status}`)} {...STATUS_STYLES[status]} />;
 }
 
-type PublishBannerProps = { theme: Theme; status: SubmittedStatus; onSignIn: () => void };
+type PublishBannerProps = {
+  theme: Theme;
+  status: SubmittedStatus;
+  onAction: (action: 'signIn' | 'viewListing') => void;
+};
 
 /** Explains the status, with the reason for a rejection. */
-export function PublishBanner({ theme, status, onSignIn }: PublishBannerProps): ReactElement {
+export function PublishBanner({ theme, status, onAction }: PublishBannerProps): ReactElement {
   const { t } = useTranslation(['themes', 'account']);
   const needsSignIn = useUser() === null && status === 'queued';
 
   function getMessage(): string {
     if (needsSignIn) return t('statusDetail.queuedSignedOut');
     if (status !== 'rejected') return t(`statusDetail.${status}`);
-    if (theme.rejectionReason) return t('statusDetail.rejected', { reason: theme.rejectionReason });
+    if (theme.rejectionReason)
+      return t('statusDetail.rejected', { reason: isolateDirection(theme.rejectionReason) });
     return t(
       IMAGE_REFUSAL_CODES.includes(theme.refusalCode ?? '')
         ? 'statusDetail.imageRefused'
@@ -44,6 +50,11 @@ export function PublishBanner({ theme, status, onSignIn }: PublishBannerProps): 
     );
   }
 
-  const action = needsSignIn ? { label: t('account:signIn.title'), onPress: onSignIn } : undefined;
-  return <Banner message={getMessage()} action={action} {...STATUS_STYLES[status]} />;
+  function getAction(): ComponentProps<typeof Banner>['action'] {
+    if (needsSignIn) return { label: t('account:signIn.title'), onPress: () => onAction('signIn') };
+    if (status !== 'published') return undefined;
+    return { label: t('statusDetail.viewRatings'), onPress: () => onAction('viewListing') };
+  }
+
+  return <Banner message={getMessage()} action={getAction()} {...STATUS_STYLES[status]} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppServices } from '@/services/services-context';
+import { announceMessage } from '@/shared/hooks/use-announcement';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
@@ -25,6 +26,7 @@ export function LinkCard({ url, name, appearance, imageUri }: LinkCardProps): Re
   async function copyLink(): Promise<void> {
     await clipboard.writeText(url);
     setIsCopied(true);
+    announceMessage(t('share.copied'));
   }
 
   return (
@@ -41,6 +43,7 @@ export function LinkCard({ url, name, appearance, imageUri }: LinkCardProps): Re
         numberOfLines={1}
         ellipsizeMode="middle"
         testID="share-link"
+        style={styles.url}
       >
         {url}
       </AppText>
@@ -65,6 +68,7 @@ export function LinkCard({ url, name, appearance, imageUri }: LinkCardProps): Re
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.large, height: CARD_HEIGHT, justifyContent: 'center', overflow: 'hidden' },
+  url: { writingDirection: 'ltr' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   button: { flexGrow: 1 },
 });
