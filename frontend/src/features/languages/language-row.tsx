@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/shared/ui/button';
-import { ErrorText } from '@/shared/ui/error-text';
 import { Icon } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
 import { ListRow } from '@/shared/ui/list-row';
-import { ProgressBar } from '@/shared/ui/progress-bar';
 import { isolateDirection } from '@/shared/ui/text-direction';
 import { SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
 import { LanguageBadge } from './language-badge';
 import { usePackManager } from './pack-manager-context';
+import { TransferStatus } from './transfer-status';
 import { useLanguageActions } from './use-language-actions';
 import { useLanguageName } from './use-language-name';
 import { type LanguagePack, useLanguagePack } from './use-language-pack';
@@ -64,11 +63,7 @@ export function LanguageRow({
       />
       {transfer && (
         <View style={[styles.transfer, hasBadge && styles.besideBadge]}>
-          {transfer.status === 'downloading' ? (
-            <ProgressBar label={t('row.downloading', { name })} progress={transfer.progress} />
-          ) : (
-            <ErrorText message={t(`failures.${transfer.failure}`)} />
-          )}
+          <TransferStatus language={language} transfer={transfer} />
         </View>
       )}
     </View>
@@ -86,7 +81,7 @@ function ActiveTick(): ReactElement {
 }
 
 function PackAction({ language, pack }: { language: Language; pack: LanguagePack }): ReactNode {
-  const { t } = useTranslation(['languages', 'common']);
+  const { t } = useTranslation('languages');
   const packManager = usePackManager();
   const { install, enable } = useLanguageActions(language);
   const name = useLanguageName()(language.code);
@@ -100,20 +95,7 @@ function PackAction({ language, pack }: { language: Language; pack: LanguagePack
   );
 
   if (pack.status === 'downloading') return cancelButton;
-  if (pack.status === 'failed') {
-    return (
-      <>
-        <Button
-          label={t('common:retry')}
-          accessibilityLabel={t('row.retry', { name })}
-          variant="soft"
-          isCompact
-          onPress={install}
-        />
-        {!pack.isActive && cancelButton}
-      </>
-    );
-  }
+  if (pack.status === 'failed') return !pack.isActive && cancelButton;
   if (pack.status === 'notDownloaded') {
     return (
       <IconButton

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { ListRow } from '@/shared/ui/list-row';
+import { isolateDirection } from '@/shared/ui/text-direction';
 import { useShowToast } from '@/shared/ui/toast';
 
 import { type Credit, getLicenseUrl } from './credits';
@@ -12,7 +13,7 @@ export function CreditRow({ name, credit, license, usage }: Credit & { usage?: s
   const { t } = useTranslation('licences');
   const showToast = useShowToast();
   const url = getLicenseUrl(license);
-  const subtitle = `${credit}\n${usage ? `${license} · ${usage}` : license}`;
+  const subtitle = `${isolateDirection(credit)}\n${isolateDirection(license)}${usage ? ` · ${usage}` : ''}`;
   if (!url) return <ListRow title={name} subtitle={subtitle} />;
   return (
     <ListRow

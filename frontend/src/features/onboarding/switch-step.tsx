@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TestField } from '@/features/home/test-field';
 import { useAppServices } from '@/services/services-context';
 import { useKeyboardStatus } from '@/shared/hooks/use-keyboard-status';
-import { TextField } from '@/shared/ui/text-field';
 
 import { StatusRow } from './status-row';
 import { StepHeading } from './step-heading';
@@ -16,7 +16,7 @@ export function SwitchStep(): ReactElement {
     <>
       <StepHeading title={t('switch.title')} description={t(`switch.${platform}`)} />
       <StatusRow label={t(isSelected ? 'switch.done' : 'switch.pending')} isDone={isSelected} />
-      <TextField label={t('switch.field')} isLabelHidden placeholder={t('switch.field')} icon="cursor-text" />
+      <TestField />
     </>
   );
 }

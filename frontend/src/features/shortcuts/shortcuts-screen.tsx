@@ -78,26 +78,21 @@ export function ShortcutsScreen(): ReactElement {
   const explanation = (
     <EmptyState icon={icon} tint={tint} title={t(`${kind}.emptyTitle`)} message={t(`${kind}.emptyMessage`)} />
   );
-  const overview = rows.length > 0 && (
-    <View style={styles.overview}>
-      <TestField />
-      {kind === 'customKeys' ? (
-        <>
-          <CustomKeysPreview customKeys={customKeys} />
-          {customKeys.some(({ slot }) => slot === 'fifthRow') && <FifthRowNotice />}
-        </>
-      ) : (
-        hasTwoPanes && explanation
-      )}
+  const hasRows = rows.length > 0;
+  const keysPreview = kind === 'customKeys' && (
+    <View style={styles.keysPreview}>
+      <CustomKeysPreview customKeys={customKeys} />
+      {customKeys.some(({ slot }) => slot === 'fifthRow') && <FifthRowNotice />}
     </View>
   );
 
   return (
     <Screen isScrollable={false} width="wide" header={header} footer={!isShort && addButton}>
       <View style={styles.panes}>
-        {hasTwoPanes && overview && (
+        {hasRows && hasTwoPanes && (
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.pane}>
-            {overview}
+            <TestField />
+            {keysPreview || explanation}
           </ScrollView>
         )}
         <FlatList
@@ -106,9 +101,11 @@ export function ShortcutsScreen(): ReactElement {
           keyExtractor={({ id }) => String(id)}
           keyboardShouldPersistTaps="handled"
           style={styles.pane}
-          ListHeaderComponent={(!hasTwoPanes && overview) || null}
+          ListHeaderComponent={hasRows && !hasTwoPanes ? <TestField /> : null}
+          ListHeaderComponentStyle={styles.listHeader}
+          ListFooterComponent={(hasRows && !hasTwoPanes && keysPreview) || null}
           ListEmptyComponent={explanation}
-          contentContainerStyle={rows.length === 0 ? styles.emptyList : styles.list}
+          contentContainerStyle={hasRows ? styles.list : styles.emptyList}
           renderItem={({ item: { id, title, subtitle }, index }) => (
             <ListCell index={index} itemCount={rows.length}>
               <ListRow
@@ -130,7 +127,8 @@ export function ShortcutsScreen(): ReactElement {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
   pane: { flex: 1 },
-  overview: { gap: SPACING.sm, marginBottom: SPACING.md },
+  keysPreview: { gap: SPACING.sm, marginTop: SPACING.md },
+  listHeader: { marginBottom: SPACING.md },
   list: { paddingBottom: SPACING.md },
   emptyList: { flexGrow: 1, justifyContent: 'center' },
 });
