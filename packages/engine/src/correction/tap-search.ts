@@ -19,6 +19,9 @@ import {
 } from './keystroke';
 import type { LetterInfo, LetterMap } from './letter-map';
 
+/** After this many hypotheses the beam has most of its best, and a lower limit spares the work on the rest. */
+const EARLY_PRUNING_INDEX = 40;
+
 /**
  * A beam search through a trie that keeps one frontier per keystroke, so that a new key costs one step and a
  * backspace none. The errors are those of a weighted edit distance.
@@ -76,6 +79,7 @@ export class TapSearch {
       this.frontiers[count],
       getInsertionCost(keystroke, keystrokes[count - 1]),
     );
+    this.beam.tightenLimit();
     this.addTransposition(2, ERROR_COSTS.transposition);
     this.addTransposition(3, ERROR_COSTS.distantTransposition);
     this.addConfusions();
@@ -87,18 +91,22 @@ export class TapSearch {
     const { nodes, bestCosts } = this.trie;
     const { lookaheadScale } = beam;
     for (let index = 0; index < frontier.length; index += 1) {
+      if (index === EARLY_PRUNING_INDEX) beam.tightenLimit();
       const parent = frontier.nodes[index];
       const parentCost = frontier.costs[index];
-      const end = parent + (nodes[parent] >>> SYMBOL_BITS);
       const budget = beam.estimateLimit - parentCost;
+      // No child leads to a more probable word than its parent does.
+      const maxStepCost = budget - bestCosts[parent] * lookaheadScale;
+      if (maxStepCost <= 0) continue;
+      const end = parent + (nodes[parent] >>> SYMBOL_BITS);
       for (let child = parent + 1; child < end;) {
         const packedNode = nodes[child];
         const stepCost = substitutionCosts[packedNode & SYMBOL_MASK];
-        if (stepCost + bestCosts[child] * lookaheadScale < budget) beam.add(child, parentCost + stepCost);
+        if (stepCost < maxStepCost && stepCost + bestCosts[child] * lookaheadScale < budget)
+          beam.add(child, parentCost + stepCost);
         child += packedNode >>> SYMBOL_BITS;
       }
-      if (insertionCost + bestCosts[parent] * lookaheadScale < budget)
-        beam.add(parent, parentCost + insertionCost);
+      if (insertionCost < maxStepCost) beam.add(parent, parentCost + insertionCost);
     }
   }
 
@@ -140,9 +148,9 @@ export class TapSearch {
     const { beam, omissionCosts } = this;
     const { nodes, bestCosts } = this.trie;
     const { lookaheadScale, estimateLimit } = beam;
-    const { doubleOmission, optionalOmission, firstLetter } = ERROR_COSTS;
+    const { doubleOmission, firstLetter } = ERROR_COSTS;
     for (let index = 0; index < beam.length; index += 1) {
-      if (beam.estimates[index] + optionalOmission >= estimateLimit) continue;
+      if (beam.estimates[index] + doubleOmission >= estimateLimit) continue;
       const parent = beam.nodes[index];
       const parentCost = beam.costs[index] + (parent === ROOT_NODE ? firstLetter : 0);
       const parentSymbol = nodes[parent] & SYMBOL_MASK;
@@ -158,7 +166,6 @@ export class TapSearch {
   }
 
   private finishStep(): void {
-    this.beam.tightenLimit();
     this.addOmissions();
     const count = this.keystrokes.length;
     this.frontiers[count] ??= createFrontier(this.beamSize.maxCount);

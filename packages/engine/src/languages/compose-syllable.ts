@@ -49,11 +49,19 @@ function applyModifier(letters: string, syllable: Syllable, key: string, rules: 
   return (endsWithPair ? replaceKeepingCase(letters, syllable.onset.length, modified) : letters) + key;
 }
 
-/** The word after `key` is pressed. A word that is not a syllable, such as a foreign name, only grows by `key`. */
-export function composeSyllable(word: string, key: string, rules: SyllableRules): string {
+function splitTone(word: string, rules: SyllableRules): { letters: string; tone: string } {
   const decomposedWord = word.normalize('NFD');
   const tone = Object.values(rules.toneKeys).find((mark) => mark && decomposedWord.includes(mark)) ?? '';
-  const letters = decomposedWord.replace(tone, '').normalize('NFC');
+  return { letters: decomposedWord.replace(tone, '').normalize('NFC'), tone };
+}
+
+export function isSyllable(word: string, rules: SyllableRules): boolean {
+  return parseSyllable(splitTone(word, rules).letters, rules) !== null;
+}
+
+/** The word after `key` is pressed. A word that is not a syllable, such as a foreign name, only grows by `key`. */
+export function composeSyllable(word: string, key: string, rules: SyllableRules): string {
+  const { letters, tone } = splitTone(word, rules);
   const syllable = parseSyllable(letters, rules);
   if (!syllable || !/^[a-z]$/i.test(key)) return word + key;
 

@@ -1,4 +1,4 @@
-import { getLastGrapheme, splitGraphemes } from '../text';
+import { getFirstGrapheme, getLastGrapheme } from '../text';
 import type { EditOperation, FieldText } from './host-port';
 
 function replaceBeforeCursor(field: FieldText, deletedLength: number, text: string): FieldText {
@@ -23,8 +23,10 @@ function setCursor({ textBefore, selectedText, textAfter }: FieldText, offset: n
 
 function applyArrowKey(field: FieldText, isForward: boolean): FieldText {
   if (field.selectedText) return setCursor(field, isForward ? field.selectedText.length : 0);
-  const [nextGrapheme = ''] = splitGraphemes(field.textAfter);
-  return setCursor(field, isForward ? nextGrapheme.length : -getLastGrapheme(field.textBefore).length);
+  return setCursor(
+    field,
+    isForward ? getFirstGrapheme(field.textAfter).length : -getLastGrapheme(field.textBefore).length,
+  );
 }
 
 function moveCursor(field: FieldText, offset: number, expectedText: string): FieldText {

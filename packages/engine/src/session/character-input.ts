@@ -14,6 +14,8 @@ import { resolveTouch } from './touch-resolution';
 import { getLeadingSpace } from './word-insertion';
 import { getCorrection } from './word-prediction';
 
+const NON_ASCII_PATTERN = /[^\0-\x7f]/;
+
 /** In "jsmith.dev", "https://" and the Hebrew acronym ת"א, the mark turns out not to have ended a word. */
 function revertAddressCorrection(editor: Editor): void {
   const { lastAction } = editor;
@@ -31,6 +33,10 @@ function typeWordCharacter(editor: Editor, text: string, point: Point | undefine
 
   if (newWord === word + text) editor.insertText(editor.applyStyle(text));
   else editor.replaceText(styledWord, editor.applyStyle(newWord), editor.applyStyle(text));
+
+  const keys = (editor.composition?.word === word ? editor.composition.keys : word) + text;
+  // A second press of a composing key removes the mark, and only the plain letters that remain count.
+  editor.composition = canCompose && NON_ASCII_PATTERN.test(newWord) ? { word: newWord, keys } : null;
 
   const index = [...word].length;
   const touchPoints = editor.touchPoints?.slice(0, index) ?? [];

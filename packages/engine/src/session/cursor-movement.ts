@@ -1,4 +1,4 @@
-import { getLastGrapheme, splitGraphemes } from '../text';
+import { getFirstGrapheme, getLastGrapheme } from '../text';
 import type { Editor } from './editor';
 
 export function moveCursorOver(editor: Editor, text: string): void {
@@ -10,7 +10,7 @@ export function moveCursor(editor: Editor, characterCount: number): void {
   const direction = Math.sign(characterCount);
   for (let step = 0; step < Math.abs(characterCount); step += 1) {
     const { textBefore, selectedText, textAfter } = editor.mirror.text;
-    const grapheme = direction > 0 ? (splitGraphemes(textAfter)[0] ?? '') : getLastGrapheme(textBefore);
+    const grapheme = direction > 0 ? getFirstGrapheme(textAfter) : getLastGrapheme(textBefore);
     const expectedText = selectedText ? '' : grapheme;
     editor.mirror.sendEdit({
       type: 'moveCursor',

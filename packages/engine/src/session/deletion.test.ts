@@ -55,3 +55,9 @@ test('moving the cursor collapses a selection', () => {
 test('backspace removes a decomposed accented letter whole', () => {
   expect(createTestSession({ textBefore: 'cafe\u0301' }).typeText('⌫').getText()).toBe('caf');
 });
+
+test('word deletion in a long field removes only the last word', () => {
+  const textBefore = 'good day '.repeat(10_000);
+  const session = createTestSession({ textBefore }).dispatch({ type: 'deleteWords', wordCount: 1 });
+  expect(session.getText()).toBe(textBefore.slice(0, -'day '.length));
+});

@@ -10,6 +10,9 @@ import { OTHER_ACTION, type Editor, type Replacement, type SeparatorAction } fro
 import { acceptWord, unlearnWord } from './learning';
 import { deleteSwipedWord } from './swipe-input';
 
+/** In UTF-16 code units. It bounds the work in a long field; a longer word takes several deletions. */
+const WINDOW_LENGTH_PER_WORD = 256;
+
 type GraphemeKind = 'space' | 'word' | 'emoji' | 'symbol';
 
 /** An emoji, a styled letter or a decomposed "é" goes whole. Any other mark, such as a Hindi vowel sign, goes alone. */
@@ -77,7 +80,9 @@ function getGraphemeKind(grapheme: string): GraphemeKind {
 
 /** The end of `text` that holds `wordCount` words, each with the punctuation and spaces after it. An emoji is a word. */
 export function getTrailingWords(text: string, wordCount: number): string {
-  const graphemes = splitGraphemes(text);
+  const windowLength = wordCount * WINDOW_LENGTH_PER_WORD;
+  // The window may start inside a grapheme.
+  const graphemes = splitGraphemes(text.slice(-windowLength)).slice(text.length > windowLength ? 1 : 0);
   let start = graphemes.length;
   const skipKind = (kind: GraphemeKind, maxCount = Infinity): number => {
     const end = start;

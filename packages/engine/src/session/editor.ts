@@ -75,6 +75,8 @@ export class Editor {
   /** Null unless the user is typing the text before the cursor. Only such text is corrected and learned. */
   touchPoints: TouchPoints | null = null;
   previousWord: PreviousWord | null = null;
+  /** The last word that composition changed, and the keys that gave it: "gôgle" and "google". */
+  composition: { readonly word: string; readonly keys: string } | null = null;
   /** The words that the strip showed during the current word, by the length that the word had then. */
   shownWords: (readonly string[])[] = [];
   isAfterBackspace = false;
@@ -109,6 +111,7 @@ export class Editor {
     this.lastAction = OTHER_ACTION;
     this.touchPoints = null;
     this.previousWord = null;
+    this.composition = null;
     this.shownWords = [];
   }
 

@@ -14,6 +14,9 @@ test.each([
   ['ur', 'ہے  ', 'ہے۔ '],
   ['vi', '⇧vieetj ⇧nam', 'Việt Nam'],
   ['vi', 'nguowif⌫', 'ngườ'],
+  ['vi', 'google sashimi ', 'google sashimi '],
+  ['vi', 'tesst ', 'test '],
+  ['vi', 'ddc ', 'đc '],
 ])('in %s, %j gives %j', (languageCode, keys, expectedText) => {
   expect(createTestSession({ languageCode }).typeText(keys).getText()).toBe(expectedText);
 });

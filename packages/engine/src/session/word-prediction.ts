@@ -1,3 +1,4 @@
+import { isSyllable } from '../languages';
 import {
   MAX_WORD_LENGTH,
   type PreviousInput,
@@ -100,12 +101,24 @@ function canCorrectCurrentWord(editor: Editor): boolean {
   );
 }
 
+/** `word` by the language's rules alone: a final letter form, or the plain keys of a word that is no syllable. */
+function applyLetterRules({ options, composition }: Editor, word: string): string {
+  const { chatWords, finalForms, syllables } = options.language.rules;
+  if (
+    syllables &&
+    composition?.word === word &&
+    !isSyllable(word, syllables) &&
+    !chatWords.has(word.toLowerCase())
+  )
+    return composition.keys;
+  const finalForm = word.length > 1 && finalForms[word.slice(-1)];
+  return finalForm ? word.slice(0, -1) + finalForm : word;
+}
+
 /** What a separator would replace the word before the cursor with, or null. */
 export function getCorrection(editor: Editor): string | null {
   if (!canCorrectCurrentWord(editor)) return null;
   const { word } = editor.getCursor();
-  const finalForm = word.length > 1 && editor.options.language.rules.finalForms[word.slice(-1)];
-  const correction =
-    predictCurrentWord(editor).correction ?? (finalForm ? word.slice(0, -1) + finalForm : word);
+  const correction = predictCurrentWord(editor).correction ?? applyLetterRules(editor, word);
   return correction === word ? null : correction;
 }

@@ -19,12 +19,14 @@ const SEARCH_WIDTH = 8;
 /** Bounds the time of one search. A typical swipe needs a quarter of it. */
 const MAX_EXPANSION_COUNT = 700;
 
+/** Shared by all searches, so that a change of language or layout leaves no buffers to collect. */
+const queue = new HypothesisQueue();
+
 /**
  * A best-first search for the words of a trie that a `KeyAutomaton` accepts most cheaply. A prefix's estimate
  * is its cost so far, the expected cost of the rest of the trace, and the cost of its most frequent word.
  */
 export class SwipeSearch {
-  private readonly queue = new HypothesisQueue();
   private keyBySymbol: readonly number[] = [];
   private estimateLimit = MAX_ESTIMATE;
 
@@ -38,7 +40,6 @@ export class SwipeSearch {
    * @param bestKnownCost the cost of a word that another search has found, in this trie's scale
    */
   findWords(trie: WordTrie, words: BestList, bestKnownCost: number = Infinity): void {
-    const { queue } = this;
     this.keyBySymbol = trie.alphabet.map((letter) => this.keys.getKeyIndex(letter));
     this.estimateLimit = Math.min(MAX_ESTIMATE, bestKnownCost + SEARCH_WIDTH);
     words.reset(this.estimateLimit);
@@ -53,7 +54,7 @@ export class SwipeSearch {
   }
 
   private addWord({ wordCosts }: WordTrie, hypothesis: number, words: BestList): void {
-    const { nodes, samples, keys, costs } = this.queue;
+    const { nodes, samples, keys, costs } = queue;
     const traceCost = costs[hypothesis] + this.automaton.getEndCost(samples[hypothesis], keys[hypothesis]);
     const cost = traceCost + wordCosts[nodes[hypothesis]] * STORED_COST_WEIGHT;
     words.add(nodes[hypothesis], cost, traceCost);
@@ -70,13 +71,13 @@ export class SwipeSearch {
       if (key < 0) continue;
       const cost = automaton.getStartCost(key);
       const estimate = cost + automaton.remainingEstimates[0] + bestCosts[child] * STORED_COST_WEIGHT;
-      if (estimate < this.estimateLimit) this.queue.push(child, 0, key, cost, estimate);
+      if (estimate < this.estimateLimit) queue.push(child, 0, key, cost, estimate);
     }
   }
 
   /** A double letter and a character without a key leave the state as it is. */
   private pushNextLetters({ nodes, bestCosts }: WordTrie, hypothesis: number): void {
-    const { queue, automaton, keyBySymbol, estimateLimit } = this;
+    const { automaton, keyBySymbol, estimateLimit } = this;
     const { targets, costs, remainingEstimates } = automaton;
     const parent = queue.nodes[hypothesis];
     const parentSample = queue.samples[hypothesis];

@@ -11,7 +11,7 @@ const GRAPHEME_PATTERN =
 const EMOJI_PATTERN = /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u20e3\ufe0f]/u;
 
 /** In UTF-16 code units. A multiple of a flag's 4, so the window never starts inside one of a run of flags. */
-const LAST_GRAPHEME_WINDOW = 64;
+const GRAPHEME_WINDOW = 64;
 
 export function splitGraphemes(text: string): string[] {
   return text.match(GRAPHEME_PATTERN) ?? [];
@@ -22,8 +22,12 @@ export function countGraphemes(text: string): number {
   return splitGraphemes(text).length;
 }
 
+export function getFirstGrapheme(text: string): string {
+  return splitGraphemes(text.slice(0, GRAPHEME_WINDOW))[0] ?? '';
+}
+
 export function getLastGrapheme(text: string): string {
-  return splitGraphemes(text.slice(-LAST_GRAPHEME_WINDOW)).pop() ?? '';
+  return splitGraphemes(text.slice(-GRAPHEME_WINDOW)).pop() ?? '';
 }
 
 export function containsEmoji(text: string): boolean {
