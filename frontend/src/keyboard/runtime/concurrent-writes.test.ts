@@ -151,3 +151,22 @@ test("the database and the keyboard's vocabulary match a model after any interle
     { seed: 1, numRuns: 40 },
   );
 });
+
+test('the strip offers a stored word that arrives after its first letters were typed', async () => {
+  const { app, keyboard, runtime, actions, finishStatements, stop } = await launchProcesses();
+  const runSuggestionTimer = () => new Promise((resolve) => setTimeout(resolve, 0));
+  const previousModel = runtime.store.getState().model;
+  void Promise.all([actions.importWord('zorb'), actions.importWord('zorb')]);
+  await flushTasks();
+  await app.releaseStatements(Infinity);
+  while (keyboard.hasPausedStatement() && runtime.store.getState().model === previousModel)
+    await keyboard.releaseStatements(1);
+  for (const text of 'zo') runtime.field.dispatch({ type: 'character', text });
+  await runSuggestionTimer();
+
+  await finishStatements();
+  await runSuggestionTimer();
+  stop();
+
+  expect(runtime.field.session.getState().strip.candidates).toContain('zorb');
+});
