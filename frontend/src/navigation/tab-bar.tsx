@@ -2,11 +2,12 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppServices } from '@/services/services-context';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { AppText } from '@/shared/ui/app-text';
-import { CONTENT_MAX_WIDTHS, MIN_TOUCH_SIZE, SHORT_WINDOW_MAX_HEIGHT, SPACING } from '@/shared/ui/tokens';
+import { CONTENT_MAX_WIDTHS, MIN_TOUCH_SIZE, SPACING } from '@/shared/ui/tokens';
 import { Touchable } from '@/shared/ui/touchable';
 import { useColors } from '@/shared/ui/use-colors';
 
@@ -20,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const colors = useColors();
   const { haptics } = useAppServices();
-  const isShortWindow = useWindowDimensions().height <= SHORT_WINDOW_MAX_HEIGHT;
+  const { isShort } = useContentLayout();
   const appearance = { backgroundColor: colors.surface, borderTopColor: colors.border };
 
   function selectTab(index: number): void {
@@ -42,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isSelected}
               onPress={() => selectTab(index)}
-              style={[styles.tab, isShortWindow && styles.shortTab]}
+              style={[styles.tab, isShort && styles.shortTab]}
             >
               <Ionicons
                 aria-hidden

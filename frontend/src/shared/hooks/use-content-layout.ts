@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_MAX_WIDTHS, SHORT_WINDOW_MAX_HEIGHT, SPACING } from '@/shared/ui/tokens';
+import { CONTENT_MAX_WIDTHS, SPACING } from '@/shared/ui/tokens';
 
 const WIDE_WINDOW_MIN_WIDTH = 700;
+const SHORT_WINDOW_MAX_HEIGHT = 500;
 
 type ContentLayout = {
   /** The width available to the children of a `Screen` with the same `width`. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -34,17 +35,20 @@ export function StackHeader({ title, actions }: HeaderProps): ReactElement {
   );
 }
 
-/** The large header of a tab's screen. */
+/** The large header of a tab's screen. A short window gets only a smaller title. */
 export function TabHeader({ title, subtitle, actions }: HeaderProps & { subtitle: string }): ReactElement {
+  const { isShort } = useContentLayout();
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant={isShort ? 'section' : 'title'} maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        <AppText color="secondaryText" maxFontSizeMultiplier={1.4}>
-          {subtitle}
-        </AppText>
+        {!isShort && (
+          <AppText color="secondaryText" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </AppText>
+        )}
       </View>
       {actions}
     </View>

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_MAX_WIDTHS, SHORT_WINDOW_MAX_HEIGHT, SPACING } from './tokens';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
+
+import { CONTENT_MAX_WIDTHS, SPACING } from './tokens';
 import { useColors } from './use-colors';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
@@ -32,8 +34,9 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const { isShort } = useContentLayout();
   // In a short window, a fixed footer above the keyboard would leave no room for a field.
-  const isFooterFixed = useWindowDimensions().height > SHORT_WINDOW_MAX_HEIGHT || !isScrollable;
+  const isFooterFixed = !isShort || !isScrollable;
   const [isScrolled, setIsScrolled] = useState(false);
   const column = [styles.column, { maxWidth: CONTENT_MAX_WIDTHS[width] }];
   const safeArea = {
@@ -45,7 +48,7 @@ export function Screen({
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]} testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header ? <View style={[column, styles.bar]}>{header}</View> : null}
+        {header ? <View style={[column, styles.bar, isShort && styles.shortBar]}>{header}</View> : null}
         {isScrollable && <View style={[styles.divider, isScrolled && { backgroundColor: colors.border }]} />}
         {isScrollable ? (
           <ScrollView
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { alignSelf: 'center', gap: SPACING.md, paddingHorizontal: SPACING.md, width: '100%' },
   bar: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  shortBar: { paddingVertical: SPACING.xxs },
   footer: { maxWidth: CONTENT_MAX_WIDTHS.reading },
   divider: { height: 1, marginTop: -1 },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl, paddingTop: SPACING.xxs },

@@ -76,7 +76,7 @@ export function Sheet({ isVisible, replacement, ...content }: SheetProps): React
             style={[
               styles.sheet,
               isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
-              { backgroundColor: colors.background },
+              { backgroundColor: colors.background, borderColor: colors.border },
             ]}
           >
             <View style={styles.header}>
@@ -109,11 +109,18 @@ const styles = StyleSheet.create({
   sheet: {
     borderTopLeftRadius: RADIUS.large,
     borderTopRightRadius: RADIUS.large,
+    borderTopWidth: 1,
     flexShrink: 1,
     marginTop: SPACING.sm,
     width: '100%',
   },
-  wideSheet: { borderRadius: RADIUS.large, marginBottom: SPACING.sm, maxWidth: 480 },
+  wideSheet: {
+    borderRadius: RADIUS.large,
+    borderWidth: 1,
+    marginBottom: SPACING.sm,
+    maxWidth: 480,
+    overflow: 'hidden',
+  },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccessibilitySetting } from '@/shared/hooks/use-accessibility-setting';
 import { announceMessage } from '@/shared/hooks/use-announcement';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { useRequiredContext } from '@/shared/hooks/use-required-context';
 
 import { type Toast, ToastView } from './toast-view';
@@ -15,6 +16,7 @@ const LONG_TOAST_DURATION_MS = 7000;
 const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 84;
+const SHORT_WINDOW_BOTTOM_OFFSET = 52;
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
 const SheetToastContext = createContext<{
@@ -33,6 +35,7 @@ function getDurationMs({ action, isError }: Toast, isScreenReaderEnabled: boolea
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomOffset = useContentLayout().isShort ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const isScreenReaderEnabled = useAccessibilitySetting('screenReader');
   const [toast, setToast] = useState<Toast | null>(null);
   const [sheetCount, setSheetCount] = useState(0);
@@ -50,7 +53,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       <SheetToastContext value={{ toastView, setSheetCount }}>{children}</SheetToastContext>
       {/* It stays mounted, because it learns the keyboard's position only from events. */}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <View style={[styles.frame, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.frame, { marginBottom: insets.bottom + bottomOffset }]}>
           {sheetCount === 0 && toastView}
         </View>
       </KeyboardAvoidingView>

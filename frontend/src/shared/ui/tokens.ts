@@ -68,8 +68,6 @@ export type Tint = keyof typeof TINTS;
 export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 export const RADIUS = { small: 12, medium: 16, large: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
-/** A phone in landscape. */
-export const SHORT_WINDOW_MAX_HEIGHT = 500;
 export const CONTENT_MAX_WIDTHS = { reading: 680, wide: 1120 } as const;
 
 export const TEXT_STYLES = {
