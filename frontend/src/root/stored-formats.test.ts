@@ -33,9 +33,9 @@ describe('persisted stores', () => {
   const definitions = listStoreDefinitions();
   const samples: Record<string, { state: unknown }> = JSON.parse(readSample('stores.json'));
 
-  async function loadSampleStores(): Promise<StoreRegistry> {
+  async function loadSampleStores(storeSamples = samples): Promise<StoreRegistry> {
     const { keyValueStorage } = createTestAppServices(await createTestDevice());
-    for (const [name, sample] of Object.entries(samples)) {
+    for (const [name, sample] of Object.entries(storeSamples)) {
       await keyValueStorage.write(name, JSON.stringify(sample));
     }
     return StoreRegistry.load(keyValueStorage);
@@ -49,6 +49,16 @@ describe('persisted stores', () => {
     const stores = await loadSampleStores();
 
     expect(stores.getStore(definition).getState()).toMatchObject(samples[definition.name].state as object);
+  });
+
+  test('the stores that gained fields in release 2 keep them', async () => {
+    const laterSamples: typeof samples = JSON.parse(readSample('stores.json', 2));
+    const stores = await loadSampleStores(laterSamples);
+
+    for (const [name, { state }] of Object.entries(laterSamples)) {
+      const definition = definitions.find((candidate) => candidate.name === name)!;
+      expect(stores.getStore(definition).getState()).toMatchObject(state as object);
+    }
   });
 
   test.each(['publishTheme', 'rateTheme'])('a queued %s item is accepted by its handler', async (type) => {
