@@ -3,6 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n, type Resource } from 'i18next';
 
+import { getNumberLocale } from './number-locale';
+
 const FALLBACK_LANGUAGE = 'en';
 
 /** Creates an instance in the first of the device's `locales` that `resources` has. */
@@ -18,5 +20,9 @@ export function createI18n(resources: Resource, locales: readonly string[]): i18
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.addCached(
+    'number',
+    () => new Intl.NumberFormat(getNumberLocale(instance.language)).format,
+  );
   return instance;
 }

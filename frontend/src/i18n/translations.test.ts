@@ -50,3 +50,7 @@ describe.each(Object.keys(APP_RESOURCES))('%s', (language) => {
 test('a phone whose languages are all unsupported gets English', () => {
   expect(createI18n(APP_RESOURCES, ['ja-JP']).language).toBe('en');
 });
+
+test.each(['ar', 'ps'])('%s formats numbers with Latin digits', (language) => {
+  expect(createI18n(APP_RESOURCES, [language]).t('privacy:wordCount', { count: 48 })).toContain('48');
+});

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getNumberLocale } from '@/i18n/number-locale';
 import { AppText } from '@/shared/ui/app-text';
 import { TintedIcon } from '@/shared/ui/tinted-icon';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
@@ -16,7 +17,7 @@ const HEADER_TEXT_MIN_WIDTH = 88;
 function formatDateTime(isoDateTime: string, language: string): string {
   const date = new Date(isoDateTime);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleString(language, {
+  return date.toLocaleString(getNumberLocale(language), {
     year,
     month: 'short',
     day: 'numeric',

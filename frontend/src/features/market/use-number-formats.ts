@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { getNumberLocale } from '@/i18n/number-locale';
+
 type NumberFormats = {
   formatRating(ratingAvg: number): string;
   /** Abbreviates thousands and millions. Hermes on iOS lacks `Intl`'s compact notation. */
@@ -9,7 +11,7 @@ type NumberFormats = {
 export function useNumberFormats(): NumberFormats {
   const { t, i18n } = useTranslation('market');
   const formatDecimal = (value: number, minimumFractionDigits: number) =>
-    value.toLocaleString(i18n.language, { minimumFractionDigits, maximumFractionDigits: 1 });
+    value.toLocaleString(getNumberLocale(i18n.language), { minimumFractionDigits, maximumFractionDigits: 1 });
   return {
     formatRating: (ratingAvg) => formatDecimal(ratingAvg, 1),
     formatCount(count) {

@@ -23,5 +23,6 @@ export function PanelFrame({ title, action, children }: PanelFrameProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, fontSize: 16, fontWeight: '600' },
+  // The keyboard is never mirrored, so an Arabic title also stays beside the back button.
+  title: { flex: 1, fontSize: 16, fontWeight: '600', textAlign: 'left' },
 });

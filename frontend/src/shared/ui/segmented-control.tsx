@@ -26,6 +26,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="tab"
+            aria-label={option.label}
             aria-selected={isSelected}
             hitSlop={{ top: SPACING.xxs, bottom: SPACING.xxs }}
             onPress={() => onChange(option.value)}

@@ -67,7 +67,7 @@ export function TextField({
             font,
             { color: colors.text },
             // The placeholder is in the interface's language; typed text sets its own direction.
-            inputProps.value === '' && { writingDirection: i18n.dir() },
+            !inputProps.value && { writingDirection: i18n.dir() },
             inputProps.multiline && [styles.multiline, { lineHeight }],
             style,
           ]}
