@@ -7,6 +7,7 @@ import {
   ReadingFinder,
   repairCasing,
   TapDecoder,
+  type PreviousInput,
   type Reading,
   type TypedInput,
 } from '../correction';
@@ -86,21 +87,8 @@ export class PackPredictor implements Predictor {
     const join =
       previousInput && typed.casing === 'lower' && findJoin(model, decoder.letterMap, previousInput, entry);
     if (!join) return prediction;
-    const { language } = lexicon.pack;
-    const joinedWord = applyCasing(
-      this.getReadingText(join),
-      getCasing(previousInput.text, language),
-      language,
-    );
     const rank = selected.filter(({ cost }) => cost < join.cost).length;
-    return {
-      candidates: [...candidates.slice(0, rank), joinedWord, ...candidates.slice(rank)].slice(
-        0,
-        MAX_CANDIDATE_COUNT,
-      ),
-      correction: rank === 0 && join.isCorrectionTarget ? joinedWord : prediction.correction,
-      joinedWord,
-    };
+    return this.insertJoin(prediction, join, rank, previousInput);
   }
 
   predictNextWords(context: WordContext): readonly string[] {
@@ -138,6 +126,23 @@ export class PackPredictor implements Predictor {
     lexicon.vocabulary.forgetWord(entry.key);
     // Any other word is gone already. Blocking it would keep a copy, and stop a learned typo from being corrected.
     if (entry.node !== NO_NODE) lexicon.vocabulary.blockWord(lexicon.getText(entry));
+  }
+
+  private insertJoin(
+    { candidates, correction }: WordPrediction,
+    join: Reading,
+    rank: number,
+    previousInput: PreviousInput,
+  ): WordPrediction {
+    const { language } = this.lexicon.pack;
+    const casing = getCasing(previousInput.text, language);
+    const joinedWord = applyCasing(this.getReadingText(join), casing, language);
+    const allCandidates = [...candidates.slice(0, rank), joinedWord, ...candidates.slice(rank)];
+    return {
+      candidates: allCandidates.slice(0, MAX_CANDIDATE_COUNT),
+      correction: rank === 0 && join.isCorrectionTarget ? joinedWord : correction,
+      joinedWord,
+    };
   }
 
   private countUse(committedWord: CommittedWord, increment: 1 | -1): void {
