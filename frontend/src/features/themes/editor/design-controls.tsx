@@ -5,7 +5,7 @@ import {
   type ThemeAppearance,
 } from '@keyloom/contracts/theme';
 import { createBackground, PALETTES, type Palette } from '@keyloom/contracts/theme-palettes';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -79,7 +79,10 @@ function DesignThumbnail({
 
 type DesignControlsProps = Pick<PanelProps, 'onChange'> & { theme: ThemeAppearance & DesignedBackground };
 
-export function DesignControls({ theme, onChange }: DesignControlsProps): ReactElement {
+const DesignAndPaletteRows = memo(function DesignAndPaletteRows({
+  theme,
+  onChange,
+}: DesignControlsProps): ReactElement {
   const { t } = useTranslation('themes');
   const { kind } = theme.design;
   const paletteSwatches = useMemo(
@@ -92,8 +95,6 @@ export function DesignControls({ theme, onChange }: DesignControlsProps): ReactE
   );
   const currentColors = getBackdropColors(theme).join();
   const currentPalette = paletteSwatches.find(({ colors }) => colors.join() === currentColors)?.palette;
-  // Each thumbnail is an SVG, so they wait while a colour is dragged and the preview does not.
-  const thumbnailTheme = useDeferredValue(theme);
   // The choices that were selected on opening come first, where they are in view.
   const [initial] = useState({ kind, palette: currentPalette });
 
@@ -108,7 +109,7 @@ export function DesignControls({ theme, onChange }: DesignControlsProps): ReactE
         keyExtractor={(choice) => choice}
         renderItem={({ item }) => (
           <DesignThumbnail
-            current={thumbnailTheme}
+            current={theme}
             kind={item}
             palette={currentPalette}
             onPress={() => onChange(applyDesign(theme, item, currentPalette))}
@@ -133,6 +134,16 @@ export function DesignControls({ theme, onChange }: DesignControlsProps): ReactE
           )}
         />
       </View>
+    </>
+  );
+});
+
+export function DesignControls({ theme, onChange }: DesignControlsProps): ReactElement {
+  // Each thumbnail is an SVG, so the rows lag behind a dragged colour instead of delaying the preview.
+  const deferredTheme = useDeferredValue(theme);
+  return (
+    <>
+      <DesignAndPaletteRows theme={deferredTheme} onChange={onChange} />
       <DesignColors theme={theme} onChange={onChange} />
     </>
   );

@@ -1,5 +1,5 @@
 import type { Theme } from '@keyloom/contracts/theme';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppServices } from '@/services/services-context';
@@ -37,7 +37,10 @@ export function useThemeDraft(themeId: string | undefined): ThemeDraft {
       : createUniqueName(t('editor.defaultName'), themes);
     return createOwnTheme(source ?? createStarterAppearance(isDarkMode), crypto.createUuid(), name);
   });
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, changeDraft] = useReducer(
+    (current: Theme, changes: Partial<Theme>) => ({ ...current, ...changes }),
+    initialDraft,
+  );
   const [usedImageNames] = useState(() => new Set<string | undefined>());
   const imageName = getImageName(draft);
 
@@ -51,7 +54,7 @@ export function useThemeDraft(themeId: string | undefined): ThemeDraft {
   return {
     draft,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
-    changeDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
+    changeDraft,
     saveDraft: () => store.update((state) => ({ ...upsertTheme(state, draft), themeId: draft.id })),
   };
 }

@@ -62,6 +62,7 @@ export function ThemeGrid({ onApply, onOpenMenu, ownFooter }: ThemeGridProps): R
       stickySectionHeadersEnabled={false}
       showsVerticalScrollIndicator={false}
       initialNumToRender={7}
+      maxToRenderPerBatch={2}
       windowSize={5}
     />
   );
