@@ -27,14 +27,14 @@ test('keyboard notices and the render error', async ({ phone, page }) => {
   await expect(toast).toHaveText(phone.t('keyboard:notices.databaseFailed'));
   await phone.capture('keyboard-storage-full');
 
+  // Resizing sets the host's height from an effect, whose exception reaches the error boundary.
   await page.evaluate(() => {
-    const { host } = window.phone;
-    host.setInsetColor = () => {
-      throw new Error('Simulated failure of setInsetColor');
+    window.phone.host.setHeight = () => {
+      throw new Error('Simulated failure of setHeight');
     };
-    const environment = host.getEnvironment();
-    host.setDisplay({ ...environment, isDarkMode: !environment.isDarkMode });
   });
+  await toast.tap();
+  await keyboard.openTool('resize');
   await expect(page.getByText(phone.t('keyboard:crash.title'))).toBeVisible();
   await phone.capture('keyboard-render-error');
 });

@@ -52,11 +52,11 @@ async function configureKeyboard({ page }: Phone, changes: object) {
 
 test('keyboard themes and key shapes', async ({ phone, page }) => {
   await phone.launch();
-  await writeDiskFile(page, `shared/${PHOTO_FILE_NAME}`, await createLandscapePhoto());
   const keyboard = new Keyboard(page);
   await phone.openChat();
   await keyboard.waitForPredictions();
   await keyboard.typeText('Good');
+  await writeDiskFile(page, `shared/${PHOTO_FILE_NAME}`, await createLandscapePhoto());
 
   for (const [themeName, theme] of Object.entries(THEMES)) {
     for (const keyShape of ['square', 'rounded', 'circle']) {

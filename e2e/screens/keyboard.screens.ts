@@ -141,8 +141,8 @@ test('keyboard sizes and modes', async ({ phone, page }) => {
   }
 
   for (const [percentage, dragY] of [
-    [130, -110],
-    [70, 230],
+    [130, -120],
+    [70, 250],
   ]) {
     await keyboard.openTool('resize');
     await keyboard.dragResizeHandle(dragY);

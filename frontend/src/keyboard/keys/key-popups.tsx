@@ -40,7 +40,10 @@ function PopupCell({
   const fittingSize = getFittingFontSize(label, frame, fontSize * scale) * font.sizeScale;
   return (
     <View testID={testID} style={[styles.cell, getPosition(frame), ...style]}>
-      <KeyboardText style={[styles.label, { color, fontFamily: font.fontFamily, fontSize: fittingSize }]}>
+      <KeyboardText
+        aria-hidden
+        style={[styles.label, { color, fontFamily: font.fontFamily, fontSize: fittingSize }]}
+      >
         {label}
       </KeyboardText>
     </View>

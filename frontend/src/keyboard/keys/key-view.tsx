@@ -1,6 +1,6 @@
 import type { InputSession } from '@keyloom/engine/session';
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -33,12 +33,30 @@ export const KeyView = memo(function KeyView({
   session,
   t,
 }: KeyViewProps): ReactElement {
-  const { key } = frame;
+  const { key, touchRole } = frame;
   const isPressed = useStore(controller.store, (state) => state.pressedKeyIds.includes(key.id));
   const shift = useSessionState(session, (state) => {
     if (key.action.type === 'shift') return state.shift;
     return state.shift !== 'off' && key.label !== key.shiftedLabel ? 'manual' : 'off';
   });
+
+  const { enterAction } = appearance;
+  // Memoized, so that a press changes nothing but the fill.
+  const accessibilityProps = useMemo(
+    () => ({
+      'aria-label': describeKey(t, key, shift, enterAction),
+      accessibilityActions: [
+        { name: 'activate' },
+        ...key.alternates.map((option, index) => ({
+          name: `${index}`,
+          label: describeKey(t, option, shift, enterAction),
+        })),
+        ...(key.hasLanguageMenu ? [{ name: 'longpress', label: t('languages.title') }] : []),
+        ...(touchRole === 'paged' ? [{ name: NEXT_PAGE_ACTION, label: t('keys.nextPage') }] : []),
+      ],
+    }),
+    [t, key, touchRole, shift, enterAction],
+  );
 
   function performAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'activate') controller.performAction(key.action);
@@ -51,16 +69,7 @@ export const KeyView = memo(function KeyView({
     <View
       accessible
       accessibilityRole="keyboardkey"
-      aria-label={describeKey(t, key, shift, appearance.enterAction)}
-      accessibilityActions={[
-        { name: 'activate' },
-        ...key.alternates.map((option, index) => ({
-          name: `${index}`,
-          label: describeKey(t, option, shift, appearance.enterAction),
-        })),
-        ...(key.hasLanguageMenu ? [{ name: 'longpress', label: t('languages.title') }] : []),
-        ...(frame.touchRole === 'paged' ? [{ name: NEXT_PAGE_ACTION, label: t('keys.nextPage') }] : []),
-      ]}
+      {...accessibilityProps}
       onAccessibilityAction={performAccessibilityAction}
       testID={`key-${key.id}`}
       style={[styles.key, getKeyCapStyle(frame, appearance, isPressed)]}

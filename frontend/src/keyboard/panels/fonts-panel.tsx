@@ -3,22 +3,38 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { clamp } from '@/shared/clamp';
+
 import { selectLanguage } from '../runtime/keyboard-state';
-import { useKeyboardRuntime, useKeyboardState, useKeyboardStyle } from '../runtime/runtime-context';
+import {
+  useKeyboardMetrics,
+  useKeyboardRuntime,
+  useKeyboardState,
+  useKeyboardStyle,
+} from '../runtime/runtime-context';
 import { KeyboardText } from '../ui/keyboard-text';
-import { CardGrid, getCardWidth, PanelCard } from './panel-card';
+import { CardGrid, getCardHeight, getCardWidth, PanelCard } from './panel-card';
 import { PanelFrame } from './panel-frame';
 import type { PanelProps } from './panel-props';
 
 const MIN_CARD_WIDTH = 120;
+const MIN_CARD_HEIGHT = 58;
+/** The 18 styles then fill three rows. */
+const MAX_COLUMN_COUNT = 6;
 
-export function FontsPanel({ width }: PanelProps): ReactElement {
+export function FontsPanel({ width, height }: PanelProps): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
   const { panel } = useKeyboardStyle();
   const currentStyle = useKeyboardState((state) => state.preferences.fontStyle);
   const isLatinLanguage = useKeyboardState((state) => selectLanguage(state).script === 'Latin');
-  const cardWidth = getCardWidth(width, Math.max(2, Math.floor(width / MIN_CARD_WIDTH)));
+  const { stripHeight } = useKeyboardMetrics();
+  const columnCount = clamp(Math.floor(width / MIN_CARD_WIDTH), 2, MAX_COLUMN_COUNT);
+  const rowCount = Math.ceil(FONT_STYLES.length / columnCount);
+  const cardSize = {
+    width: getCardWidth(width, columnCount),
+    height: Math.max(MIN_CARD_HEIGHT, getCardHeight(height - stripHeight, rowCount)),
+  };
 
   function selectStyle(fontStyle: FontStyle): void {
     runtime.updatePreferences({ fontStyle });
@@ -45,7 +61,7 @@ export function FontsPanel({ width }: PanelProps): ReactElement {
             label={t(`fonts.styles.${fontStyle}`)}
             isChecked={fontStyle === currentStyle}
             onPress={() => selectStyle(fontStyle)}
-            style={[styles.card, { width: cardWidth }]}
+            style={[styles.card, cardSize]}
           >
             {(colors) => (
               <>
@@ -65,7 +81,7 @@ export function FontsPanel({ width }: PanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { height: 58, alignItems: 'center', paddingHorizontal: 4 },
+  card: { alignItems: 'center', paddingHorizontal: 4 },
   sample: { fontSize: 18, lineHeight: 26 },
   caption: { fontSize: 12 },
 });

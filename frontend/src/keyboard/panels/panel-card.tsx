@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: GRID_GAP,
-    paddingLeft: GRID_GAP,
+    paddingHorizontal: GRID_GAP,
     paddingBottom: GRID_GAP,
   },
 });

@@ -6,6 +6,7 @@ import { useKeyboardStyle } from '../runtime/runtime-context';
 import { KeyboardButton } from '../ui/keyboard-button';
 import { KeyboardIcon, type KeyboardIconName } from '../ui/keyboard-icon';
 import { KeyboardText } from '../ui/keyboard-text';
+import { useReadingDirectionStyle } from '../ui/layout-direction';
 
 type PanelMessageProps = {
   icon: KeyboardIconName;
@@ -17,14 +18,19 @@ type PanelMessageProps = {
 /** The empty, offline or error state of a panel. It scrolls on a short keyboard. */
 export function PanelMessage({ icon, title, message, action }: PanelMessageProps): ReactElement {
   const { panel } = useKeyboardStyle();
+  const directionStyle = useReadingDirectionStyle();
+  // Otherwise a right-to-left message that starts with a Latin name, such as GIF, is set left to right.
+  const writingDirection = directionStyle.direction;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, directionStyle]}>
       <View style={styles.heading}>
         <KeyboardIcon name={icon} color={panel.highlightText} />
         <KeyboardText style={[styles.title, { color: panel.text }]}>{title}</KeyboardText>
       </View>
       {message !== undefined && (
-        <KeyboardText style={[styles.message, { color: panel.secondaryText }]}>{message}</KeyboardText>
+        <KeyboardText style={[styles.message, { color: panel.secondaryText, writingDirection }]}>
+          {message}
+        </KeyboardText>
       )}
       {action && <KeyboardButton {...action} />}
     </ScrollView>

@@ -10,6 +10,7 @@ import { useKeyboardMetrics, useKeyboardRuntime, useKeyboardStyle } from '../run
 import { KeyboardButton } from '../ui/keyboard-button';
 import { KeyboardIcon } from '../ui/keyboard-icon';
 import { KeyboardText } from '../ui/keyboard-text';
+import { useReadingDirectionStyle } from '../ui/layout-direction';
 
 const ACCESSIBLE_STEP = 0.05;
 
@@ -29,6 +30,7 @@ export function ResizeOverlay({ heightScale, onDraftChange }: ResizeOverlayProps
   const runtime = useKeyboardRuntime();
   const { accent, accentText, panel } = useKeyboardStyle();
   const { defaultHeight, heightScale: savedScale, heightPreference } = useKeyboardMetrics();
+  const directionStyle = useReadingDirectionStyle();
   const percentage = Math.round(heightScale * 100);
   const saveScale = (scale: number) =>
     runtime.updatePreferences({ [heightPreference]: normalizeScale(scale) });
@@ -65,8 +67,8 @@ export function ResizeOverlay({ heightScale, onDraftChange }: ResizeOverlayProps
         </View>
       </GestureDetector>
       <View style={styles.center}>
-        <View style={[styles.card, { backgroundColor: panel.surface }]}>
-          <View>
+        <View style={[styles.card, directionStyle, { backgroundColor: panel.surface }]}>
+          <View style={styles.reading}>
             <KeyboardText testID="resize-value" style={[styles.value, { color: panel.text }]}>
               {t('resize.value', { percentage })}
             </KeyboardText>
@@ -97,15 +99,16 @@ const styles = StyleSheet.create({
   },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 24 },
   card: {
+    maxWidth: '96%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingVertical: 10,
-    paddingLeft: 18,
-    paddingRight: 12,
+    paddingHorizontal: 16,
     borderRadius: 20,
     boxShadow: '0px 4px 18px rgba(8, 12, 32, 0.25)',
   },
+  reading: { flexShrink: 1 },
   value: { fontSize: 22, fontWeight: '700', fontVariant: ['tabular-nums'] },
   hint: { fontSize: 12 },
   actions: { flexDirection: 'row', gap: 4 },

@@ -13,6 +13,7 @@ import type { PanelProps } from './panel-props';
 import { useTool, type ToolId } from './use-tool';
 
 const MIN_CARD_HEIGHT = 54;
+const LABEL_FONT_SIZE = 13;
 
 /** Most used first. */
 const CARD_TOOL_IDS: readonly ToolId[] = [
@@ -44,7 +45,10 @@ function ToolCard({ toolId, size, scale }: ToolCardProps): ReactElement {
       {(colors) => (
         <>
           <KeyboardIcon name={icon} color={colors.icon} size={24 * scale} />
-          <KeyboardText numberOfLines={1} style={[styles.label, { color: colors.text }]}>
+          <KeyboardText
+            numberOfLines={1}
+            style={[styles.label, { color: colors.text, fontSize: LABEL_FONT_SIZE * scale }]}
+          >
             {label}
           </KeyboardText>
         </>
@@ -91,5 +95,5 @@ export function ToolsPanel({ width, height }: PanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 3, paddingHorizontal: 4 },
-  label: { fontSize: 13, fontWeight: '500' },
+  label: { fontWeight: '500' },
 });

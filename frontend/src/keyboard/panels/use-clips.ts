@@ -18,10 +18,14 @@ export function useClips(): Clips {
   const [clips, setClips] = useState<readonly SavedClip[] | null>(null);
 
   useEffect(() => {
-    void runtime.storage.runDatabaseTask(async (database) => {
-      await runtime.clipboardHistory.recordClip();
-      setClips(await listClips(database));
-    });
+    let loadedClips: readonly SavedClip[] = [];
+    // A failure is reported by the task, and ends the loading state with an empty list.
+    void runtime.storage
+      .runDatabaseTask(async (database) => {
+        await runtime.clipboardHistory.recordClip();
+        loadedClips = await listClips(database);
+      })
+      .then(() => setClips(loadedClips));
   }, [runtime]);
 
   function changeClips(change: (database: KeyboardDatabase) => Promise<void>): void {

@@ -27,7 +27,8 @@ export class ClipboardHistory {
 
   /** Resolves to the text on the clipboard if it was added to the history, and otherwise to null. */
   async recordClip(): Promise<string | null> {
-    const clip = this.isEnabled() ? await this.services.clipboard.readClip() : null;
+    // A clipboard that the system refuses to read counts as empty.
+    const clip = this.isEnabled() ? await this.services.clipboard.readClip().catch(() => null) : null;
     if (!clip || clip.isSensitive || clip.text.length > MAX_CLIP_LENGTH) return null;
     const isAllowed = this.allowsHistory() && clip.text.trim() !== '';
     let addedText: string | null = null;

@@ -14,11 +14,11 @@ import { LearnedVocabulary } from '@keyloom/engine/vocabulary';
 import { selectCurrentModel, selectLanguage, type KeyboardState, type KeyboardStore } from './keyboard-state';
 
 type DriverOptions = Omit<InputSessionOptions, keyof SessionConfiguration> & {
-  /** Leaves out the shortcuts and the font style. */
-  readonly isPlainText?: boolean;
+  /** A query inside the keyboard has no shortcuts, no font style and no strip to compute suggestions for. */
+  readonly isQuery?: boolean;
 };
 
-function createSessionConfiguration(state: KeyboardState, isPlainText = false): SessionConfiguration {
+function createSessionConfiguration(state: KeyboardState, isQuery = false): SessionConfiguration {
   const { settings, shortcuts, customLayouts } = state.configuration;
   const language = selectLanguage(state);
   return {
@@ -27,11 +27,11 @@ function createSessionConfiguration(state: KeyboardState, isPlainText = false): 
     predictor:
       selectCurrentModel(state)?.predictor ??
       createPredictor({ pack: null, vocabulary: new LearnedVocabulary(language.code) }),
-    shortcuts: isPlainText ? [] : shortcuts,
+    shortcuts: isQuery ? [] : shortcuts,
     settings: {
       ...settings,
       incognito: state.preferences.incognito,
-      fontStyle: isPlainText ? 'none' : state.preferences.fontStyle,
+      fontStyle: isQuery ? 'none' : state.preferences.fontStyle,
     },
   };
 }
@@ -47,7 +47,7 @@ export class SessionDriver {
   ) {
     this.session = createInputSession({
       ...options,
-      ...createSessionConfiguration(store.getState(), options.isPlainText),
+      ...createSessionConfiguration(store.getState(), options.isQuery),
     });
   }
 
@@ -59,7 +59,7 @@ export class SessionDriver {
         state.preferences === previous.preferences &&
         state.model === previous.model;
       if (isUnchanged) return;
-      this.session.configure(createSessionConfiguration(state, this.options.isPlainText));
+      this.session.configure(createSessionConfiguration(state, this.options.isQuery));
       this.scheduleSuggestions();
     });
     return () => {
@@ -85,6 +85,7 @@ export class SessionDriver {
 
   /** Keys that are already queued on the JavaScript thread run first, and share one update. */
   private scheduleSuggestions(): void {
+    if (this.options.isQuery) return;
     clearTimeout(this.suggestionTimer);
     this.suggestionTimer = setTimeout(() => this.session.updateSuggestions(), 0);
   }

@@ -19,7 +19,7 @@ export class QueryEditor {
   ) {
     this.driver = new SessionDriver(store, {
       host: { applyEdit: (edit) => this.applyEdit(edit) },
-      isPlainText: true,
+      isQuery: true,
     });
     this.setQuery(initialQuery);
   }

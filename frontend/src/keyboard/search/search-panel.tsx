@@ -6,6 +6,7 @@ import { PanelHeader } from '../panels/panel-header';
 import { PanelMessage } from '../panels/panel-message';
 import type { PanelProps } from '../panels/panel-props';
 import { useKeyboardRuntime } from '../runtime/runtime-context';
+import { useReadingDirectionStyle } from '../ui/layout-direction';
 import { QueryField } from './query-field';
 import { QueryKeyboard } from './query-keyboard';
 import type { SearchResult } from './saved-text-search';
@@ -16,6 +17,7 @@ import { useSearchResults } from './use-search-results';
 export function SearchPanel(size: PanelProps): ReactElement {
   const { t } = useTranslation('keyboard');
   const runtime = useKeyboardRuntime();
+  const directionStyle = useReadingDirectionStyle();
   const [query, setQuery] = useState('');
   const [isEditing, setIsEditing] = useState(true);
   const results = useSearchResults(query);
@@ -56,7 +58,7 @@ export function SearchPanel(size: PanelProps): ReactElement {
       ) : (
         <FlatList
           data={results}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={[styles.list, directionStyle]}
           renderItem={({ item }) => <SearchResultCard result={item} onPress={() => insertResult(item)} />}
         />
       )}

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
   target: { flexShrink: 1, height: 44, maxHeight: '100%', justifyContent: 'center' },
   pill: {
     height: 34,
+    minWidth: 56,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
