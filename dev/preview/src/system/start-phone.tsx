@@ -16,6 +16,7 @@ import { ForegroundApp } from './foreground-app';
 import { mirrorSliderTouches } from './mirror-sliders';
 import { mountRoot } from './mount-root';
 import { installScreenReader } from './screen-reader';
+import { blockStrayClicks } from './stray-clicks';
 
 function followAppLinks(device: SimulatedDevice): void {
   device.calls.subscribe((calls) => {
@@ -29,6 +30,7 @@ function followAppLinks(device: SimulatedDevice): void {
 
 /** Mounts the app and the keyboard as two React roots, each with its own services. */
 export async function startPhone(): Promise<void> {
+  blockStrayClicks();
   const device = await createBrowserDevice(
     window.phoneSetup ?? { apiBaseUrl: process.env.EXPO_PUBLIC_API_URL ?? '', initialFiles: {} },
   );
