@@ -1,3 +1,5 @@
+import type { ExpressionTab } from '@/expressions/browser/tabs';
+
 import { setFault } from '../support/backend';
 import {
   AVATAR_GIF_STORES,
@@ -157,25 +159,30 @@ test('Expression Panel at 70% height', async ({ phone, page }) => {
 
 test('Emoji and expressions screen', async ({ phone, page }) => {
   const { t } = phone;
+  const selectTab = (tab: ExpressionTab) =>
+    page
+      .getByRole('tab', { name: t(`expressions:tabs.${tab}`) })
+      .first()
+      .click();
   await phone.launch({ path: '/expressions' });
   await expect(page.getByTestId('emoji-cell').first()).toBeVisible();
   await phone.capture('expressions-emoji');
 
   await page.getByRole('button', { name: t('expressions:tabs.favorites') }).click();
   await phone.capture('expressions-favorites-empty');
-  await page.getByRole('tab', { name: t('expressions:tabs.art'), exact: true }).click();
+  await selectTab('art');
   await phone.capture('expressions-art');
 
-  await page.getByRole('tab', { name: t('expressions:tabs.avatar'), exact: true }).click();
+  await selectTab('avatar');
   await phone.capture('expressions-avatar-empty');
   for (const type of ['sticker', 'gif'] as const) {
-    await page.getByRole('tab', { name: t(`expressions:tabs.${type}`), exact: true }).click();
+    await selectTab(type);
     await expect(page.getByTestId(`${type}-cell`).first()).toBeVisible();
     await waitForImages(phone);
     await phone.capture(`expressions-${type}`);
   }
 
-  await page.getByRole('tab', { name: t('expressions:tabs.emoji'), exact: true }).click();
+  await selectTab('emoji');
   await page.getByRole('searchbox').fill('hello');
   await phone.hideKeyboard();
   await expect(page.getByTestId('gif-cell').first()).toBeVisible();
@@ -195,7 +202,7 @@ test('Emoji and expressions screen', async ({ phone, page }) => {
   await phone.capture('expressions-share-failed');
   await page.getByRole('button', { name: t('common:close'), exact: true }).click();
   await phone.capture('expressions-search-offline');
-  await page.getByRole('tab', { name: t('expressions:tabs.gif'), exact: true }).click();
+  await selectTab('gif');
   await phone.capture('expressions-offline');
   await phone.tapButton(t('expressions:tabs.favorites'));
   await phone.capture('expressions-favorites');

@@ -61,7 +61,7 @@ export class ExpressionPanel {
 
   /** Taps the panel beside the popup. */
   async closePopup() {
-    await this.keyboard.pressAt(await this.keyboard.getCenter(this.root.getByTestId('expression-tab-emoji')));
+    await this.keyboard.pressAt(await this.keyboard.getCenter(this.root.getByTestId('panel-backspace')));
     await expect(this.popup).toBeHidden();
     await this.keyboard.release();
   }

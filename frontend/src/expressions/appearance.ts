@@ -26,6 +26,8 @@ export type StateMessageProps = {
 /** What the shared components take from their host: the keyboard's theme, or the app's design tokens. */
 export type ExpressionAppearance = {
   colors: ExpressionColors;
+  /** The app mirrors its layout for Arabic and Pashto. The keyboard never does. */
+  isMirrored?: boolean;
   /** One line of small, bold text. */
   Label: ComponentType<LabelProps>;
   /** An empty, offline or error state that fills its parent. */

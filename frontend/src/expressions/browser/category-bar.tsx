@@ -7,9 +7,6 @@ import { TAB_ROLE } from '@/shared/ui/tab-role';
 
 import { useExpressionAppearance } from '../appearance';
 
-/** The selected category is kept this far from the bar's start, so that its neighbours show. */
-const SCROLL_MARGIN = 96;
-
 const MINIMUM_TARGET_WIDTH = 44;
 
 /** When the icons overflow, the bar's edge cuts one in half, which shows that it scrolls. */
@@ -28,16 +25,18 @@ type CategoryBarProps = {
 };
 
 export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarProps): ReactElement {
-  const { colors, Label } = useExpressionAppearance();
+  const { colors, isMirrored, Label } = useExpressionAppearance();
   const scrollViewRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
   const iconWidth = getIconWidth(barWidth, categories.length);
-  const offsetsRef = useRef<Record<string, number>>({});
+  const [centers, setCenters] = useState<Record<string, number>>({});
+  const selectedCenter = selectedId === undefined ? undefined : centers[selectedId];
 
+  // The scroll view itself stays left to right, because the platforms disagree about mirrored offsets.
   useEffect(() => {
-    const offset = selectedId === undefined ? undefined : offsetsRef.current[selectedId];
-    if (offset !== undefined) scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
-  }, [selectedId]);
+    if (selectedCenter === undefined || barWidth === 0) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - barWidth / 2) });
+  }, [selectedCenter, barWidth]);
 
   return (
     <ScrollView
@@ -48,7 +47,7 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
       onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
       role="tablist"
       style={[styles.bar, LEFT_TO_RIGHT_STYLE]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isMirrored && styles.mirrored]}
     >
       {categories.map(({ id, title, icon }) => {
         const isSelected = id === selectedId;
@@ -60,7 +59,9 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => onSelect(id)}
-            onLayout={(event) => void (offsetsRef.current[id] = event.nativeEvent.layout.x)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCenters((current) => ({ ...current, [id]: layout.x + layout.width / 2 }))
+            }
             style={({ pressed }) => [
               styles.target,
               icon ? { minWidth: iconWidth } : styles.textTarget,
@@ -83,6 +84,7 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
 const styles = StyleSheet.create({
   bar: { alignSelf: 'stretch', flex: 1 },
   content: { flexGrow: 1 },
+  mirrored: { flexDirection: 'row-reverse' },
   target: {
     alignItems: 'center',
     borderRadius: 12,

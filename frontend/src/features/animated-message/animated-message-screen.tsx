@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { GIF_MIME_TYPE } from '@/animation/gif/gif-format';
 import { writeTemporaryGif } from '@/animation/gif/temporary-gif';
@@ -21,16 +21,16 @@ import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/screen-header';
 import { SectionTitle } from '@/shared/ui/section-title';
 import { useShowToast } from '@/shared/ui/toast';
-import { SPACING } from '@/shared/ui/tokens';
 
-const PREVIEW_SIZE = 208;
+const PREVIEW_SIZES = { narrow: 208, wide: 300 };
 const MIN_TILE_WIDTH = 84;
 
 export function AnimatedMessageScreen(): ReactElement {
   const { t } = useTranslation(['animation', 'common']);
   const { cacheFiles, clipboard, sharing } = useAppServices();
   const showToast = useShowToast();
-  const { contentWidth, fontScale } = useContentLayout();
+  const screenWidth = useContentLayout().isShort ? 'wide' : 'reading';
+  const { contentWidth, isWide, fontScale } = useContentLayout(screenWidth);
   const [input, setInput] = useState('');
   const [effectId, setEffectId] = useState(MESSAGE_EFFECT_IDS[0]);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -57,27 +57,24 @@ export function AnimatedMessageScreen(): ReactElement {
     showToast({ message: t('copied') });
   }
 
-  const header = (
-    <View style={styles.header}>
-      <TextPreviewLayout
-        animation={animations[effectId]}
-        maxPreviewSize={PREVIEW_SIZE}
-        isSuspended={isRendering}
-      >
-        <LimitedTextField
-          label={t('message')}
-          placeholder={t('placeholder')}
-          hint={t('privacyHint')}
-          error={wasSubmitted && message.text === '' ? t('emptyMessage') : undefined}
-          limit={MAX_MESSAGE_LENGTH}
-          limitedText={message}
-          value={input}
-          readOnly={isRendering}
-          onChangeText={setInput}
-        />
-      </TextPreviewLayout>
-      <SectionTitle title={t('effect')} />
-    </View>
+  const controls = (
+    <TextPreviewLayout
+      animation={animations[effectId]}
+      maxPreviewSize={PREVIEW_SIZES[isWide ? 'wide' : 'narrow']}
+      isSuspended={isRendering}
+    >
+      <LimitedTextField
+        label={t('message')}
+        placeholder={t('placeholder')}
+        hint={t('privacyHint')}
+        error={wasSubmitted && message.text === '' ? t('emptyMessage') : undefined}
+        limit={MAX_MESSAGE_LENGTH}
+        limitedText={message}
+        value={input}
+        readOnly={isRendering}
+        onChangeText={setInput}
+      />
+    </TextPreviewLayout>
   );
   const footer = (
     <ExportFooter gifExport={gifExport}>
@@ -97,12 +94,18 @@ export function AnimatedMessageScreen(): ReactElement {
     </ExportFooter>
   );
   return (
-    <Screen isScrollable={false} header={<StackHeader title={t('title')} />} footer={footer}>
+    <Screen
+      width={screenWidth}
+      isScrollable={false}
+      header={<StackHeader title={t('title')} />}
+      footer={footer}
+    >
       <TileGrid
         items={MESSAGE_EFFECT_IDS}
         width={contentWidth}
         minTileWidth={MIN_TILE_WIDTH * Math.max(1, fontScale)}
-        header={header}
+        controls={controls}
+        header={<SectionTitle title={t('effect')} />}
         getKey={(id) => id}
         renderTile={(id, size) => (
           <Tile
@@ -122,6 +125,5 @@ export function AnimatedMessageScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
   button: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
@@ -36,6 +37,7 @@ function StateMessage({ icon, title, message, action }: StateMessageProps): Reac
 /** Gives the shared expression components the app's colours and type. */
 export function AppAppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
+  const isMirrored = useTranslation().i18n.dir() === 'rtl';
   const appearance = useMemo(
     () => ({
       colors: {
@@ -47,10 +49,11 @@ export function AppAppearanceProvider({ children }: { children: ReactNode }): Re
         accent: colors.primary,
         accentText: colors.onPrimary,
       },
+      isMirrored,
       Label,
       StateMessage,
     }),
-    [colors],
+    [colors, isMirrored],
   );
   return <ExpressionAppearanceContext value={appearance}>{children}</ExpressionAppearanceContext>;
 }

@@ -67,7 +67,7 @@ export function ExpressionsScreen(): ReactElement {
   const { isWide: isSingleRow, contentWidth } = useContentLayout('wide');
   const hasMessageCard = isTall && !isSingleRow;
   const searchLabel = t(
-    contentWidth < LONG_PLACEHOLDER_MINIMUM_WIDTH ? 'search.short' : 'search.placeholder',
+    contentWidth / window.fontScale < LONG_PLACEHOLDER_MINIMUM_WIDTH ? 'search.short' : 'search.placeholder',
   );
   const openAnimatedMessage = () => linkTo('/animated-message');
   const headerActions = (

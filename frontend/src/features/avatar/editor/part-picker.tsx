@@ -7,7 +7,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { RADIUS, SPACING } from '@/shared/ui/tokens';
 import { useColors } from '@/shared/ui/use-colors';
 
-import { NO_PART, type AvatarParts } from '../artwork/avatar-parts';
+import type { AvatarParts } from '../artwork/avatar-parts';
 import { PART_COLORS, type ColorPartName } from '../artwork/part-colors';
 import { PART_OPTIONS } from '../artwork/part-options';
 import { Portrait } from '../portrait';
@@ -52,7 +52,7 @@ function ColorPicker({ part, parts, onChange }: PickerProps & { part: ColorPartN
             isSelected={parts[part] === color}
             onPress={() => onChange({ ...parts, [part]: color })}
           >
-            <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.border }]} />
+            <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.secondaryText }]} />
           </Tile>
         ))}
       </ScrollView>
@@ -67,7 +67,7 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
   const { t } = useTranslation('avatar');
   const { part, options = PART_OPTIONS[part], colorPart, crop, thumbnailParts } = PART_CATEGORIES[categoryId];
   const optionNames: Record<string, string> = t(`options.${categoryId}`, { returnObjects: true });
-  const getOptionName = (option: string) => (option === NO_PART ? t('editor.none') : optionNames[option]);
+  const getOptionName = (option: string) => optionNames[option] ?? t('editor.none');
   const header = (
     <View style={styles.group}>
       {colorPart && <ColorPicker part={colorPart} parts={parts} onChange={onChange} />}
@@ -100,5 +100,10 @@ export function PartPicker({ categoryId, width, parts, onChange }: PartPickerPro
 const styles = StyleSheet.create({
   group: { gap: SPACING.xxs },
   title: { alignItems: 'baseline', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
-  swatch: { borderRadius: RADIUS.pill, borderWidth: 1, height: SWATCH_SIZE, width: SWATCH_SIZE },
+  swatch: {
+    borderRadius: RADIUS.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    height: SWATCH_SIZE,
+    width: SWATCH_SIZE,
+  },
 });

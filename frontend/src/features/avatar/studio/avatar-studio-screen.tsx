@@ -78,27 +78,25 @@ function GifTile({
 export function AvatarStudioScreen(): ReactElement {
   const { t } = useTranslation('avatar');
   const navigation = useNavigation();
-  const { contentWidth } = useContentLayout();
+  const screenWidth = useContentLayout().isShort ? 'wide' : 'reading';
+  const { contentWidth } = useContentLayout(screenWidth);
   const avatar = getSelectedAvatar(usePersistedState(AVATARS_STORE));
   const gifs = usePersistedState(AVATAR_GIFS_STORE);
   const [tab, setTab] = useState<(typeof TABS)[number]>('moves');
   const [openGif, setOpenGif] = useState<AvatarGif | null>(null);
 
-  const header = (
-    <View style={styles.header}>
-      {avatar ? (
-        <>
-          <AvatarSwitcher selectedAvatar={avatar} />
-          <SegmentedControl
-            options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </>
-      ) : (
-        <WelcomeCard onCreate={() => navigation.navigate('AvatarEditor', {})} />
-      )}
+  const controls = avatar && (
+    <View style={styles.controls}>
+      <AvatarSwitcher selectedAvatar={avatar} />
+      <SegmentedControl
+        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
     </View>
+  );
+  const header = avatar ? undefined : (
+    <WelcomeCard onCreate={() => navigation.navigate('AvatarEditor', {})} />
   );
   const emptyState = avatar && (
     <EmptyState
@@ -109,9 +107,9 @@ export function AvatarStudioScreen(): ReactElement {
       action={{ label: t('gifs.emptyAction'), onPress: () => setTab('moves') }}
     />
   );
-  const gridProps = { width: contentWidth, minTileWidth: MIN_TILE_WIDTH, header };
+  const gridProps = { width: contentWidth, minTileWidth: MIN_TILE_WIDTH, controls, header };
   return (
-    <Screen isScrollable={false} header={<StackHeader title={t('title')} />}>
+    <Screen width={screenWidth} isScrollable={false} header={<StackHeader title={t('title')} />}>
       {avatar && tab === 'moves' ? (
         <TileGrid
           {...gridProps}
@@ -134,5 +132,5 @@ export function AvatarStudioScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
+  controls: { gap: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { GIF_MIME_TYPE } from '@/animation/gif/gif-format';
 import { useAppServices } from '@/services/services-context';
@@ -17,7 +17,9 @@ import { usePersistedStore } from '@/storage/stores/store-hooks';
 import { deleteAvatarGif } from '../avatar-gif-files';
 import { AVATAR_GIFS_STORE } from '../avatar-gifs-store';
 
-const IMAGE_SIZE = 240;
+const MAXIMUM_IMAGE_SIZE = 240;
+/** Of the window's height, so that the buttons stay in view in landscape. */
+const MAXIMUM_IMAGE_SHARE = 0.36;
 
 export function SavedGifSheet({ gif, onClose }: { gif: AvatarGif; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['avatar', 'common']);
@@ -26,6 +28,7 @@ export function SavedGifSheet({ gif, onClose }: { gif: AvatarGif; onClose: () =>
   const showToast = useShowToast();
   const { requestConfirmation, confirmationContent } = useConfirm();
   const [hasShareFailed, setHasShareFailed] = useState(false);
+  const imageSize = Math.min(MAXIMUM_IMAGE_SIZE, useWindowDimensions().height * MAXIMUM_IMAGE_SHARE);
   const uri = files.getUri(gif.filePath);
 
   function shareGif(): void {
@@ -47,7 +50,11 @@ export function SavedGifSheet({ gif, onClose }: { gif: AvatarGif; onClose: () =>
 
   return (
     <Sheet isVisible title={gif.description} onClose={onClose} replacement={confirmationContent}>
-      <Image source={{ uri }} accessibilityLabel={gif.description} style={styles.image} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel={gif.description}
+        style={[styles.image, { height: imageSize, width: imageSize }]}
+      />
       {hasShareFailed && <Banner tone="danger" message={t('gifs.shareFailed')} />}
       <Button icon="share-variant" label={t('common:share')} onPress={shareGif} />
       <Button variant="danger" icon="trash-can-outline" label={t('gifs.delete')} onPress={confirmDeletion} />
@@ -56,5 +63,5 @@ export function SavedGifSheet({ gif, onClose }: { gif: AvatarGif; onClose: () =>
 }
 
 const styles = StyleSheet.create({
-  image: { alignSelf: 'center', borderRadius: RADIUS.large, height: IMAGE_SIZE, width: IMAGE_SIZE },
+  image: { alignSelf: 'center', borderRadius: RADIUS.large },
 });
