@@ -127,3 +127,10 @@ test.each([
 ])('the %s pack restores the marks of "%s"', (code, typed, expected) => {
   expect(predictWord(openPack(readPackBytes(code)), typed).correction).toBe(expected);
 });
+
+test.each(['ماں', 'آنکھ', 'پائیں'])(
+  "the Urdu pack has %s, although CLDR's main letters lack one of its own",
+  (word) => {
+    expect(openPack(readPackBytes('ur')).hasWord(word)).toBe(true);
+  },
+);

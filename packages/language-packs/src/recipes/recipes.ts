@@ -28,6 +28,8 @@ export type Recipe = {
   readonly capitalizesNouns: boolean;
   /** Nonstandard characters in the sources, and their standard replacements. */
   readonly replacements: Readonly<Record<string, string>>;
+  /** Everyday letters that CLDR's main exemplar set lacks. */
+  readonly extraLetters: string;
   readonly wordLimit: number;
   readonly bigramLimit: number;
   readonly trigramLimit: number;
@@ -124,6 +126,7 @@ export function getRecipe(languageCode: string): Recipe {
     hasLenientDictionary: code === 'ar',
     capitalizesNouns: code === 'de',
     replacements: REPLACEMENTS[code] ?? {},
+    extraLetters: code === 'ur' ? 'ںآئؤ' : '',
     wordLimit: WORD_LIMITS[code] ?? DEFAULT_WORD_LIMIT,
     ...(code === 'en' ? ENGLISH_NGRAM_LIMITS : NGRAM_LIMITS),
   };

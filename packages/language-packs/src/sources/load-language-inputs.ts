@@ -75,7 +75,7 @@ export async function loadLanguageInputs(code: string, options: InputOptions): P
       : [],
     sharedNames: !spellChecker && language.script === 'Latin' ? readScowlNames(inputs) : [],
     spellChecker,
-    alphabet: readAlphabet(inputs, code),
+    alphabet: new Set([...readAlphabet(inputs, code), ...recipe.extraLetters]),
     referenceText: readReferenceText(inputs, recipe),
     messageText: readMessageText(code),
     operatorText,
