@@ -1,3 +1,5 @@
+import type { Request } from '@playwright/test';
+
 import { API_URL, PREVIEW_URL } from './support/addresses';
 import { callApi } from './support/backend';
 import { expect, test } from './support/fixtures';
@@ -62,7 +64,7 @@ function listMarkedFiles(page) {
   return page.evaluate((markers) => {
     const { disk } = window.phone.device.options;
     return disk.listPaths().flatMap((path) => {
-      const text = disk.readText(path).toLowerCase();
+      const text = disk.readText(path)!.toLowerCase();
       const foundMarkers = markers.filter((marker) => text.includes(marker));
       return foundMarkers.length > 0 ? [{ path, foundMarkers }] : [];
     });
@@ -74,8 +76,8 @@ test('learned words and clips reach no request, log, export or file other than t
   page,
 }) => {
   test.slow();
-  const requests = [];
-  const logTexts = [];
+  const requests: Request[] = [];
+  const logTexts: string[] = [];
   page.on('request', (request) => requests.push(request));
   page.on('console', (message) => logTexts.push(message.text()));
   const ownTheme = createOwnTheme();

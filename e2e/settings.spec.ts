@@ -82,7 +82,7 @@ test('an exported file restores the settings', async ({ phone, page }) => {
   await phone.tapButton('Export to a file');
   await expect.poll(() => phone.getCalls('shareFile')).toHaveLength(1);
   const [{ value: uri }] = await phone.getCalls('shareFile');
-  const content = await page.evaluate(async (url) => (await fetch(url)).text(), uri);
+  const content = await page.evaluate(async (url) => (await fetch(url)).text(), uri!);
   await fifthRow.tap();
 
   await importSettingsFile(phone, content);

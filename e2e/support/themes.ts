@@ -29,7 +29,7 @@ export function createThemeStores(...themes: Theme[]) {
   return { themes: { themeId: themes[0].id, themes } };
 }
 
-export async function submitTheme(theme = createOwnTheme()): Promise<string> {
+export async function submitTheme(theme: object = createOwnTheme()): Promise<string> {
   const { token } = await createSession();
   return (await callApi('POST', '/themes', { body: theme, token })).remoteId;
 }
@@ -43,7 +43,7 @@ export async function moderateTheme(
   await callApi('POST', `/moderation/themes/${remoteId}/${decision}`, { token, body });
 }
 
-export async function publishTheme(theme = createOwnTheme()): Promise<string> {
+export async function publishTheme(theme: object = createOwnTheme()): Promise<string> {
   const remoteId = await submitTheme(theme);
   await moderateTheme(remoteId, 'accept');
   return remoteId;
