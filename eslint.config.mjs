@@ -35,6 +35,8 @@ export default defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  // frontend/babel.config.js compiles the engine's imports in a form that cannot resolve a cycle.
+  { files: ['packages/engine/src/**'], ignores: TEST_FILES, rules: { 'import/no-cycle': 'error' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(
     ['packages/{engine,contracts}/src/**'],
