@@ -1,8 +1,8 @@
 import { foldTerm, splitTerms } from './terms';
 
 /** A posting is one integer: `documentIndex << WEIGHT_BITS | weight`. */
-export const WEIGHT_BITS = 4;
-export const MAXIMUM_WEIGHT = (1 << WEIGHT_BITS) - 1;
+const WEIGHT_BITS = 4;
+const MAXIMUM_WEIGHT = (1 << WEIGHT_BITS) - 1;
 
 /** The weight of the emoji that stands for a document. Other languages' keywords reach the document through it. */
 export const EMOJI_WEIGHT = 13;
@@ -22,6 +22,18 @@ export interface KeywordIndex {
 
 function createPosting(documentIndex: number, weight: number): number {
   return (documentIndex << WEIGHT_BITS) | Math.min(weight, MAXIMUM_WEIGHT);
+}
+
+/** Scores by document index. */
+export type Scores = Map<number, number>;
+
+/** Raises the score of each posting's document to its weight times `quality`. */
+export function addPostings(scores: Scores, postings: readonly number[], quality: number): void {
+  for (let index = 0; index < postings.length; index += 1) {
+    const documentIndex = postings[index] >> WEIGHT_BITS;
+    const score = (postings[index] & MAXIMUM_WEIGHT) * quality;
+    if (score > (scores.get(documentIndex) ?? 0)) scores.set(documentIndex, score);
+  }
 }
 
 /** Indexes `documents`. A keyword that occurs in several texts of a document keeps its highest weight. */

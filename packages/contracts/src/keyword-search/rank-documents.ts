@@ -1,6 +1,6 @@
 import type { EmojiKeywordIndex } from './emoji-keywords';
-import type { KeywordIndex } from './keyword-index';
-import { TermMatcher, type Scores } from './term-matcher';
+import type { KeywordIndex, Scores } from './keyword-index';
+import { TermMatcher } from './term-matcher';
 import { splitQuery } from './terms';
 
 const MAXIMUM_TERM_COUNT = 8;

@@ -1,5 +1,5 @@
 import type { EmojiKeywordIndex } from './emoji-keywords';
-import { findLowerBound, MAXIMUM_WEIGHT, WEIGHT_BITS, type KeywordIndex } from './keyword-index';
+import { addPostings, findLowerBound, type KeywordIndex, type Scores } from './keyword-index';
 import { foldTerm, getBaseForms, getEmojiKey, isOneEditApart } from './terms';
 
 const MINIMUM_TYPO_TERM_LENGTH = 4;
@@ -20,19 +20,8 @@ const MINIMUM_EMOJI_QUALITY = 0.55;
 /** Bounds the work for a short prefix: hundreds of Arabic keywords start with the article. */
 const MAXIMUM_EMOJI_KEYWORD_COUNT = 100;
 
-/** Scores by document index. */
-export type Scores = Map<number, number>;
-
 /** Returns 0 for a keyword that does not match. */
 type GetQuality = (keyword: string) => number;
-
-function addPostings(scores: Scores, postings: readonly number[], quality: number): void {
-  for (let index = 0; index < postings.length; index += 1) {
-    const documentIndex = postings[index] >> WEIGHT_BITS;
-    const score = (postings[index] & MAXIMUM_WEIGHT) * quality;
-    if (score > (scores.get(documentIndex) ?? 0)) scores.set(documentIndex, score);
-  }
-}
 
 function visitMatches(
   keywords: readonly string[],

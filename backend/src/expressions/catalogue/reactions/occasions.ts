@@ -72,7 +72,7 @@ export const OCCASION_REACTIONS: readonly ReactionGroup[] = [
       ['Keep going', 'turtle', 'dash', 'speed', 'motivation'],
       ['Respect', 'oncoming-fist', 'zoom', 'stars', 'bump bro'],
       ['Cheer up', 'cloud-with-rain sun-behind-cloud sun-with-face', 'float', 'sparkles', 'smile'],
-      ['With sympathy', 'dove', 'float', 'petals', 'condolences sorry loss'],
+      ['With sympathy', 'dove', 'float', 'rain', 'condolences sorry loss'],
       ['Praying for you', 'folded-hands', 'breathe', 'petals', 'amen bless'],
       ['Amazing!', 'sparkling-heart', 'tada', 'stars', 'awesome wow'],
     ],
