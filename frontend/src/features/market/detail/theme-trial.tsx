@@ -55,7 +55,7 @@ export function ThemeTrial({ appearance, imageUri }: ThemeTrialProps): ReactElem
         <AppText
           testID="trial-field"
           color={text ? 'text' : 'secondaryText'}
-          numberOfLines={1}
+          numberOfLines={text ? 1 : undefined}
           ellipsizeMode="head"
           style={styles.text}
         >

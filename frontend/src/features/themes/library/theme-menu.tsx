@@ -38,7 +38,7 @@ const PUBLISH_ACTIONS: Record<PublishStatus, MenuAction> = {
   published: 'withdraw',
 };
 
-const ACTION_MIN_WIDTH = 52;
+const ACTION_ICON_SIZE = 48;
 
 function getActions({ origin }: Theme, status: PublishStatus): MenuAction[] {
   const commonActions: MenuAction[] = ['edit', 'duplicate', 'share'];
@@ -75,10 +75,14 @@ export function ThemeMenu({
             key={action}
             aria-label={t(`actions.${action}`)}
             onPress={() => onAction(action)}
-            style={[styles.action, { minWidth: ACTION_MIN_WIDTH * fontScale }]}
+            style={[styles.action, { minWidth: ACTION_ICON_SIZE * fontScale }]}
           >
-            <TintedIcon name={ACTION_STYLES[action].icon} tint={ACTION_STYLES[action].tint} size={48} />
-            <AppText variant="caption" isCentered>
+            <TintedIcon
+              name={ACTION_STYLES[action].icon}
+              tint={ACTION_STYLES[action].tint}
+              size={ACTION_ICON_SIZE}
+            />
+            <AppText variant="caption" isCentered style={styles.actionLabel}>
               {t(`actions.${action}`)}
             </AppText>
           </Touchable>
@@ -96,5 +100,6 @@ export function ThemeMenu({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  action: { alignItems: 'center', flexGrow: 1, gap: 6, paddingHorizontal: 2 },
+  action: { alignItems: 'center', flexGrow: 1, gap: 6 },
+  actionLabel: { paddingHorizontal: 3 },
 });

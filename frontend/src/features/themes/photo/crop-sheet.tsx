@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PickedImage } from '@/services/images';
 import { useAppServices } from '@/services/services-context';
+import { useContentLayout } from '@/shared/hooks/use-content-layout';
 import { AppText } from '@/shared/ui/app-text';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
@@ -29,6 +30,7 @@ type CropSheetProps = {
 
 export function CropSheet({ image, onImport, onClose }: CropSheetProps): ReactElement {
   const { t } = useTranslation('themes');
+  const { isShort } = useContentLayout();
   const services = useAppServices();
   const [crop, updateCrop] = useReducer(
     (current: CropState, getNextCrop: (crop: CropState) => CropState) =>
@@ -43,9 +45,11 @@ export function CropSheet({ image, onImport, onClose }: CropSheetProps): ReactEl
   return (
     <Sheet isVisible title={t('photo.cropTitle')} onClose={onClose}>
       <CropFrame image={image} crop={crop} updateCrop={updateCrop} />
-      <AppText variant="small" color="secondaryText" isCentered>
-        {t('photo.cropHint')}
-      </AppText>
+      {!isShort && (
+        <AppText variant="small" color="secondaryText" isCentered>
+          {t('photo.cropHint')}
+        </AppText>
+      )}
       <SliderField
         label={t('photo.zoom')}
         valueLabel={t('percent', { value: Math.round(crop.zoom * 100) })}
