@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Session } from '@keyloom/contracts/account';
-import type { Fault } from '@keyloom/dev-server/fault-switch';
+import type { Fault } from '@keyloom/dev-server/fault-schema';
 import { expect } from '@playwright/test';
 
 import { API_URL, INBOX_URL } from './addresses';

@@ -3,17 +3,9 @@ import { setTimeout } from 'node:timers/promises';
 import { createUnauthorizedError } from '@keyloom/backend/account/guards';
 import { HttpError } from '@keyloom/backend/http/http-error';
 import type { App } from '@keyloom/backend/http/route-context';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-const faultSchema = z.object({
-  mode: z.enum(['none', 'slow', 'refuse', 'unavailable', 'unauthorized']),
-  /** For mode `slow`. The default exceeds the app's request timeout. */
-  delayMs: z.int().min(0).max(50_000).default(15_000),
-  pathPrefix: z.string().default('/'),
-  /** Limits the fault to clients whose User-Agent contains this text, so that tests can run in parallel. */
-  userAgent: z.string().default(''),
-});
-export type Fault = z.input<typeof faultSchema>;
+import { faultSchema } from './fault-schema';
 
 async function applyFault({ mode, delayMs }: z.output<typeof faultSchema>): Promise<void> {
   if (mode === 'slow') await setTimeout(delayMs, undefined, { ref: false });
