@@ -1,7 +1,7 @@
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 
 import { type DevelopmentServer, startDevelopmentServer } from './development-server';
-import type { Fault } from './fault-switch';
+import type { Fault } from './fault-schema';
 import type { CaughtMail } from './mail/inbox-page';
 import { DEFAULT_PORT_BASE } from './ports';
 
