@@ -119,6 +119,8 @@ test('keyboard with the fifth row', async ({ phone, page }) => {
     await keyboard.release();
   }
   await keyboard.swipe('thanks', { lifts: false });
+  // The trail fades by the clock, faster than a capture.
+  await page.clock.setFixedTime(Date.now());
   await phone.capture('keyboard-swipe');
   await keyboard.release();
 });

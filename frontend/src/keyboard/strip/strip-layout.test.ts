@@ -37,7 +37,13 @@ test('short words share the row equally at full size', () => {
 });
 
 test('long words take the slots rather than being cut', () => {
-  const words = ['internation', 'international', 'internationally'];
+  const words = ['recommendation', 'recommended', 'recommendations'];
 
   expect(computeLayout({ words, emojiCount: 2 })).toMatchObject({ emojiCount: 0, toolIds: [] });
+});
+
+test('a word of wide letters gets more room than one of as many narrow letters', () => {
+  const { weights } = computeLayout({ words: ['illicit', 'a', 'mammoth'] }, 320);
+
+  expect(weights[2]).toBeGreaterThan(weights[0] * 1.5);
 });

@@ -13,11 +13,13 @@ const WIDE_SLOT_COUNT = 5;
 
 const WORD_FONT_SIZE = 17;
 const MIN_WORD_FONT_SIZE = 14;
-/** The mean advance of a character in running text, in em. */
-const CHARACTER_WIDTH_EM = 0.56;
-/** Short words count as this long, which keeps them as wide as a finger. */
-const MIN_WORD_LENGTH = 5;
-const MAX_WORD_LENGTH = 22;
+/** The advances of letters in the system font, in em, with room for a bold word. */
+const LETTER_WIDTH_EM = 0.6;
+const NARROW_LETTERS = { pattern: /[fijlrt'’]/g, widthEm: 0.34 };
+const WIDE_LETTERS = { pattern: /[mwжмфшщыю\p{Lu}]/gu, widthEm: 0.9 };
+/** A short word counts as wide as a finger, and a longer one than the maximum is cut. */
+const MIN_WORD_WIDTH_EM = 2.7;
+const MAX_WORD_WIDTH_EM = 12;
 
 /** From left to right. Search has the outermost slot, which an emoji takes last. */
 const TOOL_ORDER: readonly ToolId[] = ['clipboard', 'fonts', 'search'];
@@ -45,6 +47,17 @@ function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+function estimateWordWidthEm(word: string): number {
+  const adjustmentsEm = [NARROW_LETTERS, WIDE_LETTERS].map(
+    ({ pattern, widthEm }) => (word.match(pattern)?.length ?? 0) * (widthEm - LETTER_WIDTH_EM),
+  );
+  return clamp(
+    word.length * LETTER_WIDTH_EM + sumValues(adjustmentsEm),
+    MIN_WORD_WIDTH_EM,
+    MAX_WORD_WIDTH_EM,
+  );
+}
+
 /** Words share `width` equally while they fit at full size, so they hold still during ordinary typing. */
 function layOutWords(widthsEm: readonly number[], width: number, scale: number): WordLayout {
   const textWidth = width - widthsEm.length * 2 * WORD_PADDING;
@@ -60,9 +73,7 @@ function layOutWords(widthsEm: readonly number[], width: number, scale: number):
  * the rest. The font key of a style that is on always has a slot.
  */
 export function computeStripLayout(content: StripContent, stripWidth: number, scale: number): StripLayout {
-  const widthsEm = content.words.map(
-    ({ length }) => clamp(length, MIN_WORD_LENGTH, MAX_WORD_LENGTH) * CHARACTER_WIDTH_EM,
-  );
+  const widthsEm = content.words.map(estimateWordWidthEm);
   const minWordsWidth = sumValues(widthsEm) * MIN_WORD_FONT_SIZE + widthsEm.length * 2 * WORD_PADDING;
   const contentWidth = stripWidth - STRIP_SLOT_WIDTH;
   const reservedSlotCount = content.fontKey === 'on' ? 1 : 0;
