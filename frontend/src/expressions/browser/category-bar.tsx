@@ -29,14 +29,20 @@ export function CategoryBar({ categories, selectedId, onSelect }: CategoryBarPro
   const scrollViewRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
   const iconWidth = getIconWidth(barWidth, categories.length);
+  const centeredIdRef = useRef<string>(undefined);
   const [centers, setCenters] = useState<Record<string, number>>({});
   const selectedCenter = selectedId === undefined ? undefined : centers[selectedId];
 
   // The scroll view itself stays left to right, because the platforms disagree about mirrored offsets.
   useEffect(() => {
     if (selectedCenter === undefined || barWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - barWidth / 2) });
-  }, [selectedCenter, barWidth]);
+    const isNewSelection = centeredIdRef.current !== undefined && centeredIdRef.current !== selectedId;
+    centeredIdRef.current = selectedId;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedCenter - barWidth / 2),
+      animated: isNewSelection,
+    });
+  }, [selectedId, selectedCenter, barWidth]);
 
   return (
     <ScrollView

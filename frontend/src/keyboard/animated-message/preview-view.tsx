@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { MessageEffectId } from '@/animation/message/message-effects';
 import type { MessageAnimations } from '@/animation/message/use-message-animations';
@@ -44,7 +44,7 @@ export function PreviewView(props: PreviewViewProps): ReactElement {
     <View style={styles.container}>
       <View style={[styles.header, { height: stripHeight }]}>
         <KeyboardIconButton icon="arrow-left" variant="key" label={t('editText')} onPress={onEdit} />
-        <View style={styles.emojiRow}>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.emojiRow}>
           {QUICK_EMOJI.map((emoji) => (
             <Pressable
               key={emoji}
@@ -59,7 +59,7 @@ export function PreviewView(props: PreviewViewProps): ReactElement {
               <KeyboardText style={styles.emoji}>{emoji}</KeyboardText>
             </Pressable>
           ))}
-        </View>
+        </ScrollView>
         <KeyboardButton icon="send" label={t('send')} onPress={onSend} />
       </View>
       <View style={styles.body}>
@@ -81,8 +81,8 @@ export function PreviewView(props: PreviewViewProps): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   header: { alignItems: 'center', flexDirection: 'row', paddingRight: PADDING },
-  emojiRow: { alignSelf: 'stretch', flex: 1, flexDirection: 'row' },
-  emojiButton: { alignItems: 'center', borderRadius: 12, flexShrink: 1, justifyContent: 'center', width: 44 },
+  emojiRow: { alignSelf: 'stretch', flex: 1 },
+  emojiButton: { alignItems: 'center', borderRadius: 12, justifyContent: 'center', width: 44 },
   emoji: { fontSize: 22 },
   body: { flex: 1, flexDirection: 'row', gap: PADDING, paddingHorizontal: PADDING },
   preview: { alignSelf: 'flex-start', borderRadius: 16, marginTop: 3, overflow: 'hidden' },
