@@ -12,12 +12,14 @@ async function waitForImages({ page }: Phone) {
   );
 }
 
-/** The queue is shared with other tests, so the card may be far down, where its image is not loaded yet. */
-async function showModerationCard({ page }: Phone, remoteId: string) {
-  const card = page.getByTestId(`moderation-card-${remoteId}`);
-  await card.scrollIntoViewIfNeeded();
-  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 720);
-  return card;
+/** The queues are shared with other tests and variants, so the phone receives only the themes in `remoteIds`. */
+function filterModerationQueues({ page }: Phone, remoteIds: string[]) {
+  return page.route(`${API_URL}/moderation/{themes,reports}`, async (route) => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    const ownItems = items.filter(({ remoteId }) => remoteIds.includes(remoteId));
+    await route.fulfill({ response, json: { items: ownItems, nextCursor: null } });
+  });
 }
 
 test('Theme Market', async ({ phone, page }) => {
@@ -133,27 +135,27 @@ test('Theme links', async ({ phone, page }) => {
 
 test('Theme moderation', async ({ phone, page }) => {
   const { t } = phone;
+  const getPreview = (remoteId: string) => page.getByTestId(`moderation-card-${remoteId}`).locator('img');
   const [pendingId, reportedId] = [await submitTheme(), await publishTheme()];
   await callApi('POST', `/themes/${reportedId}/report`, {
     body: { reason: 'copyright', details: 'This is my painting.' },
   });
+  await filterModerationQueues(phone, [pendingId, reportedId]);
   await launchSignedIn(phone, { path: '/moderation', session: await createModeratorSession() });
 
   await page.getByRole('tab', { name: t('market:moderation.themes.title') }).click();
-  await showModerationCard(phone, pendingId);
+  await expect(getPreview(pendingId)).toHaveJSProperty('naturalWidth', 720);
   await phone.capture('market-moderation-queue');
 
   await page.getByRole('tab', { name: t('market:moderation.reports.title') }).click();
-  const reportedCard = await showModerationCard(phone, reportedId);
+  await expect(getPreview(reportedId)).toHaveJSProperty('naturalWidth', 720);
   await phone.capture('market-moderation-reports');
-  await reportedCard.getByRole('button', { name: t('market:moderation.reports.reject') }).click();
+  await phone.tapButton(t('market:moderation.reports.reject'));
   await phone.capture('market-moderation-reason');
 
   await phone.tapButton(t('close'));
-  await page.route(`${API_URL}/moderation/themes`, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
   await page.getByRole('tab', { name: t('market:moderation.themes.title') }).click();
+  await phone.tapButton(t('market:moderation.themes.approve'));
   await page.getByText(t('market:moderation.themes.emptyTitle')).waitFor();
   await phone.capture('market-moderation-empty');
 });

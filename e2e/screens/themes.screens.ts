@@ -30,9 +30,10 @@ test('My themes', async ({ phone, page }) => {
     name: 'غابة الليل 🌲',
     design: { kind: 'forest', colors: ['#1b6b5e', '#031514', '#2f8068'], seed: 9 },
   });
-  await submitOwnTheme({ name: 'From my tablet' });
+  const remote = await submitOwnTheme({ name: 'From my tablet' });
   const queued = createOwnTheme({ name: 'Ink', design: undefined });
   await moderateTheme(published.remoteId, 'accept');
+  await moderateTheme(remote.remoteId, 'accept');
   await moderateTheme(rejected.remoteId, 'reject', { reason: 'Its letters are too hard to read.' });
   const stores = createThemeStores(published, rejected, pending, queued);
   await launchSignedIn(phone, { path: '/themes', session, stores });
