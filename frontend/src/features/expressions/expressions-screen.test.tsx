@@ -66,7 +66,7 @@ test('a starred emoji is listed under Favourites', async () => {
   await screen.findByLabelText('Remove from favourites');
   await pressLabel('Close');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Favourites' }));
+  fireEvent.press(screen.getByRole('button', { name: 'All favourites' }));
 
   expect(screen.getByTestId('emoji-cell')).toHaveTextContent('😉');
 });
