@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm },
   wideBody: { flexDirection: 'row', gap: SPACING.xl, paddingBottom: SPACING.xs },
   previewPane: { gap: SPACING.sm },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  publish: { flex: 2, paddingHorizontal: SPACING.xs },
-  save: { flex: 3, paddingHorizontal: SPACING.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  publish: { flexGrow: 2, paddingHorizontal: SPACING.xs },
+  save: { flexGrow: 3, paddingHorizontal: SPACING.xs },
 });
