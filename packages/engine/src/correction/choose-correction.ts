@@ -135,12 +135,9 @@ export function chooseCorrection(
   const costLimit = getCostLimit(model, typed.entry, reading, isRestoration);
   if (reading.cost + getMargin(model, typed, reading) >= costLimit) return null;
   if (isProtected(lexicon, typed) || isEmphatic(lexicon, letterMap, typedKey, key)) return null;
-  if (isRestoration) {
-    return lexicon.isSecondaryPhrase(model.context.previousWords, typed.text, reading.entries[0])
-      ? null
-      : reading;
-  }
-  return !lexicon.isSecondaryWord(typed.text) && getEditDistance(typedKey, key) <= MAX_EDIT_DISTANCE
-    ? reading
-    : null;
+  if (getEditDistance(typedKey, key) > MAX_EDIT_DISTANCE) return null;
+  const isOtherLanguage = isRestoration
+    ? lexicon.isSecondaryPhrase(model.context.previousWords, typed.text, reading.entries[0])
+    : lexicon.isSecondaryWord(typed.text);
+  return isOtherLanguage ? null : reading;
 }
