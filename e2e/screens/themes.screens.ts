@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { callApi, createSession, launchSignedIn } from '../support/backend';
+import { callApi, createSession, launchSignedIn, setFault } from '../support/backend';
 import { test } from '../support/fixtures';
 import {
   createLandscapePhoto,
@@ -53,6 +53,26 @@ test('My themes', async ({ phone, page }) => {
   await runThemeAction(phone, queued.name, 'publish');
   await page.getByText(t('themes:publish.queued')).waitFor();
   await phone.capture('themes-library');
+});
+
+test('A slow withdrawal', async ({ phone, page }) => {
+  const { t } = phone;
+  await launchSignedIn(phone, {
+    path: '/themes',
+    stores: createThemeStores(createOwnTheme({ name: 'Harbour' })),
+  });
+  await runThemeAction(phone, 'Harbour', 'publish');
+  await page.getByText(t('themes:status.pending'), { exact: true }).waitFor();
+  await setFault(phone, { mode: 'slow', pathPrefix: '/themes' });
+
+  await runThemeAction(phone, 'Harbour', 'withdraw');
+  await page.getByText(t('themes:withdraw.message')).waitFor();
+  await page
+    .getByRole('button', { name: t('themes:actions.withdraw'), exact: true })
+    .last()
+    .click();
+  await page.getByText(t('themes:withdraw.sending')).waitFor();
+  await phone.capture('themes-withdrawing');
 });
 
 test('A publish that waits for sign-in', async ({ phone, page }) => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -13,6 +13,8 @@ const MAX_FONT_SCALE = 1.5;
 export type Toast = {
   message: string;
   isError?: boolean;
+  /** Shows a spinner, for an action whose result will replace this toast. */
+  isPending?: boolean;
   action?: { label: string; onPress: () => void };
 };
 
@@ -20,14 +22,18 @@ type ToastViewProps = { toast: Toast; onDismiss: () => void };
 
 export function ToastView({ toast, onDismiss }: ToastViewProps): ReactElement {
   const colors = useColors();
-  const { message, isError, action } = toast;
+  const { message, isError, isPending, action } = toast;
   return (
     <View role="status" style={[styles.toast, { backgroundColor: colors.toast }]}>
-      <Icon
-        name={isError ? 'alert-circle' : 'check-circle'}
-        color={isError ? DARK_COLORS.danger : colors.highlight}
-        size={20}
-      />
+      {isPending ? (
+        <ActivityIndicator aria-hidden color={colors.highlight} />
+      ) : (
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color={isError ? DARK_COLORS.danger : colors.highlight}
+          size={20}
+        />
+      )}
       <AppText variant="small" color="onHero" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>

@@ -28,9 +28,9 @@ export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
-function getDurationMs({ action, isError }: Toast, isScreenReaderEnabled: boolean): number {
+function getDurationMs({ action, isError, isPending }: Toast, isScreenReaderEnabled: boolean): number {
   if (action && isScreenReaderEnabled) return SCREEN_READER_ACTION_DURATION_MS;
-  return action || isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+  return action || isError || isPending ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

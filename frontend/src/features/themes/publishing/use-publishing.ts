@@ -57,6 +57,7 @@ export function usePublishing(): Publishing {
     cancelPublish: (themeId) => queue.cancel(PUBLISH_HANDLER, themeId),
 
     async withdrawTheme(remoteId) {
+      showToast({ message: t('withdraw.sending'), isPending: true });
       try {
         await api.sendRequest({ method: 'DELETE', path: `/themes/${remoteId}` }).catch(ignoreNotFound);
       } catch (error) {
