@@ -7,6 +7,7 @@ import { typeText } from '@/keyboard/test-support/keyboard-touches';
 import { actAndWait, setKeyboardWidth } from '@/keyboard/test-support/render-keyboard';
 import { TEST_PACKS } from '@/keyboard/test-support/test-packs';
 import { createFakeKeyboardModule } from '@/services/native/test-support/fake-keyboard-module';
+import { sqliteDevice } from '@/services/native/test-support/fake-sqlite';
 import { systemModule } from '@/services/native/test-support/fake-system-module';
 
 const PACK_URI = 'file:///mock/bundle/en.pack.gz';
@@ -37,7 +38,7 @@ jest.spyOn(Asset, 'fromModule').mockReturnValue(packAsset as unknown as Asset);
 const { NativeApp } = jest.requireActual('./native-app');
 const { NativeKeyboard } = jest.requireActual('./native-keyboard');
 
-beforeAll(() => systemModule.writeFile(PACK_URI, gzipSync(TEST_PACKS.en)));
+beforeAll(() => Promise.all([sqliteDevice, systemModule.writeFile(PACK_URI, gzipSync(TEST_PACKS.en))]));
 
 test("the keyboard corrects a word in the system's focused field", async () => {
   render(<NativeKeyboard />);
